@@ -1,0 +1,55 @@
+import { parseArgs } from 'node:util';
+import closeWithGrace from 'close-with-grace';
+import { buildApp, startListening } from '../src/app.ts';
+import { runEntryPoint } from '../src/common/startup.ts';
+import { createDatabase } from '../src/database/client.ts';
+import { migrateDatabase } from '../src/database/migrations.ts';
+import { createSmtpMailer } from '../src/modules/auth/mailer.ts';
+import { FakeReceiptVerifier } from '../test/fakes/fakeReceiptVerifier.ts';
+import { loadDevConfig } from './config.ts';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  generateTemporaryDatabaseUrl,
+} from './databaseAdmin.ts';
+import { devRoutes } from './dev.routes.ts';
+import { DevClock } from './devClock.ts';
+import { startSmtpSink } from './smtpSink.ts';
+
+await runEntryPoint(async () => {
+  const config = loadDevConfig();
+  const { values } = parseArgs({
+    options: { 'temporary-database': { type: 'boolean' } },
+  });
+  const isDatabaseTemporary = values['temporary-database'];
+  const databaseUrl = isDatabaseTemporary
+    ? generateTemporaryDatabaseUrl(config.DATABASE_URL)
+    : config.DATABASE_URL;
+  await createDatabaseIfMissing(databaseUrl);
+  await migrateDatabase(databaseUrl);
+
+  const database = createDatabase(databaseUrl);
+  const clock = await DevClock.loadClock(database.$client);
+  const smtpSink = await startSmtpSink();
+  const mailer = createSmtpMailer(
+    smtpSink.url,
+    'Lovage <hello@lovage.example>',
+  );
+  const receiptVerifier = new FakeReceiptVerifier(clock);
+
+  const app = buildApp({ config, database, clock, mailer, receiptVerifier });
+  app.register(devRoutes, { clock, smtpSink, receiptVerifier });
+
+  closeWithGrace(async ({ err }) => {
+    if (err) {
+      console.error(err);
+    }
+    await app.close();
+    await smtpSink.close();
+    await database.$client.end();
+    if (isDatabaseTemporary) {
+      await dropDatabase(databaseUrl);
+    }
+  });
+  console.log(`API: ${await startListening(app, config.HOST, config.PORT)}`);
+});

@@ -1,0 +1,59 @@
+CREATE TABLE "sessions" (
+	"token_hash" "bytea" PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sign_in_codes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"email_hash" "bytea" NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"is_used" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "entitlement_periods" (
+	"user_id" uuid NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "entitlement_periods_user_id_starts_at_pk" PRIMARY KEY("user_id","starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"product_id" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	"purchase_id" text,
+	"receipt" "bytea",
+	"linked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "entitlements_purchase_id_unique" UNIQUE("purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "intakes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"answers" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "intakes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email_hash" "bytea" NOT NULL,
+	"email" "bytea" NOT NULL,
+	"wrapped_key" "bytea" NOT NULL,
+	"timezone" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"consent_at" timestamp with time zone,
+	CONSTRAINT "users_email_hash_unique" UNIQUE("email_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intakes" ADD CONSTRAINT "intakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_created_at_index" ON "sign_in_codes" USING btree ("created_at");

@@ -1,0 +1,47 @@
+import { tzOffset } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInDay } from 'date-fns/constants';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** A calendar date as `YYYY-MM-DD`. String order is chronological order. */
+export type IsoDate = string;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
+function formatUtcDate(time: Date): IsoDate {
+  return time.toISOString().slice(0, 10);
+}
+
+/** Returns the calendar date at `time` in the IANA zone `timezone`. */
+export function getLocalDate(time: Date, timezone: string): IsoDate {
+  return formatUtcDate(addMinutes(time, tzOffset(timezone, time)));
+}
+
+export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
+  return formatUtcDate(addDays(date, dayCount, { in: utc }));
+}
+
+/** Returns `endDate` minus `startDate` in days: 0 for equal dates, negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** Returns the Monday of the ISO week that contains `date`. */
+export function getWeekStartDate(date: IsoDate): IsoDate {
+  return formatUtcDate(startOfISOWeek(date, { in: utc }));
+}
+
+export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, index) => addDaysToDate(startDate, index));
+}
+
+export function isDateInRange(date: IsoDate, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}

@@ -1,0 +1,24 @@
+const listFormat = new Intl.ListFormat('en-US');
+
+/** Joins `phrases` as an English list: "a", "a and b", "a, b, and c". */
+export function formatList(phrases: readonly string[]): string {
+  return listFormat.format(phrases);
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Lowercases `text` and removes its accents and apostrophes, for matching against content. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/['’‘`´]/g, '')
+    .normalize('NFKD')
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .toLowerCase();
+}
+
+/** Splits `text` into normalized words and numbers. */
+export function tokenizeText(text: string): string[] {
+  return normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}

@@ -1,0 +1,35 @@
+import closeWithGrace from 'close-with-grace';
+import { buildApp, startListening } from './app.ts';
+import { systemClock } from './common/clock.ts';
+import { runEntryPoint } from './common/startup.ts';
+import { parseConfig, productionConfigSchema } from './config.ts';
+import { createDatabase } from './database/client.ts';
+import { migrateDatabase } from './database/migrations.ts';
+import { createSmtpMailer } from './modules/auth/mailer.ts';
+import { rejectingReceiptVerifier } from './modules/entitlements/receiptVerifier.ts';
+
+/** Longer than the 30-second model timeout, so that a chat request in progress completes. */
+const SHUTDOWN_TIMEOUT_MS = 35_000;
+
+await runEntryPoint(async () => {
+  const config = parseConfig(productionConfigSchema, process.env);
+  await migrateDatabase(config.DATABASE_URL);
+
+  const database = createDatabase(config.DATABASE_URL);
+  const app = buildApp({
+    config,
+    database,
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    receiptVerifier: rejectingReceiptVerifier,
+  });
+  await startListening(app, config.HOST, config.PORT);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
+    if (err) {
+      app.log.error({ err }, 'Shutting down after an uncaught error');
+    }
+    await app.close();
+    await database.$client.end();
+  });
+});

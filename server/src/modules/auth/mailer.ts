@@ -1,0 +1,34 @@
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 10_000;
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+/** Creates a mailer that requires TLS unless `smtpUrl` names a loopback host. */
+export function createSmtpMailer(
+  smtpUrl: string,
+  senderAddress: string,
+): Mailer {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(smtpUrl).hostname),
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ ...message, from: senderAddress });
+    },
+  };
+}

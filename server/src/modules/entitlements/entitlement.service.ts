@@ -1,0 +1,126 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { max } from 'date-fns/max';
+import { ApiError } from '../../common/errors.ts';
+import type { UserContext } from '../../common/userContext.ts';
+import { runWithUserLock } from '../../database/userLock.ts';
+import {
+  findEntitlement,
+  lockPurchase,
+  revokeEntitlement,
+  upsertEntitlement,
+  upsertPeriod,
+  type StoredEntitlement,
+} from './entitlement.repository.ts';
+import type { Entitlement, ReceiptSubmission } from './entitlement.schemas.ts';
+import type { ReceiptVerifier, VerifiedPurchase } from './receiptVerifier.ts';
+
+const VERIFICATION_INTERVAL_HOURS = 24;
+
+export function createSubscriptionError(): ApiError {
+  return new ApiError(
+    'subscription_required',
+    'This needs an active subscription.',
+  );
+}
+
+function buildEntitlement(
+  stored: StoredEntitlement | null,
+  now: Date,
+): Entitlement {
+  return {
+    active: stored !== null && stored.expiresAt > now,
+    productId: stored?.productId ?? null,
+    expiresAt: stored?.expiresAt.toISOString() ?? null,
+    checkedAt: now.toISOString(),
+  };
+}
+
+function requiresVerification(stored: StoredEntitlement, now: Date): boolean {
+  return (
+    stored.expiresAt <= now ||
+    differenceInHours(now, stored.checkedAt) >= VERIFICATION_INTERVAL_HOURS
+  );
+}
+
+function linkPurchase(
+  context: UserContext,
+  purchase: VerifiedPurchase,
+  { receipt, canTransfer }: ReceiptSubmission,
+): Promise<void> {
+  return runWithUserLock(context, async lockedContext => {
+    const { database, userId, now } = lockedContext;
+    const { purchaseId, productId, startedAt, expiresAt } = purchase;
+
+    const ownerId = await lockPurchase(database, purchaseId);
+    if (ownerId !== null && ownerId !== userId) {
+      if (!canTransfer) {
+        throw new ApiError(
+          'receipt_in_use',
+          'This subscription belongs to another Lovage account.',
+        );
+      }
+      await revokeEntitlement(database, ownerId, now);
+    }
+
+    const stored = await findEntitlement(lockedContext);
+    const linkedAt = stored?.purchaseId === purchaseId ? stored.linkedAt : now;
+    await upsertEntitlement(lockedContext, {
+      purchaseId,
+      productId,
+      expiresAt,
+      receipt,
+      linkedAt,
+      checkedAt: now,
+    });
+
+    const startsAt = max([startedAt, linkedAt]);
+    await upsertPeriod(lockedContext, {
+      startsAt,
+      endsAt: max([startsAt, expiresAt]),
+    });
+  });
+}
+
+/** Returns the entitlement, first asking the store again when the stored answer is expired or a day old. */
+export async function getEntitlement(
+  context: UserContext,
+  receiptVerifier: ReceiptVerifier,
+): Promise<Entitlement> {
+  const stored = await findEntitlement(context);
+  if (!stored?.receipt || !requiresVerification(stored, context.now)) {
+    return buildEntitlement(stored, context.now);
+  }
+  const purchase = await receiptVerifier.verifyReceipt(stored.receipt);
+  if (purchase === null) {
+    await revokeEntitlement(context.database, context.userId, context.now);
+  } else {
+    await linkPurchase(context, purchase, { receipt: stored.receipt });
+  }
+  return getStoredEntitlement(context);
+}
+
+/** Returns the entitlement without contacting the store. */
+export async function getStoredEntitlement(
+  context: UserContext,
+): Promise<Entitlement> {
+  return buildEntitlement(await findEntitlement(context), context.now);
+}
+
+export async function submitReceipt(
+  context: UserContext,
+  receiptVerifier: ReceiptVerifier,
+  submission: ReceiptSubmission,
+): Promise<Entitlement> {
+  const purchase = await receiptVerifier.verifyReceipt(submission.receipt);
+  if (purchase === null) {
+    throw new ApiError(
+      'receipt_invalid',
+      'The store could not confirm this purchase.',
+    );
+  }
+  // An expired purchase must not replace an active one.
+  if (purchase.expiresAt > context.now) {
+    await linkPurchase(context, purchase, submission);
+  }
+  return getStoredEntitlement(context);
+}
