@@ -13,6 +13,24 @@ CREATE TABLE "sign_in_codes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"details" "bytea" NOT NULL,
+	"streak_start_date" date NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "check_ins_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_logs" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"logs" "bytea" NOT NULL,
+	CONSTRAINT "daily_logs_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "entitlement_periods" (
 	"user_id" uuid NOT NULL,
 	"starts_at" timestamp with time zone NOT NULL,
@@ -39,6 +57,17 @@ CREATE TABLE "intakes" (
 	CONSTRAINT "intakes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "supplement_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "supplement_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"plan_item_id" uuid,
+	"details" "bytea" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	CONSTRAINT "supplement_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email_hash" "bytea" NOT NULL,
@@ -51,9 +80,12 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_logs" ADD CONSTRAINT "daily_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intakes" ADD CONSTRAINT "intakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplement_entries" ADD CONSTRAINT "supplement_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_created_at_index" ON "sign_in_codes" USING btree ("created_at");

@@ -1,0 +1,126 @@
+import { and, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { DateRange, IsoDate } from '../../common/dates.ts';
+import type { UserContext } from '../../common/userContext.ts';
+import type { RecordCipher } from '../../database/encryption.ts';
+import { definePreparedQuery } from '../../database/preparedQuery.ts';
+import { getOnlyRow } from '../../database/rows.ts';
+import { supplementEntries } from '../../database/schema/supplements.ts';
+import type { SupplementEntry } from './supplement.schemas.ts';
+
+type EntryRow = typeof supplementEntries.$inferSelect;
+
+/** `active` is derived from `endDate`. */
+type EntryValues = Omit<SupplementEntry, 'active'>;
+
+const getRangeQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(supplementEntries)
+    .where(
+      and(
+        eq(supplementEntries.userId, sql.placeholder('userId')),
+        lte(supplementEntries.startDate, sql.placeholder('endDate')),
+        or(
+          isNull(supplementEntries.endDate),
+          gte(supplementEntries.endDate, sql.placeholder('startDate')),
+        ),
+      ),
+    )
+    .orderBy(supplementEntries.sequenceNumber)
+    .prepare('select_supplement_entries_in_range'),
+);
+
+function matchEntry(userId: string, id: string): SQL | undefined {
+  return and(
+    eq(supplementEntries.userId, userId),
+    eq(supplementEntries.id, id),
+  );
+}
+
+function encryptEntry(
+  cipher: RecordCipher,
+  entry: EntryValues,
+): Omit<EntryRow, 'userId' | 'sequenceNumber'> {
+  const { interventionKey, name, dose, slot } = entry;
+  return {
+    id: entry.id,
+    planItemId: entry.planItemId,
+    details: cipher.encrypt({ interventionKey, name, dose, slot }),
+    startDate: entry.startDate,
+    endDate: entry.endDate,
+  };
+}
+
+function decryptEntry(cipher: RecordCipher, row: EntryRow): SupplementEntry {
+  return {
+    id: row.id,
+    planItemId: row.planItemId,
+    ...cipher.decrypt(row.details),
+    active: row.endDate === null,
+    startDate: row.startDate,
+    endDate: row.endDate,
+  };
+}
+
+async function selectEntries(
+  { database, cipher, userId }: UserContext,
+  condition?: SQL,
+): Promise<SupplementEntry[]> {
+  const rows = await database
+    .select()
+    .from(supplementEntries)
+    .where(and(eq(supplementEntries.userId, userId), condition))
+    .orderBy(supplementEntries.sequenceNumber);
+  return rows.map(row => decryptEntry(cipher, row));
+}
+
+/** Returns the entries that were active on any date of `range`, in insertion order. */
+export async function listSupplementEntries(
+  { database, cipher, userId }: UserContext,
+  range: DateRange,
+): Promise<SupplementEntry[]> {
+  const rows = await getRangeQuery(database).execute({ ...range, userId });
+  return rows.map(row => decryptEntry(cipher, row));
+}
+
+export function listActiveSupplementEntries(
+  context: UserContext,
+): Promise<SupplementEntry[]> {
+  return selectEntries(context, isNull(supplementEntries.endDate));
+}
+
+export async function insertSupplementEntry(
+  { database, cipher, userId }: UserContext,
+  entry: EntryValues,
+): Promise<SupplementEntry> {
+  const rows = await database
+    .insert(supplementEntries)
+    .values({ ...encryptEntry(cipher, entry), userId })
+    .returning();
+  return decryptEntry(cipher, getOnlyRow(rows));
+}
+
+/** Replaces every value of the existing entry `entry.id`. */
+export async function updateSupplementEntry(
+  { database, cipher, userId }: UserContext,
+  entry: EntryValues,
+): Promise<SupplementEntry> {
+  const rows = await database
+    .update(supplementEntries)
+    .set(encryptEntry(cipher, entry))
+    .where(matchEntry(userId, entry.id))
+    .returning();
+  return decryptEntry(cipher, getOnlyRow(rows));
+}
+
+/** Sets the last expected date of entry `id` and keeps its logs. An unknown or ended entry is ignored. */
+export async function endSupplementEntry(
+  { database, userId }: UserContext,
+  id: string,
+  endDate: IsoDate,
+): Promise<void> {
+  await database
+    .update(supplementEntries)
+    .set({ endDate })
+    .where(and(matchEntry(userId, id), isNull(supplementEntries.endDate)));
+}
