@@ -57,6 +57,38 @@ CREATE TABLE "intakes" (
 	CONSTRAINT "intakes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "plan_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"details" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"week_number" integer NOT NULL,
+	"date" date NOT NULL,
+	"details" "bytea" NOT NULL,
+	CONSTRAINT "plan_reviews_plan_week_unique" UNIQUE("plan_id","week_number")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"intake_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"paused_ranges" jsonb NOT NULL,
+	"state" "bytea" NOT NULL,
+	"generated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "plans_user_version_unique" UNIQUE("user_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "supplement_entries" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -85,7 +117,15 @@ ALTER TABLE "daily_logs" ADD CONSTRAINT "daily_logs_user_id_users_id_fk" FOREIGN
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intakes" ADD CONSTRAINT "intakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_reviews" ADD CONSTRAINT "plan_reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_reviews" ADD CONSTRAINT "plan_reviews_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplement_entries" ADD CONSTRAINT "supplement_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
-CREATE INDEX "sign_in_codes_created_at_index" ON "sign_in_codes" USING btree ("created_at");
+CREATE INDEX "sign_in_codes_created_at_index" ON "sign_in_codes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "plan_items_user_end_date_index" ON "plan_items" USING btree ("user_id","end_date");--> statement-breakpoint
+CREATE INDEX "plan_items_plan_index" ON "plan_items" USING btree ("plan_id");--> statement-breakpoint
+CREATE INDEX "plan_reviews_user_date_index" ON "plan_reviews" USING btree ("user_id","date");
