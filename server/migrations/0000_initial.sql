@@ -49,6 +49,15 @@ CREATE TABLE "entitlements" (
 	CONSTRAINT "entitlements_purchase_id_unique" UNIQUE("purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "weekly_findings" (
+	"user_id" uuid NOT NULL,
+	"end_date" date NOT NULL,
+	"check_in_count" integer NOT NULL,
+	"input_fingerprint" text NOT NULL,
+	"findings" "bytea" NOT NULL,
+	CONSTRAINT "weekly_findings_user_id_end_date_pk" PRIMARY KEY("user_id","end_date")
+);
+--> statement-breakpoint
 CREATE TABLE "intakes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -116,6 +125,7 @@ ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "daily_logs" ADD CONSTRAINT "daily_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weekly_findings" ADD CONSTRAINT "weekly_findings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intakes" ADD CONSTRAINT "intakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,0 +1,150 @@
+import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { DateRange } from '../../common/dates.ts';
+import type { UserContext } from '../../common/userContext.ts';
+import type { RecordCipher } from '../../database/encryption.ts';
+import { definePreparedQuery } from '../../database/preparedQuery.ts';
+import { getOnlyRow } from '../../database/rows.ts';
+import { checkIns } from '../../database/schema/checkIns.ts';
+import { dailyLogs } from '../../database/schema/dailyLogs.ts';
+import { weeklyFindings } from '../../database/schema/insights.ts';
+import { supplementEntries } from '../../database/schema/supplements.ts';
+import { users } from '../../database/schema/users.ts';
+import { getNextAnalysisWindow } from './analysisWindow.ts';
+import type { WeeklyFindings } from './findings.ts';
+
+interface WindowState {
+  inputFingerprint: string;
+  /** Null unless the stored findings were computed from `inputFingerprint`. */
+  cachedFindings: WeeklyFindings | null;
+  /** The number of check-ins so far in the next analysis window. */
+  nextCheckInCount: number;
+}
+
+const PLACEHOLDERS = {
+  userId: sql.placeholder('userId'),
+  startDate: sql.placeholder('startDate'),
+  endDate: sql.placeholder('endDate'),
+  nextStartDate: sql.placeholder('nextStartDate'),
+  nextEndDate: sql.placeholder('nextEndDate'),
+};
+
+/** The first 16 bytes of a `ciphertext` contain its random nonce, so any write to a matching row changes the hash. */
+function buildHashQuery(
+  ciphertext: PgColumn,
+  sortColumn: PgColumn,
+  conditions: SQL[],
+): SQL {
+  return sql`(
+    select md5(string_agg(substring(${ciphertext} for 16), '' order by ${sortColumn}))
+    from ${ciphertext.table}
+    where ${and(...conditions)}
+  )`;
+}
+
+/** Covers supplement entries because their names label and group the factors. */
+function buildInputFingerprint(): SQL<string> {
+  const { userId, startDate, endDate } = PLACEHOLDERS;
+  const checkInHash = buildHashQuery(checkIns.details, checkIns.date, [
+    eq(checkIns.userId, userId),
+    between(checkIns.date, startDate, endDate),
+  ]);
+  const logHash = buildHashQuery(dailyLogs.logs, dailyLogs.date, [
+    eq(dailyLogs.userId, userId),
+    between(dailyLogs.date, startDate, endDate),
+  ]);
+  const entryHash = buildHashQuery(
+    supplementEntries.details,
+    supplementEntries.id,
+    [
+      eq(supplementEntries.userId, userId),
+      lte(supplementEntries.startDate, endDate),
+    ],
+  );
+  return sql`concat(${checkInHash}, ${logHash}, ${entryHash})`;
+}
+
+const getWindowStateQuery = definePreparedQuery(database => {
+  const { userId, endDate, nextStartDate, nextEndDate } = PLACEHOLDERS;
+  return database
+    .select({
+      storedRow: weeklyFindings,
+      inputFingerprint: buildInputFingerprint(),
+      nextCheckInCount: database.$count(
+        checkIns,
+        and(
+          eq(checkIns.userId, userId),
+          between(checkIns.date, nextStartDate, nextEndDate),
+        ),
+      ),
+    })
+    .from(users)
+    .leftJoin(
+      weeklyFindings,
+      and(
+        eq(weeklyFindings.userId, userId),
+        eq(weeklyFindings.endDate, endDate),
+      ),
+    )
+    .where(eq(users.id, userId))
+    .prepare('select_insights_window_state');
+});
+
+function decryptWeeklyFindings(
+  cipher: RecordCipher,
+  { endDate, checkInCount, findings }: typeof weeklyFindings.$inferSelect,
+): WeeklyFindings {
+  return { endDate, checkInCount, findings: cipher.decrypt(findings) };
+}
+
+export async function selectWindowState(
+  { database, cipher, userId }: UserContext,
+  window: DateRange,
+): Promise<WindowState> {
+  const nextWindow = getNextAnalysisWindow(window);
+  const rows = await getWindowStateQuery(database).execute({
+    ...window,
+    userId,
+    nextStartDate: nextWindow.startDate,
+    nextEndDate: nextWindow.endDate,
+  });
+  const { storedRow, inputFingerprint, nextCheckInCount } = getOnlyRow(rows);
+  const cachedFindings =
+    storedRow?.inputFingerprint === inputFingerprint
+      ? decryptWeeklyFindings(cipher, storedRow)
+      : null;
+  return { inputFingerprint, cachedFindings, nextCheckInCount };
+}
+
+export async function upsertWeeklyFindings(
+  { database, cipher, userId }: UserContext,
+  { endDate, checkInCount, findings }: WeeklyFindings,
+  inputFingerprint: string,
+): Promise<void> {
+  const changes = {
+    checkInCount,
+    inputFingerprint,
+    findings: cipher.encrypt(findings),
+  };
+  await database
+    .insert(weeklyFindings)
+    .values({ ...changes, userId, endDate })
+    .onConflictDoUpdate({
+      target: [weeklyFindings.userId, weeklyFindings.endDate],
+      set: changes,
+    });
+}
+
+/** Returns every stored week, oldest first. */
+export async function listWeeklyFindings({
+  database,
+  cipher,
+  userId,
+}: UserContext): Promise<WeeklyFindings[]> {
+  const rows = await database
+    .select()
+    .from(weeklyFindings)
+    .where(eq(weeklyFindings.userId, userId))
+    .orderBy(weeklyFindings.endDate);
+  return rows.map(row => decryptWeeklyFindings(cipher, row));
+}
