@@ -61,8 +61,12 @@ CREATE TABLE "weekly_findings" (
 CREATE TABLE "intakes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "intakes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"answers" "bytea" NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
+	"plan_answers" "bytea",
+	"device_id" text,
+	"max_step_shown" smallint,
+	"completed_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "intakes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -136,6 +140,7 @@ ALTER TABLE "supplement_entries" ADD CONSTRAINT "supplement_entries_user_id_user
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_created_at_index" ON "sign_in_codes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "intakes_user_sequence_index" ON "intakes" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "plan_items_user_end_date_index" ON "plan_items" USING btree ("user_id","end_date");--> statement-breakpoint
 CREATE INDEX "plan_items_plan_index" ON "plan_items" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "plan_reviews_user_date_index" ON "plan_reviews" USING btree ("user_id","date");

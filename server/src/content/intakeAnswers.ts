@@ -1,5 +1,7 @@
 // Option keys are stored in users' answers: add keys freely, but never rename or remove one.
 
+export const MAX_GOAL_TEXT_LENGTH = 200;
+
 export const SYMPTOMS = [
   'bloating',
   'gas',
@@ -101,6 +103,12 @@ export const REMEDIES = [
   'dairy_free',
   'gluten_free',
 ] as const;
+export const REMEDY_OUTCOMES = [
+  'worsened',
+  'helped',
+  'no_effect',
+  'stopped_early',
+] as const;
 
 export type Symptom = (typeof SYMPTOMS)[number];
 export type StoolPattern = (typeof STOOL_PATTERNS)[number];
@@ -115,6 +123,7 @@ export type Medication = (typeof MEDICATIONS)[number];
 export type DietaryRestriction = (typeof DIETARY_RESTRICTIONS)[number];
 export type LifestyleFactor = (typeof LIFESTYLE_FACTORS)[number];
 export type Remedy = (typeof REMEDIES)[number];
+export type RemedyOutcome = (typeof REMEDY_OUTCOMES)[number];
 
 /** A completed intake, keyed by question. Scores run from 0 to 10, and an empty list is "None of these". */
 export interface IntakeAnswers {

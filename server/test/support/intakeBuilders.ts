@@ -30,3 +30,15 @@ export function buildAnswers(
     ...overrides,
   };
 }
+
+/** Builds the body of `POST /intakes/claim` with a new id. */
+export function buildClaim(
+  overrides: Partial<IntakeAnswers> = {},
+  planChoice?: 'keep' | 'replace',
+) {
+  return {
+    id: crypto.randomUUID(),
+    answers: buildAnswers(overrides),
+    planChoice,
+  };
+}

@@ -1,0 +1,241 @@
+import { capitalizeText, formatList } from '../../common/text.ts';
+import {
+  SUSPECTED_FOOD_PHRASES,
+  TIMING_PHRASES,
+} from '../../content/answerPhrases.ts';
+import type {
+  AnswerRule,
+  AnswerTerms,
+  SignalKey,
+} from '../../content/answerRules.ts';
+import type {
+  IntakeAnswers,
+  StoolPattern,
+  Symptom,
+} from '../../content/intakeAnswers.ts';
+import {
+  LIFESTYLE_OPTIONS,
+  SYMPTOM_OPTIONS,
+} from '../../content/questionOptions.ts';
+import {
+  isFiberIncreaseUnsafe,
+  isFluidIncreaseUnsafe,
+  isRestrictionUnsafe,
+  listTestableFoods,
+} from './focusAreaSafety.ts';
+import { requiresDoctorVisit } from './redFlags.ts';
+
+/** From this score, a symptom counts even when it was not selected in `symptoms`. */
+const MODERATE_SCORE = 5;
+const MARKED_SCORE = 7;
+const MAX_LOW_ENERGY_SCORE = 3;
+const MAX_NAMED_FOODS = 3;
+
+const STOOL_PATTERN_LABELS: Record<StoolPattern, string[]> = {
+  hard: ['Hard stools'],
+  regular: [],
+  loose: ['Loose stools'],
+  mixed: ['Stools vary'],
+};
+
+interface Signal {
+  key: SignalKey;
+  isPresent: boolean;
+  /** Short labels for the answers behind the signal. */
+  labels?: string[];
+}
+
+export interface AnswerSignals {
+  labelsBySignal: Map<SignalKey, string[]>;
+  terms: AnswerTerms;
+}
+
+function listSymptomLabels(
+  answers: IntakeAnswers,
+  symptoms: Symptom[],
+): string[] {
+  return symptoms
+    .filter(symptom => answers.symptoms.includes(symptom))
+    .map(symptom => SYMPTOM_OPTIONS[symptom].label);
+}
+
+function listPressureSymptoms(answers: IntakeAnswers): ('bloating' | 'gas')[] {
+  return (['bloating', 'gas'] as const).filter(
+    symptom =>
+      answers.symptoms.includes(symptom) || answers[symptom] >= MODERATE_SCORE,
+  );
+}
+
+function listPressureSignals(answers: IntakeAnswers): Signal[] {
+  const symptoms = listPressureSymptoms(answers);
+  const labels = symptoms.map(symptom =>
+    capitalizeText(
+      answers[symptom] > 0 ? `${symptom} ${answers[symptom]}/10` : symptom,
+    ),
+  );
+  return [
+    ...symptoms.map(key => ({ key, isPresent: true })),
+    { key: 'pressure', isPresent: symptoms.length > 0, labels },
+    {
+      key: 'marked_pressure',
+      isPresent: Math.max(answers.bloating, answers.gas) >= MARKED_SCORE,
+      labels,
+    },
+  ];
+}
+
+function listDiscomfortSignals(answers: IntakeAnswers): Signal[] {
+  const { symptoms, pain } = answers;
+  const labels = listSymptomLabels(answers, ['cramps']);
+  if (pain > 0) {
+    labels.push(`Pain ${pain}/10`);
+  }
+  return [
+    {
+      key: 'pain',
+      isPresent: symptoms.includes('cramps') || pain >= MODERATE_SCORE,
+      labels,
+    },
+    { key: 'marked_pain', isPresent: pain >= MARKED_SCORE, labels },
+    ...(['heartburn', 'nausea'] as const).map(key => ({
+      key,
+      isPresent: symptoms.includes(key),
+      labels: [SYMPTOM_OPTIONS[key].label],
+    })),
+  ];
+}
+
+/** At most one signal is present: answers that point both ways count as alternating. */
+function listBowelSignals(answers: IntakeAnswers): Signal[] {
+  const { symptoms, stoolPattern } = answers;
+  const isSlow = symptoms.includes('constipation') || stoolPattern === 'hard';
+  const isLoose = symptoms.includes('loose_stools') || stoolPattern === 'loose';
+  const isAlternating = stoolPattern === 'mixed' || (isSlow && isLoose);
+  const labels = [
+    ...listSymptomLabels(answers, ['constipation', 'loose_stools']),
+    ...STOOL_PATTERN_LABELS[stoolPattern],
+  ];
+  return [
+    { key: 'slow_bowel', isPresent: isSlow && !isAlternating, labels },
+    { key: 'loose_bowel', isPresent: isLoose && !isAlternating, labels },
+    { key: 'alternating_bowel', isPresent: isAlternating, labels },
+  ];
+}
+
+function listRoutineSignals(answers: IntakeAnswers): Signal[] {
+  const { stressLevel, energy } = answers;
+  return [
+    ...answers.symptomTiming.map(key => ({
+      key,
+      isPresent: true,
+      labels: [`Worse ${TIMING_PHRASES[key]}`],
+    })),
+    ...answers.lifestyleFactors.map(key => ({
+      key,
+      isPresent: true,
+      labels: [LIFESTYLE_OPTIONS[key].label],
+    })),
+    {
+      key: 'high_stress',
+      isPresent: stressLevel >= MARKED_SCORE,
+      labels: [`Stress ${stressLevel}/10`],
+    },
+    {
+      key: 'low_energy',
+      isPresent: energy <= MAX_LOW_ENERGY_SCORE,
+      labels: [`Energy ${energy}/10`],
+    },
+  ];
+}
+
+function listFoodPhrases(answers: IntakeAnswers): string[] {
+  return listTestableFoods(answers)
+    .filter(food => food !== 'dairy')
+    .map(food => SUSPECTED_FOOD_PHRASES[food]);
+}
+
+function listDietSignals(answers: IntakeAnswers): Signal[] {
+  const foods = listTestableFoods(answers);
+  const labels = listFoodPhrases(answers).map(
+    phrase => `You suspect ${phrase}`,
+  );
+  return [
+    { key: 'testable_foods', isPresent: labels.length > 0, labels },
+    { key: 'testable_wheat', isPresent: foods.includes('wheat') },
+    {
+      key: 'testable_dairy',
+      isPresent: foods.includes('dairy'),
+      labels: ['You suspect dairy'],
+    },
+    {
+      key: 'inulin_worsened',
+      isPresent: answers.worseningRemedies.includes('inulin'),
+      labels: ['Worse with inulin'],
+    },
+  ];
+}
+
+function listSafetySignals(answers: IntakeAnswers): Signal[] {
+  return [
+    {
+      key: 'pregnant',
+      isPresent: answers.pregnancy === 'pregnant',
+      labels: ['Pregnant'],
+    },
+    { key: 'doctor_visit', isPresent: requiresDoctorVisit(answers) },
+    { key: 'fiber_unsafe', isPresent: isFiberIncreaseUnsafe(answers) },
+    { key: 'fluids_unsafe', isPresent: isFluidIncreaseUnsafe(answers) },
+    { key: 'restriction_unsafe', isPresent: isRestrictionUnsafe(answers) },
+  ];
+}
+
+function buildTerms(answers: IntakeAnswers): AnswerTerms {
+  const { symptoms } = answers;
+  const foodPhrases = listFoodPhrases(answers);
+  return {
+    pressure: formatList(listPressureSymptoms(answers)),
+    pain: symptoms.includes('cramps') ? 'cramps' : 'belly pain',
+    slowBowel: symptoms.includes('constipation')
+      ? 'constipation'
+      : 'hard stools',
+    foods:
+      foodPhrases.length > MAX_NAMED_FOODS
+        ? 'several foods'
+        : formatList(foodPhrases),
+  };
+}
+
+export function deriveSignals(answers: IntakeAnswers): AnswerSignals {
+  const presentSignals = [
+    ...listPressureSignals(answers),
+    ...listDiscomfortSignals(answers),
+    ...listBowelSignals(answers),
+    ...listRoutineSignals(answers),
+    ...listDietSignals(answers),
+    ...listSafetySignals(answers),
+  ].filter(signal => signal.isPresent);
+  return {
+    labelsBySignal: new Map(
+      presentSignals.map(({ key, labels = [] }) => [key, labels]),
+    ),
+    terms: buildTerms(answers),
+  };
+}
+
+export function listMatchingRules<Rule extends AnswerRule>(
+  rules: Rule[],
+  { labelsBySignal }: AnswerSignals,
+): Rule[] {
+  return rules.filter(
+    ({ requires, excludes = [] }) =>
+      requires.every(key => labelsBySignal.has(key)) &&
+      !excludes.some(key => labelsBySignal.has(key)),
+  );
+}
+
+export function renderRuleText(
+  { text }: AnswerRule,
+  { terms }: AnswerSignals,
+): string {
+  return typeof text === 'string' ? text : text(terms);
+}

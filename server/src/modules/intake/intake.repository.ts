@@ -1,0 +1,102 @@
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import type { UserContext } from '../../common/userContext.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { definePreparedQuery } from '../../database/preparedQuery.ts';
+import { intakes } from '../../database/schema/intakes.ts';
+
+export interface CurrentIntake {
+  id: string;
+  completedAt: Date;
+  answers: IntakeAnswers;
+}
+
+export interface StoredIntake extends CurrentIntake {
+  deviceId: string | null;
+  maxStepShown: number | null;
+  isPlanStart: boolean;
+}
+
+const getCurrentIntakeQuery = definePreparedQuery(database =>
+  database
+    .select({
+      id: intakes.id,
+      completedAt: intakes.completedAt,
+      answers: intakes.planAnswers,
+    })
+    .from(intakes)
+    .where(
+      and(
+        eq(intakes.userId, sql.placeholder('userId')),
+        isNotNull(intakes.planAnswers),
+      ),
+    )
+    .orderBy(desc(intakes.sequenceNumber))
+    .limit(1)
+    .prepare('select_current_intake'),
+);
+
+export async function selectCurrentIntake({
+  database,
+  cipher,
+  userId,
+}: UserContext): Promise<CurrentIntake | null> {
+  const [row] = await getCurrentIntakeQuery(database).execute({ userId });
+  return row?.answers ? { ...row, answers: cipher.decrypt(row.answers) } : null;
+}
+
+export async function selectSubmittedAnswers(
+  { database, cipher, userId }: UserContext,
+  id: string,
+): Promise<IntakeAnswers | null> {
+  const [row] = await database
+    .select({ answers: intakes.answers })
+    .from(intakes)
+    .where(and(eq(intakes.userId, userId), eq(intakes.id, id)));
+  return row === undefined ? null : cipher.decrypt(row.answers);
+}
+
+export async function selectIntakes({
+  database,
+  cipher,
+  userId,
+}: UserContext): Promise<StoredIntake[]> {
+  const rows = await database
+    .select()
+    .from(intakes)
+    .where(eq(intakes.userId, userId))
+    .orderBy(intakes.sequenceNumber);
+  return rows.map(row => ({
+    id: row.id,
+    completedAt: row.completedAt,
+    answers: cipher.decrypt(row.answers),
+    deviceId: row.deviceId,
+    maxStepShown: row.maxStepShown,
+    isPlanStart: row.planAnswers !== null,
+  }));
+}
+
+export async function insertIntake(
+  { database, cipher, userId }: UserContext,
+  { isPlanStart, ...intake }: StoredIntake,
+): Promise<void> {
+  const answers = cipher.encrypt(intake.answers);
+  await database
+    .insert(intakes)
+    .values({
+      ...intake,
+      userId,
+      answers,
+      planAnswers: isPlanStart ? answers : null,
+    });
+}
+
+export async function updatePlanAnswers(
+  { database, cipher, userId }: UserContext,
+  id: string,
+  answers: IntakeAnswers,
+): Promise<void> {
+  await database
+    .update(intakes)
+    .set({ planAnswers: cipher.encrypt(answers) })
+    .where(and(eq(intakes.userId, userId), eq(intakes.id, id)));
+}
