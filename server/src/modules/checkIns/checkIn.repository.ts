@@ -9,7 +9,7 @@ import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
 import { checkIns } from '../../database/schema/checkIns.ts';
-import type { CheckIn } from './checkIn.schemas.ts';
+import type { CheckIn, CheckInList } from './checkIn.schemas.ts';
 
 type CheckInRow = typeof checkIns.$inferSelect;
 
@@ -55,6 +55,39 @@ export async function listCheckIns(
 ): Promise<CheckIn[]> {
   const rows = await selectRows(context, range);
   return rows.map(row => decryptCheckIn(context.cipher, row));
+}
+
+/** Reads one row before `range`, whose `streakStartDate` replaces a scan of the earlier history. */
+export async function selectCheckInList(
+  context: UserContext,
+  range: DateRange,
+): Promise<CheckInList> {
+  const precedingDate = addDaysToDate(range.startDate, -1);
+  const rows = await selectRows(context, {
+    ...range,
+    startDate: precedingDate,
+  });
+  const precedingRow = rows.find(row => row.date === precedingDate);
+  return {
+    ...range,
+    checkIns: rows
+      .filter(row => row !== precedingRow)
+      .map(row => decryptCheckIn(context.cipher, row)),
+    precedingStreakStartDate: precedingRow?.streakStartDate ?? null,
+  };
+}
+
+export async function listAllCheckIns({
+  database,
+  cipher,
+  userId,
+}: UserContext): Promise<CheckIn[]> {
+  const rows = await database
+    .select()
+    .from(checkIns)
+    .where(eq(checkIns.userId, userId))
+    .orderBy(checkIns.date);
+  return rows.map(row => decryptCheckIn(cipher, row));
 }
 
 /** Joins the streaks on both sides of `date`, and returns the start date of the result. */

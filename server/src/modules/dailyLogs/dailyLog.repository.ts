@@ -1,5 +1,5 @@
-import { and, between, eq, sql } from 'drizzle-orm';
-import type { DateRange } from '../../common/dates.ts';
+import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { DateRange, IsoDate } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
@@ -31,6 +31,18 @@ function decryptDailyLog(
   return { date: row.date, ...cipher.decrypt(row.logs) };
 }
 
+async function selectDailyLogs(
+  { database, cipher, userId }: UserContext,
+  condition?: SQL,
+): Promise<DailyLog[]> {
+  const rows = await database
+    .select()
+    .from(dailyLogs)
+    .where(and(eq(dailyLogs.userId, userId), condition))
+    .orderBy(dailyLogs.date);
+  return rows.map(row => decryptDailyLog(cipher, row));
+}
+
 /** Returns the dates in `range` that have a log, oldest first. */
 export async function listDailyLogs(
   { database, cipher, userId }: UserContext,
@@ -38,6 +50,17 @@ export async function listDailyLogs(
 ): Promise<DailyLog[]> {
   const rows = await getRangeQuery(database).execute({ ...range, userId });
   return rows.map(row => decryptDailyLog(cipher, row));
+}
+
+export function listDailyLogsByDate(
+  context: UserContext,
+  dates: IsoDate[],
+): Promise<DailyLog[]> {
+  return selectDailyLogs(context, inArray(dailyLogs.date, dates));
+}
+
+export function listAllDailyLogs(context: UserContext): Promise<DailyLog[]> {
+  return selectDailyLogs(context);
 }
 
 /** Replaces all logs of `date`. Concurrent callers must hold the user lock. */

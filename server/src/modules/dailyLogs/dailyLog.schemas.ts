@@ -18,7 +18,7 @@ export const habitLogSchema = z
   })
   .meta({ id: 'HabitLog' });
 
-export const dailyLogSchema = z
+const dailyLogSchema = z
   .object({
     date: z.iso.date(),
     supplementLogs: z.array(supplementLogSchema),
@@ -26,4 +26,17 @@ export const dailyLogSchema = z
   })
   .meta({ id: 'DailyLog' });
 
+export const dailyLogListSchema = z
+  .object({
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    dailyLogs: z
+      .array(dailyLogSchema)
+      .describe('The dates that have a log, oldest first.'),
+  })
+  .meta({ id: 'DailyLogList' });
+
+export type SupplementLog = z.infer<typeof supplementLogSchema>;
+export type HabitLog = z.infer<typeof habitLogSchema>;
 export type DailyLog = z.infer<typeof dailyLogSchema>;
+export type DailyLogList = z.infer<typeof dailyLogListSchema>;

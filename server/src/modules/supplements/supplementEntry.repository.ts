@@ -1,4 +1,14 @@
-import { and, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  lte,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { DateRange, IsoDate } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
@@ -87,6 +97,20 @@ export function listActiveSupplementEntries(
   context: UserContext,
 ): Promise<SupplementEntry[]> {
   return selectEntries(context, isNull(supplementEntries.endDate));
+}
+
+/** Includes ended entries. */
+export function listSupplementEntriesById(
+  context: UserContext,
+  ids: string[],
+): Promise<SupplementEntry[]> {
+  return selectEntries(context, inArray(supplementEntries.id, ids));
+}
+
+export function listAllSupplementEntries(
+  context: UserContext,
+): Promise<SupplementEntry[]> {
+  return selectEntries(context);
 }
 
 export async function insertSupplementEntry(
