@@ -1,36 +1,51 @@
 import type { DoctorNotice } from '../../common/schemas.ts';
 import { formatList } from '../../common/text.ts';
-import { SYMPTOM_CONCEPTS } from '../../content/triage/concepts.ts';
 import {
+  GENERAL_OPENINGS,
   NOTICE_WORDING,
-  SELF_HARM_WORDING,
 } from '../../content/triage/notices.ts';
-import { triageText, type Urgency } from './triageText.ts';
+import type { SymptomConcept } from '../../content/triage/types.ts';
+import { findConcepts } from './conceptMatcher.ts';
+import type { Urgency } from './triageText.ts';
+
+const MAX_LABEL_COUNT = 3;
 
 /** Builds a notice that names no symptom, for an `urgency` raised by the coach model. */
 export function buildGeneralNotice(
   urgency: Exclude<Urgency, 'none'>,
 ): DoctorNotice {
-  const { title, generalOpening, advice } = NOTICE_WORDING[urgency];
-  return { level: urgency, title, message: `${generalOpening} ${advice}` };
+  const { level, title, advice } = NOTICE_WORDING[urgency];
+  return { level, title, message: `${GENERAL_OPENINGS[urgency]} ${advice}` };
 }
 
-/** Builds the notice for the red flags in `text`, or returns null when it has none. */
-export function buildTextNotice(text: string): DoctorNotice | null {
-  const { urgency, conceptKeys } = triageText(text);
-  if (urgency === 'none') {
+function buildConceptNotice(concepts: SymptomConcept[]): DoctorNotice | null {
+  const [mostUrgentConcept] = concepts;
+  if (mostUrgentConcept === undefined) {
     return null;
   }
-  if (conceptKeys.includes('self_harm')) {
-    return { level: urgency, ...SELF_HARM_WORDING };
-  }
-  const labels = SYMPTOM_CONCEPTS.filter(concept =>
-    conceptKeys.includes(concept.key),
-  ).map(concept => concept.label);
-  const { title, advice } = NOTICE_WORDING[urgency];
+  const { level, title, advice } = NOTICE_WORDING[mostUrgentConcept.tier];
+  const labels = concepts
+    .filter(concept => NOTICE_WORDING[concept.tier].level === level)
+    .slice(0, MAX_LABEL_COUNT)
+    .map(concept => concept.label);
   return {
-    level: urgency,
+    level,
     title,
     message: `You mentioned ${formatList(labels)}. ${advice}`,
+    ...mostUrgentConcept.wording,
   };
+}
+
+/** Builds the notice for the most urgent symptoms in `text`, or returns null when its urgency is `none`. */
+export function buildTextNotice(text: string): DoctorNotice | null {
+  return buildConceptNotice(
+    findConcepts(text).filter(concept => concept.tier !== 'precaution'),
+  );
+}
+
+/** Builds the notice for a pregnancy, medicine or condition that `text` discloses, or returns null. */
+export function buildPrecautionNotice(text: string): DoctorNotice | null {
+  return buildConceptNotice(
+    findConcepts(text).filter(concept => concept.tier === 'precaution'),
+  );
 }

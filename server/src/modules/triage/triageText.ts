@@ -1,5 +1,5 @@
-import { tokenizeText } from '../../common/text.ts';
-import { SYMPTOM_CONCEPTS } from '../../content/triage/concepts.ts';
+import type { Tier } from '../../content/triage/types.ts';
+import { findConcepts } from './conceptMatcher.ts';
 
 export type Urgency = 'none' | 'doctor' | 'emergency';
 
@@ -8,14 +8,22 @@ interface TriageResult {
   conceptKeys: string[];
 }
 
-/** Screens `text` for red-flag symptoms. */
+const URGENCY_BY_TIER: Record<Tier, Urgency> = {
+  emergency: 'emergency',
+  sameDay: 'doctor',
+  doctor: 'doctor',
+  precaution: 'none',
+};
+
+/** Screens `text` for red flags. A precaution, such as pregnancy, has a concept key and no urgency. */
 export function triageText(text: string): TriageResult {
-  const words = ` ${tokenizeText(text).join(' ')} `;
-  const concepts = SYMPTOM_CONCEPTS.filter(concept =>
-    concept.phrases.some(phrase => words.includes(` ${phrase} `)),
-  );
+  const concepts = findConcepts(text);
+  const [mostUrgentConcept] = concepts;
   return {
-    urgency: concepts[0]?.urgency ?? 'none',
+    urgency:
+      mostUrgentConcept === undefined
+        ? 'none'
+        : URGENCY_BY_TIER[mostUrgentConcept.tier],
     conceptKeys: concepts.map(concept => concept.key),
   };
 }
