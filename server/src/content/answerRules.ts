@@ -12,6 +12,7 @@ export type SignalKey =
   | 'marked_pain'
   | 'heartburn'
   | 'nausea'
+  | 'bowel_symptom'
   | 'slow_bowel'
   | 'loose_bowel'
   | 'alternating_bowel'
@@ -31,6 +32,8 @@ export type SignalKey =
 export interface AnswerTerms {
   /** "bloating", "gas" or "bloating and gas". */
   pressure: string;
+  /** The part of `pressure` with a marked score. */
+  markedPressure: string;
   /** "cramps" or "belly pain". */
   pain: string;
   /** "constipation" or "hard stools". */

@@ -16,6 +16,18 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     unsafeWith: 'fiber_unsafe',
     reasons: [
       {
+        weight: 70,
+        requires: ['alternating_bowel'],
+        excludes: ['bowel_symptom'],
+        text: 'Your stools vary from day to day, and soluble fiber can even them out.',
+      },
+      {
+        weight: 70,
+        requires: ['slow_bowel'],
+        excludes: ['bowel_symptom', 'pressure'],
+        text: 'A little more soluble fiber can make your stools easier to pass.',
+      },
+      {
         weight: 90,
         requires: ['slow_bowel', 'inulin_worsened'],
         text: 'Inulin made things worse, so we use a gentler kind of fiber.',
@@ -73,14 +85,20 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
   firmer_stools: {
     reasons: [
       {
+        weight: 70,
+        requires: ['loose_bowel'],
+        excludes: ['bowel_symptom'],
+        text: 'Your stools run loose, and a few simple changes can give them more form.',
+      },
+      {
         weight: 90,
         requires: ['loose_bowel', 'morning'],
-        text: 'Mornings are hard for you, so settling loose stools is an early priority.',
+        text: 'You feel worse in the morning, and firmer stools can make it easier to get out the door.',
       },
       {
         weight: 90,
         requires: ['loose_bowel'],
-        text: 'Loose stools can rule your day, so we work on them from the start.',
+        text: 'Loose stools can take over your day, so steadying them is a priority.',
       },
     ],
   },
@@ -149,7 +167,7 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
         weight: 75,
         requires: ['fast_eating', 'pressure'],
         text: ({ pressure }) =>
-          `You eat quickly, and swallowed air can add to ${pressure}.`,
+          `You eat quickly, and swallowed air can mean more ${pressure}.`,
       },
       {
         weight: 72,
@@ -170,7 +188,7 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
         weight: 42,
         requires: ['pressure'],
         text: ({ pressure }) =>
-          `Slower bites mean less swallowed air to add to your ${pressure}.`,
+          `Slower bites mean you swallow less air, a common source of ${pressure}.`,
       },
       {
         weight: 41,
@@ -364,6 +382,11 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
   cramp_relief: {
     reasons: [
       {
+        weight: 92,
+        requires: ['marked_pain', 'doctor_visit'],
+        text: 'Pain as strong as yours needs a doctor. Until then, we keep to simple comfort.',
+      },
+      {
         weight: 81,
         requires: ['pain', 'doctor_visit'],
         text: ({ pain }) =>
@@ -372,7 +395,7 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       {
         weight: 92,
         requires: ['marked_pain'],
-        text: 'Your pain is strong enough to get in the way, so comfort is a priority.',
+        text: 'With pain as strong as yours, day-to-day comfort is a priority.',
       },
       {
         weight: 81,
@@ -407,19 +430,19 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
         weight: 65,
         requires: ['pressure', 'slow_bowel'],
         text: ({ pressure }) =>
-          `While things get moving, small changes can ease your ${pressure}.`,
+          `While things get moving, small changes can leave you with less ${pressure}.`,
       },
       {
         weight: 88,
         requires: ['marked_pressure'],
-        text: ({ pressure }) =>
-          `You are putting up with a lot of ${pressure}, so we start on it right away.`,
+        text: ({ markedPressure }) =>
+          `You are putting up with a lot of ${markedPressure}, so relief is high on the list.`,
       },
       {
         weight: 80,
         requires: ['pressure'],
         text: ({ pressure }) =>
-          `Small changes around meals can ease your ${pressure}.`,
+          `Small changes around meals can leave you with less ${pressure}.`,
       },
     ],
   },

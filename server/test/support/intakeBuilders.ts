@@ -42,3 +42,9 @@ export function buildClaim(
     planChoice,
   };
 }
+
+/** A row of an `it.each` table: overrides for `buildAnswers`, then the other columns. */
+export type AnswerCase<Columns extends unknown[] = []> = [
+  Partial<IntakeAnswers>,
+  ...Columns,
+];

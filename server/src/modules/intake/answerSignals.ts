@@ -29,7 +29,9 @@ import { requiresDoctorVisit } from './redFlags.ts';
 const MODERATE_SCORE = 5;
 const MARKED_SCORE = 7;
 const MAX_LOW_ENERGY_SCORE = 3;
-const MAX_NAMED_FOODS = 3;
+const MAX_NAMED_FOODS = 4;
+
+const disjunctionFormat = new Intl.ListFormat('en-US', { type: 'disjunction' });
 
 const STOOL_PATTERN_LABELS: Record<StoolPattern, string[]> = {
   hard: ['Hard stools'],
@@ -66,6 +68,12 @@ function listPressureSymptoms(answers: IntakeAnswers): ('bloating' | 'gas')[] {
   );
 }
 
+function listMarkedPressureSymptoms(answers: IntakeAnswers): string[] {
+  return listPressureSymptoms(answers).filter(
+    symptom => answers[symptom] >= MARKED_SCORE,
+  );
+}
+
 function listPressureSignals(answers: IntakeAnswers): Signal[] {
   const symptoms = listPressureSymptoms(answers);
   const labels = symptoms.map(symptom =>
@@ -78,7 +86,7 @@ function listPressureSignals(answers: IntakeAnswers): Signal[] {
     { key: 'pressure', isPresent: symptoms.length > 0, labels },
     {
       key: 'marked_pressure',
-      isPresent: Math.max(answers.bloating, answers.gas) >= MARKED_SCORE,
+      isPresent: listMarkedPressureSymptoms(answers).length > 0,
       labels,
     },
   ];
@@ -105,17 +113,19 @@ function listDiscomfortSignals(answers: IntakeAnswers): Signal[] {
   ];
 }
 
-/** At most one signal is present: answers that point both ways count as alternating. */
+/** Slow, loose and alternating are mutually exclusive: conflicting answers count as alternating. */
 function listBowelSignals(answers: IntakeAnswers): Signal[] {
   const { symptoms, stoolPattern } = answers;
   const isSlow = symptoms.includes('constipation') || stoolPattern === 'hard';
   const isLoose = symptoms.includes('loose_stools') || stoolPattern === 'loose';
   const isAlternating = stoolPattern === 'mixed' || (isSlow && isLoose);
-  const labels = [
-    ...listSymptomLabels(answers, ['constipation', 'loose_stools']),
-    ...STOOL_PATTERN_LABELS[stoolPattern],
-  ];
+  const symptomLabels = listSymptomLabels(answers, [
+    'constipation',
+    'loose_stools',
+  ]);
+  const labels = [...symptomLabels, ...STOOL_PATTERN_LABELS[stoolPattern]];
   return [
+    { key: 'bowel_symptom', isPresent: symptomLabels.length > 0 },
     { key: 'slow_bowel', isPresent: isSlow && !isAlternating, labels },
     { key: 'loose_bowel', isPresent: isLoose && !isAlternating, labels },
     { key: 'alternating_bowel', isPresent: isAlternating, labels },
@@ -156,16 +166,14 @@ function listFoodPhrases(answers: IntakeAnswers): string[] {
 
 function listDietSignals(answers: IntakeAnswers): Signal[] {
   const foods = listTestableFoods(answers);
-  const labels = listFoodPhrases(answers).map(
-    phrase => `You suspect ${phrase}`,
-  );
+  const labels = listFoodPhrases(answers).map(capitalizeText);
   return [
     { key: 'testable_foods', isPresent: labels.length > 0, labels },
     { key: 'testable_wheat', isPresent: foods.includes('wheat') },
     {
       key: 'testable_dairy',
       isPresent: foods.includes('dairy'),
-      labels: ['You suspect dairy'],
+      labels: ['Dairy'],
     },
     {
       key: 'inulin_worsened',
@@ -189,19 +197,27 @@ function listSafetySignals(answers: IntakeAnswers): Signal[] {
   ];
 }
 
+/** Joins alternatives such as "onion or garlic" and "wheat" into one flat list. */
+function formatFoods(phrases: string[]): string {
+  const foods = phrases.flatMap(phrase => phrase.split(' or '));
+  if (foods.length > MAX_NAMED_FOODS) {
+    return 'several foods';
+  }
+  return foods.length > phrases.length
+    ? disjunctionFormat.format(foods)
+    : formatList(foods);
+}
+
 function buildTerms(answers: IntakeAnswers): AnswerTerms {
   const { symptoms } = answers;
-  const foodPhrases = listFoodPhrases(answers);
   return {
     pressure: formatList(listPressureSymptoms(answers)),
+    markedPressure: formatList(listMarkedPressureSymptoms(answers)),
     pain: symptoms.includes('cramps') ? 'cramps' : 'belly pain',
     slowBowel: symptoms.includes('constipation')
       ? 'constipation'
       : 'hard stools',
-    foods:
-      foodPhrases.length > MAX_NAMED_FOODS
-        ? 'several foods'
-        : formatList(foodPhrases),
+    foods: formatFoods(listFoodPhrases(answers)),
   };
 }
 
@@ -231,6 +247,20 @@ export function listMatchingRules<Rule extends AnswerRule>(
       requires.every(key => labelsBySignal.has(key)) &&
       !excludes.some(key => labelsBySignal.has(key)),
   );
+}
+
+/** Returns the first match in `rules`, which must cover every valid intake. */
+export function getFirstMatchingRule<Rule extends AnswerRule>(
+  rules: Rule[],
+  signals: AnswerSignals,
+): Rule {
+  const [rule] = listMatchingRules(rules, signals);
+  if (rule === undefined) {
+    throw new Error(
+      `Expected a match among ${rules.length} rules, received none`,
+    );
+  }
+  return rule;
 }
 
 export function renderRuleText(

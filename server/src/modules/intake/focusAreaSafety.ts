@@ -13,11 +13,10 @@ export function isRestrictionUnsafe(answers: IntakeAnswers): boolean {
   );
 }
 
-/** Bulking fiber is a risk with unexplained bleeding, or where the gut may be narrowed or slowed. */
+/** Bulking fiber is a risk with an unexamined symptom, or where the gut may be narrowed or slowed. */
 export function isFiberIncreaseUnsafe(answers: IntakeAnswers): boolean {
   return (
-    answers.warningSigns.includes('blood_in_stool') ||
-    answers.warningSigns.includes('difficulty_swallowing') ||
+    requiresDoctorVisit(answers) ||
     answers.conditions.includes('ibd') ||
     answers.prescriptionMedications.includes('opioid')
   );

@@ -1,8 +1,43 @@
 import type { RouteModule } from '../../dependencies.ts';
-import { intakeClaimSchema, savedIntakeSchema } from './intake.schemas.ts';
+import {
+  intakeClaimSchema,
+  intakeResultRequestSchema,
+  savedIntakeSchema,
+} from './intake.schemas.ts';
 import { claimIntake, getSavedIntake } from './intake.service.ts';
+import { intakeResultSchema } from './intakeResult.schemas.ts';
+import { buildIntakeResult } from './intakeResult.ts';
+import { questionnaireSchema } from './questionnaire.schemas.ts';
+import { buildQuestionnaire } from './questionnaire.ts';
 
 export const intakeRoutes: RouteModule = app => {
+  const questionnaire = buildQuestionnaire();
+
+  app.get(
+    '/questionnaire',
+    {
+      config: { access: 'public', rateLimit: {} },
+      schema: {
+        summary: 'Get the intake questions',
+        response: { 200: questionnaireSchema },
+      },
+    },
+    () => questionnaire,
+  );
+
+  app.post(
+    '/intakes/result',
+    {
+      config: { access: 'public', rateLimit: {} },
+      schema: {
+        summary: 'Compute the result of an intake without storing it',
+        body: intakeResultRequestSchema,
+        response: { 200: intakeResultSchema },
+      },
+    },
+    request => buildIntakeResult(request.body.answers),
+  );
+
   app.post(
     '/intakes/claim',
     {

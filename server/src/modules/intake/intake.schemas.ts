@@ -21,10 +21,11 @@ import {
   WARNING_SIGNS,
   type IntakeAnswers,
 } from '../../content/intakeAnswers.ts';
+import { QUESTIONS } from '../../content/questions.ts';
+import { intakeResultSchema } from './intakeResult.schemas.ts';
 
 const MAX_SELECTION_LENGTH = 40;
 const MAX_DEVICE_ID_LENGTH = 100;
-const QUESTION_COUNT = 22;
 const SELECTION_MESSAGE = 'Choose from the listed options.';
 const REMEDY_OUTCOME_QUESTION_KEYS = [
   'helpfulRemedies',
@@ -129,6 +130,10 @@ export const intakeAnswersSchema = z
   .superRefine(validateRemedyOutcomes)
   .meta({ id: 'IntakeAnswers' });
 
+export const intakeResultRequestSchema = z
+  .object({ answers: intakeAnswersSchema })
+  .meta({ id: 'IntakeResultRequest' });
+
 export const intakeClaimSchema = z
   .object({
     id: z
@@ -138,7 +143,7 @@ export const intakeClaimSchema = z
       ),
     answers: intakeAnswersSchema,
     deviceId: createTextSchema(MAX_DEVICE_ID_LENGTH).optional(),
-    maxStepShown: z.int().min(1).max(QUESTION_COUNT).optional(),
+    maxStepShown: z.int().min(1).max(QUESTIONS.length).optional(),
     consentAt: timestampSchema
       .optional()
       .describe(
@@ -156,6 +161,7 @@ export const savedIntakeSchema = z
     id: z.uuid(),
     completedAt: z.iso.datetime(),
     answers: intakeAnswersSchema,
+    result: intakeResultSchema,
   })
   .meta({ id: 'SavedIntake' });
 

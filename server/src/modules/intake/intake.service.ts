@@ -16,6 +16,7 @@ import {
   type StoredIntake,
 } from './intake.repository.ts';
 import type { IntakeClaim, SavedIntake } from './intake.schemas.ts';
+import { buildIntakeResult } from './intakeResult.ts';
 import { listRedFlags } from './redFlags.ts';
 
 /**
@@ -45,7 +46,12 @@ export async function getSavedIntake(
   context: UserContext,
 ): Promise<SavedIntake> {
   const { id, completedAt, answers } = await getCurrentIntake(context);
-  return { id, completedAt: completedAt.toISOString(), answers };
+  return {
+    id,
+    completedAt: completedAt.toISOString(),
+    answers,
+    result: buildIntakeResult(answers),
+  };
 }
 
 /** Lists every intake with its answers as submitted, oldest first. */

@@ -61,7 +61,7 @@ export function requiresDoctorVisit(answers: RedFlagAnswers): boolean {
 }
 
 /** Each phrase completes "You told us about …". */
-function listSymptomPhrases(answers: RedFlagAnswers): string[] {
+function listWarningPhrases(answers: RedFlagAnswers): string[] {
   const phrases = answers.warningSigns.map(sign => WARNING_SIGN_PHRASES[sign]);
   if (answers.pain >= SEVERE_PAIN_SCORE) {
     phrases.push(`belly pain at ${answers.pain} out of 10`);
@@ -99,7 +99,11 @@ function describePrecautions(answers: RedFlagAnswers): string {
   if (answers.pregnancy !== 'no') {
     clauses.unshift(`are ${answers.pregnancy}`);
   }
-  return formatList(clauses.map(clause => `you ${clause}`));
+  const statements = clauses.map(clause => `you ${clause}`);
+  // The comma separates the statements from the lists inside them.
+  return statements.length === 2
+    ? statements.join(', and ')
+    : formatList(statements);
 }
 
 /** Names the answers that `notice`, which has the highest level, does not name yet. */
@@ -109,7 +113,7 @@ function appendRemainingAnswers(
 ): DoctorNotice {
   const sentences = [notice.message];
   const symptoms = formatList(
-    listSymptomPhrases(answers).filter(
+    listWarningPhrases(answers).filter(
       phrase => !notice.message.includes(phrase),
     ),
   );
@@ -124,7 +128,7 @@ function appendRemainingAnswers(
 }
 
 function buildSymptomNotice(answers: RedFlagAnswers): DoctorNotice | null {
-  const symptoms = formatList(listSymptomPhrases(answers));
+  const symptoms = formatList(listWarningPhrases(answers));
   if (symptoms === '') {
     return null;
   }
