@@ -321,6 +321,11 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
         text: 'A short walk helps gas pass through before it builds up.',
       },
       {
+        weight: 36,
+        requires: ['alternating_bowel'],
+        text: 'Walking helps on your slow days without overdoing it on the loose ones.',
+      },
+      {
         weight: 34,
         requires: ['pain'],
         text: 'Regular, easy walks can make an achy belly less sensitive over time.',

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  STOOL_PATTERNS,
   SYMPTOMS,
   type IntakeAnswers,
 } from '../../src/content/intakeAnswers.ts';
@@ -51,12 +52,17 @@ describe('ranking', () => {
     expect(listFocusAreaKeys(overrides)).toEqual(expectedKeys);
   });
 
-  it.each(SYMPTOMS)(
-    'finds three areas for %s alone when every unsafe area is excluded',
-    symptom => {
+  it.each(
+    SYMPTOMS.flatMap(symptom =>
+      STOOL_PATTERNS.map(stoolPattern => ({ symptom, stoolPattern })),
+    ),
+  )(
+    'finds three safe areas for $symptom alone with $stoolPattern stools',
+    ({ symptom, stoolPattern }) => {
       expect(
         listFocusAreaKeys({
           symptoms: [symptom],
+          stoolPattern,
           bloating: 0,
           gas: 0,
           pain: 0,
