@@ -14,7 +14,7 @@ import {
 const FOCUS_AREA_COUNT = 3;
 const MAX_ANSWER_LABELS = 3;
 
-export interface RankedFocusArea {
+interface RankedFocusArea {
   key: FocusAreaKey;
   reason: string;
   answerLabels: string[];

@@ -80,14 +80,12 @@ export async function insertIntake(
   { isPlanStart, ...intake }: StoredIntake,
 ): Promise<void> {
   const answers = cipher.encrypt(intake.answers);
-  await database
-    .insert(intakes)
-    .values({
-      ...intake,
-      userId,
-      answers,
-      planAnswers: isPlanStart ? answers : null,
-    });
+  await database.insert(intakes).values({
+    ...intake,
+    userId,
+    answers,
+    planAnswers: isPlanStart ? answers : null,
+  });
 }
 
 export async function updatePlanAnswers(
