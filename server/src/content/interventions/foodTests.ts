@@ -127,12 +127,12 @@ const FOOD_TESTS: FoodTest[] = [
             'Onion and garlic are rich in fructans, which ferment fast. Two weeks off shows whether they matter for you.',
         },
         {
-          traits: ['worsening:inulin'],
+          traits: ['worsened:inulin'],
           benefit:
             'Onion and garlic are rich in the same kind of fiber as inulin, so they are worth a two-week test.',
         },
       ],
-      supportingTraits: ['worsening:inulin', ...BLOATING],
+      supportingTraits: ['worsened:inulin', ...BLOATING],
       amount: 'No onion or garlic for 2 weeks',
       instructions:
         'Cook with chives, scallion tops or garlic-infused oil. Check sauces and stock for onion and garlic powder.',
@@ -339,7 +339,7 @@ const FOOD_TESTS: FoodTest[] = [
       focusAreaKeys: ['food_triggers'],
       indications: [
         {
-          traits: ['helpful:low_fodmap'],
+          traits: ['helped:low_fodmap'],
           benefit:
             'Most people react to only a few of those foods, so testing them one at a time can win the rest back.',
         },

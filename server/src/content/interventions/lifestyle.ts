@@ -264,6 +264,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     stopAdvice: 'Stop if your hips or knees hurt.',
     skipIf: 'you are unsteady on your feet or have had hip surgery.',
     trialDays: 14,
+    isOccasional: true,
     evidenceGrade: 'very_low',
     sourceKey: 'footstool_study',
   },
@@ -400,6 +401,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     stopAdvice:
       'Get urgent care for pain that is sudden, severe or comes with a fever.',
     trialDays: 21,
+    isOccasional: true,
     evidenceGrade: 'consensus',
     sourceKey: 'self_care',
   },

@@ -321,9 +321,9 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
     ],
     supportingTraits: [
-      'worsening:psyllium',
-      'ineffective:psyllium',
-      'worsening:inulin',
+      'worsened:psyllium',
+      'no_effect:psyllium',
+      'worsened:inulin',
     ],
     contraindications: [
       {
@@ -370,7 +370,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
         traits: ['condition:diabetes', 'medication:diabetes'],
         risk: 'Dried fruit is high in sugar.',
       },
-      { traits: ['helpful:low_fodmap'], risk: 'Prunes are high in FODMAPs.' },
+      { traits: ['helped:low_fodmap'], risk: 'Prunes are high in FODMAPs.' },
     ],
     incompatibleKeys: ['gentle_low_fodmap'],
     amount: '3 prunes, morning and evening',
@@ -551,6 +551,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     stopAdvice:
       'Stop and get help if dairy brings hives, swelling or wheezing.',
     trialDays: 14,
+    isOccasional: true,
     evidenceGrade: 'consensus',
     sourceKey: 'self_care',
   },
@@ -588,7 +589,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
         risk: 'Some fermented foods are rich in vitamin K, which can work against it.',
       },
       {
-        traits: ['worsening:probiotics', 'ineffective:probiotics'],
+        traits: ['worsened:probiotics', 'no_effect:probiotics'],
         risk: 'Fermented foods carry similar live cultures.',
       },
       SODIUM_RISK,
@@ -626,11 +627,16 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
           'Living with symptoms tends to narrow what you eat, so this adds variety back in small steps.',
       },
     ],
-    contraindications: [],
+    contraindications: [
+      {
+        traits: ['condition:kidney_disease', 'condition:ibd'],
+        risk: 'New plant foods are best chosen with your dietitian.',
+      },
+    ],
     incompatibleKeys: FOOD_TEST_KEYS,
     amount: '1 plant food that you did not eat yesterday',
     instructions:
-      'Vegetables, fruit, grains and herbs all count. Try two or three new ones a week in small servings, leaving out any that you must avoid.',
+      'Vegetables, fruit, grains and herbs all count. Try two or three new ones a week in small servings, leaving out any that you must avoid. If you take a blood thinner, keep leafy greens steady and ask before adding grapefruit or cranberries.',
     expectation: 'A new food can bring a day or two of extra gas.',
     stopAdvice: 'Slow down if symptoms climb for more than a few days.',
     trialDays: 56,

@@ -109,7 +109,7 @@ const MAGNESIUM = {
         'Magnesium draws water into the bowel, so it softens stools without adding bulk.',
     },
   ],
-  supportingTraits: ['worsening:psyllium', 'ineffective:psyllium'],
+  supportingTraits: ['worsened:psyllium', 'no_effect:psyllium'],
   contraindications: MAGNESIUM_RISKS,
   slot: 'evening',
   instructions:
@@ -150,7 +150,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
           'Psyllium soaks up extra water, which gives stools more shape.',
       },
     ],
-    supportingTraits: ['worsening:inulin', 'condition:ibs'],
+    supportingTraits: ['worsened:inulin', 'condition:ibs'],
     contraindications: PSYLLIUM_RISKS,
     incompatibleKeys: ['partially_hydrolyzed_guar_gum', 'linseed'],
     amount: '1 teaspoon in a full glass of water',
@@ -184,10 +184,10 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
       },
     ],
     supportingTraits: [
-      'worsening:inulin',
-      'worsening:psyllium',
-      'ineffective:psyllium',
-      'ineffective:probiotics',
+      'worsened:inulin',
+      'worsened:psyllium',
+      'no_effect:psyllium',
+      'no_effect:probiotics',
     ],
     contraindications: [
       ...OBSTRUCTION_RISKS,
@@ -349,7 +349,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     contraindications: [
       ...DAIRY_RISKS,
       {
-        traits: ['ineffective:dairy_free', 'worsening:dairy_free'],
+        traits: ['no_effect:dairy_free', 'worsened:dairy_free'],
         risk: 'That makes lactose an unlikely trigger.',
       },
     ],
@@ -362,6 +362,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     stopAdvice: 'Stop if two weeks bring no change.',
     skipIf: 'you have galactosemia.',
     trialDays: 14,
+    isOccasional: true,
     evidenceGrade: 'moderate',
     sourceKey: 'efsa',
   },
@@ -397,6 +398,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
       'Stop if you get a rash or itching, or if five meals bring no change.',
     skipIf: 'you have galactosemia or a mold allergy.',
     trialDays: 21,
+    isOccasional: true,
     evidenceGrade: 'low',
     sourceKey: 'enzyme_trial',
   },

@@ -5,6 +5,7 @@ import type {
   LifestyleFactor,
   Medication,
   Remedy,
+  RemedyOutcome,
   StoolPattern,
   SuspectedFood,
   Symptom,
@@ -15,6 +16,7 @@ import type {
 /** A fact about a user, from the intake or recent check-ins. Every user has `general`. */
 export type Trait =
   | 'general'
+  | 'doctor_visit'
   | `symptom:${Symptom}`
   | `score:${'bloating' | 'gas' | 'pain' | 'energy' | 'stress'}`
   | `stool:${StoolPattern}`
@@ -26,7 +28,7 @@ export type Trait =
   | `medication:${Medication}`
   | `diet:${DietaryRestriction}`
   | `lifestyle:${LifestyleFactor}`
-  | `${'helpful' | 'worsening' | 'ineffective' | 'incomplete'}:${Remedy}`
+  | `${RemedyOutcome}:${Remedy}`
   | `tag:${ContextTagKey}`
   | `trend:${'improved' | 'not_improved'}`;
 
@@ -132,6 +134,7 @@ export const RESTRICTION_RISKS: Contraindication[] = [
       'warning:blood_in_stool',
       'warning:night_pain',
       'warning:difficulty_swallowing',
+      'doctor_visit',
     ],
     risk: 'A doctor should look into that before you cut back on any food.',
   },

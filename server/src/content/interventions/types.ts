@@ -15,7 +15,15 @@ export const INTERVENTION_KINDS = [
 export type InterventionKind = (typeof INTERVENTION_KINDS)[number];
 
 /** `stool` is the share of days without a regular stool. */
-export type TargetMetric = 'bloating' | 'gas' | 'pain' | 'energy' | 'stool';
+export const TARGET_METRICS = [
+  'bloating',
+  'gas',
+  'pain',
+  'energy',
+  'stool',
+] as const;
+
+export type TargetMetric = (typeof TARGET_METRICS)[number];
 
 /** Applies to a user who has any of `traits`. `benefit` follows the cited traits in the reason. */
 export interface Indication {
@@ -53,6 +61,8 @@ export interface Intervention {
   skipIf?: string;
   /** The days after which a review may judge it ineffective. */
   trialDays: number;
+  /** Whether it applies on some days only, so that few logs do not mean low adherence. */
+  isOccasional?: boolean;
   /** Whether it ends by itself after `trialDays`. */
   isTimeLimited?: boolean;
   /** Marks a restriction, and names the intervention that must follow it. */

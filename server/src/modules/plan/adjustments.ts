@@ -1,0 +1,264 @@
+import { getIntervention } from '../../content/interventions/index.ts';
+import { listRedFlags } from '../intake/redFlags.ts';
+import type { Assessment } from './assessment.ts';
+import { TRAIT_WEIGHTS } from './intakeTraits.ts';
+import {
+  addReportedItem,
+  endItem,
+  listCurrentItems,
+  recordChange,
+  updateItem,
+  type PlanDraft,
+} from './planDraft.ts';
+import {
+  compareItem,
+  countActiveDays,
+  createCandidateItem,
+  MAX_ITEM_COUNT,
+  MIN_ITEM_COUNT,
+} from './planItems.ts';
+import {
+  findSubstitute,
+  rankCandidates,
+  rankSpecificCandidates,
+  type Candidate,
+} from './selection.ts';
+import { startWithdrawal } from './trials.ts';
+
+const MIN_ESTABLISHED_DAYS = 28;
+const FIRST_EXPANSION_WEEK = 2;
+
+/** Makes one change to the plan, or returns null when it does not apply. `assessments` cover current items only. */
+export type Adjustment = (
+  draft: PlanDraft,
+  assessments: Assessment[],
+) => PlanDraft | null;
+
+/** Returns the lowest-ranked established habit that has no clear benefit and is not specific to the phase. */
+function findRetirableHabit(
+  draft: PlanDraft,
+  assessments: Assessment[],
+): Assessment | undefined {
+  const habits = assessments.filter(({ item, verdict }) => {
+    const { isTimeLimited, phases } = getIntervention(item.interventionKey);
+    return (
+      item.kind !== 'supplement' &&
+      verdict !== 'clearly_helpful' &&
+      !isTimeLimited &&
+      phases.length > 1 &&
+      countActiveDays(item, draft) >= MIN_ESTABLISHED_DAYS
+    );
+  });
+  return (
+    habits.findLast(({ verdict }) => verdict !== 'improved') ?? habits.at(-1)
+  );
+}
+
+function retireHabit(
+  draft: PlanDraft,
+  { item }: Assessment,
+  explanation: string,
+): PlanDraft {
+  return recordChange(
+    endItem(draft, item, { result: 'retired', explanation }),
+    item,
+    'completed',
+    explanation,
+  );
+}
+
+/** Adds `candidate`, and retires a habit first when the plan is full. */
+function addPriorityItem(
+  draft: PlanDraft,
+  assessments: Assessment[],
+  candidate: Candidate | undefined,
+): PlanDraft | null {
+  if (candidate === undefined) {
+    return null;
+  }
+  const item = createCandidateItem(draft, candidate);
+  if (listCurrentItems(draft.state).length < MAX_ITEM_COUNT) {
+    return addReportedItem(draft, item);
+  }
+  const habit = findRetirableHabit(draft, assessments);
+  const explanation =
+    'It leaves your daily list to make room for the next step. Carry on with it if it suits you.';
+  return habit === undefined
+    ? null
+    : addReportedItem(retireHabit(draft, habit, explanation), item);
+}
+
+/** Adds an item for a context tag that clearly goes with worse days and that no item cites yet. */
+export const addFindingItem: Adjustment = (draft, assessments) =>
+  addPriorityItem(
+    draft,
+    assessments,
+    rankSpecificCandidates(draft).find(
+      ({ mainTrait }) => mainTrait.weight === TRAIT_WEIGHTS.finding,
+    ),
+  );
+
+/** Adds an item that exists for this phase only: a food test in Rebalance, a wider diet in Maintenance. */
+export const addPhaseItem: Adjustment = (draft, assessments) =>
+  addPriorityItem(
+    draft,
+    assessments,
+    rankCandidates(draft).find(
+      ({ intervention: { key, kind, phases } }) =>
+        phases.length === 1 &&
+        kind === 'nutrition' &&
+        !(key in draft.state.outcomes),
+    ),
+  );
+
+export const addBestItem: Adjustment = (draft, assessments) =>
+  addPriorityItem(draft, assessments, rankSpecificCandidates(draft)[0]);
+
+/** Adds an item when the user follows the plan and symptoms have not improved. */
+export const expandPlan: Adjustment = (draft, assessments) => {
+  const canExpand =
+    draft.traits.has('trend:not_improved') &&
+    draft.state.reviewedWeekCount >= FIRST_EXPANSION_WEEK &&
+    assessments.length < MAX_ITEM_COUNT &&
+    !assessments.some(
+      ({ verdict }) => verdict === 'inconsistent' || verdict === 'unused',
+    );
+  return canExpand ? addBestItem(draft, assessments) : null;
+};
+
+/** An unused item is left alone while symptoms improve, since the user may follow it without logging. */
+export function listUnhelpfulItems(
+  { traits }: PlanDraft,
+  assessments: Assessment[],
+): Assessment[] {
+  return assessments.filter(
+    ({ verdict }) =>
+      verdict === 'ineffective' ||
+      (verdict === 'unused' && !traits.has('trend:improved')),
+  );
+}
+
+function endUnhelpfulItem(
+  draft: PlanDraft,
+  { item, verdict, observation }: Assessment,
+): PlanDraft {
+  return verdict === 'ineffective'
+    ? endItem(draft, item, {
+        result: 'ineffective',
+        explanation: `You gave it ${countActiveDays(item, draft)} days, and your check-ins did not improve.`,
+      })
+    : endItem(draft, item, { result: 'retired', explanation: observation });
+}
+
+function explainUnhelpfulItem({ verdict, observation }: Assessment): string {
+  return verdict === 'ineffective'
+    ? `${observation} It has had a fair try without a clear gain.`
+    : `${observation} Something else may fit your days better.`;
+}
+
+export function stopUnhelpfulItem(
+  draft: PlanDraft,
+  assessment: Assessment,
+): PlanDraft {
+  return recordChange(
+    endUnhelpfulItem(draft, assessment),
+    assessment.item,
+    'stopped',
+    explainUnhelpfulItem(assessment),
+  );
+}
+
+export const swapUnhelpfulItem: Adjustment = (draft, assessments) => {
+  const [assessment] = listUnhelpfulItems(draft, assessments);
+  if (assessment === undefined) {
+    return null;
+  }
+  const ended = endUnhelpfulItem(draft, assessment);
+  const candidate = findSubstitute(
+    rankSpecificCandidates(ended),
+    assessment.item,
+  );
+  if (candidate === undefined) {
+    return assessments.length > MIN_ITEM_COUNT
+      ? stopUnhelpfulItem(draft, assessment)
+      : null;
+  }
+  const swapped = recordChange(
+    ended,
+    assessment.item,
+    'swapped',
+    explainUnhelpfulItem(assessment),
+  );
+  return addReportedItem(swapped, createCandidateItem(ended, candidate));
+};
+
+/** Under a red flag, the amount of a supplement is left to the user's clinician. */
+export const increaseAmount: Adjustment = (draft, assessments) => {
+  const hasRedFlag = listRedFlags(draft.state.answers).length > 0;
+  for (const { item, verdict, observation } of assessments) {
+    const { increasedAmount } = getIntervention(item.interventionKey);
+    const canIncrease =
+      !item.isAmountIncreased && !(hasRedFlag && item.kind === 'supplement');
+    if (verdict === 'stalled' && canIncrease && increasedAmount !== undefined) {
+      const explanation = `${observation} There is room to improve, so the next step is ${increasedAmount.toLowerCase()}.`;
+      return recordChange(
+        updateItem(draft, item, { isAmountIncreased: true }),
+        item,
+        'stepped_up',
+        explanation,
+      );
+    }
+  }
+  return null;
+};
+
+/** In Maintenance, tests going without a supplement whose symptom has improved. */
+export const withdrawSupplement: Adjustment = (draft, assessments) => {
+  const { phase, outcomes } = draft.state;
+  const assessment = assessments.find(
+    ({ item, verdict }) =>
+      item.kind === 'supplement' &&
+      verdict === 'improved' &&
+      outcomes[item.interventionKey]?.result !== 'required' &&
+      countActiveDays(item, draft) >= MIN_ESTABLISHED_DAYS,
+  );
+  const comparison = assessment && compareItem(assessment.item, draft);
+  return phase === 'maintenance' && comparison
+    ? startWithdrawal(draft, assessment.item, comparison.clause)
+    : null;
+};
+
+/** In Maintenance, shortens the daily list while symptoms stay improved. */
+export const simplifyPlan: Adjustment = (draft, assessments) => {
+  const habit = findRetirableHabit(draft, assessments);
+  const canSimplify =
+    draft.state.phase === 'maintenance' &&
+    draft.traits.has('trend:improved') &&
+    assessments.length === MAX_ITEM_COUNT;
+  return canSimplify && habit
+    ? retireHabit(
+        draft,
+        habit,
+        'You are doing better, so your daily list can be shorter. Carry on with this if it suits you.',
+      )
+    : null;
+};
+
+/** Applies the first of `adjustments` that makes a change. */
+export function applyFirstAdjustment(
+  draft: PlanDraft,
+  assessments: Assessment[],
+  adjustments: Adjustment[],
+): PlanDraft {
+  const currentIds = listCurrentItems(draft.state).map(({ id }) => id);
+  const currentAssessments = assessments.filter(({ item }) =>
+    currentIds.includes(item.id),
+  );
+  for (const applyAdjustment of adjustments) {
+    const adjusted = applyAdjustment(draft, currentAssessments);
+    if (adjusted !== null) {
+      return adjusted;
+    }
+  }
+  return draft;
+}

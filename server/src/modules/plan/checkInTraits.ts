@@ -1,0 +1,167 @@
+import { CONTEXT_TAGS, type ContextTagKey } from '../../content/contextTags.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { TARGET_METRICS } from '../../content/interventions/types.ts';
+import { METRICS } from '../checkIns/weeklyMeans.ts';
+import type { Finding } from '../insights/findings.ts';
+import {
+  createScoreEntries,
+  createTraitEntry,
+  deriveIntakeTraits,
+  TRAIT_WEIGHTS,
+  type TraitEntry,
+  type UserTraits,
+} from './intakeTraits.ts';
+import {
+  compareWithIntake,
+  countStoolDays,
+  formatDayShare,
+  getSeverity,
+  isMild,
+  measureCheckIns,
+  MIN_CHECK_IN_COUNT,
+  TRAITS_BY_METRIC,
+  type CheckInScores,
+} from './measurements.ts';
+import type { ObservationWindow } from './observations.ts';
+
+const MIN_STOOL_DAY_SHARE = 0.5;
+const MIN_TAGGED_DAY_SHARE = 0.4;
+/** Tags that justify an item by frequency alone. The others need a finding. */
+const ADVERSE_TAG_KEYS: ContextTagKey[] = [
+  'stress',
+  'poor_sleep',
+  'alcohol',
+  'late_meal',
+];
+
+function isFrequent(
+  dayCount: number,
+  totalCount: number,
+  minShare: number,
+): boolean {
+  return dayCount >= Math.max(MIN_CHECK_IN_COUNT, totalCount * minShare);
+}
+
+/** Lists the intake's complaints that `checkIns` show to be mild now. */
+function listResolvedEntries(
+  intakeTraits: UserTraits,
+  checkIns: CheckInScores[],
+): TraitEntry[] {
+  const resolvedTraits = TARGET_METRICS.flatMap(
+    metric => measureCheckIns(checkIns, metric) ?? [],
+  )
+    .filter(isMild)
+    .flatMap(({ metric }) => TRAITS_BY_METRIC[metric]);
+  return [...intakeTraits]
+    .filter(([trait]) => resolvedTraits.includes(trait))
+    .map(([trait, { clause }]) =>
+      createTraitEntry(trait, clause, TRAIT_WEIGHTS.resolved),
+    );
+}
+
+function listScoreEntries(
+  checkIns: CheckInScores[],
+  window: ObservationWindow,
+): TraitEntry[] {
+  return METRICS.flatMap(metric => {
+    const measurement = measureCheckIns(checkIns, metric);
+    return measurement === null
+      ? []
+      : createScoreEntries(
+          metric,
+          getSeverity(measurement),
+          `your ${metric} averaged ${measurement.value} ${window.phrase}`,
+        );
+  });
+}
+
+function listStoolEntries(checkIns: CheckInScores[]): TraitEntry[] {
+  const { hardCount, looseCount, totalCount } = countStoolDays(checkIns);
+  const patterns = [
+    {
+      trait: 'stool:hard',
+      phrase: 'a hard stool or none',
+      dayCount: hardCount,
+    },
+    { trait: 'stool:loose', phrase: 'loose stools', dayCount: looseCount },
+  ] as const;
+  return patterns
+    .filter(({ dayCount }) =>
+      isFrequent(dayCount, totalCount, MIN_STOOL_DAY_SHARE),
+    )
+    .map(({ trait, phrase, dayCount }) =>
+      createTraitEntry(
+        trait,
+        `you logged ${phrase} on ${formatDayShare(dayCount, totalCount)}`,
+        TRAIT_WEIGHTS.complaint,
+      ),
+    );
+}
+
+function listTagEntries(checkIns: CheckInScores[]): TraitEntry[] {
+  return ADVERSE_TAG_KEYS.flatMap(key => {
+    const dayCount = checkIns.filter(({ tags }) => tags.includes(key)).length;
+    const clause = `you noted ${CONTEXT_TAGS[key].phrase} on ${formatDayShare(dayCount, checkIns.length)}`;
+    return isFrequent(dayCount, checkIns.length, MIN_TAGGED_DAY_SHARE)
+      ? [createTraitEntry(`tag:${key}`, clause, TRAIT_WEIGHTS.complaint)]
+      : [];
+  });
+}
+
+function listFindingEntries(findings: Finding[]): TraitEntry[] {
+  return findings
+    .filter(({ direction }) => direction === 'increase')
+    .flatMap(({ factor }) => factor.tagKey ?? [])
+    .map(key =>
+      createTraitEntry(
+        `tag:${key}`,
+        `your check-ins link ${CONTEXT_TAGS[key].phrase} with your rougher days`,
+        TRAIT_WEIGHTS.finding,
+      ),
+    );
+}
+
+/** Returns no entry when the main complaints moved in opposite directions, or cannot be measured. */
+function listTrendEntries(
+  answers: IntakeAnswers,
+  checkIns: CheckInScores[],
+): TraitEntry[] {
+  const comparisons = compareWithIntake(answers, checkIns);
+  const improved = comparisons.find(({ trend }) => trend === 'improved');
+  const worsened = comparisons.find(({ trend }) => trend === 'worsened');
+  if (improved !== undefined) {
+    return worsened
+      ? []
+      : [
+          createTraitEntry(
+            'trend:improved',
+            improved.clause,
+            TRAIT_WEIGHTS.complaint,
+          ),
+        ];
+  }
+  const persistent =
+    worsened ?? comparisons.find(comparison => !comparison.isMild);
+  return persistent
+    ? [createTraitEntry('trend:not_improved', persistent.clause)]
+    : [];
+}
+
+/** Returns the intake's traits, updated by the `checkIns` of `window`. A later entry overrides an earlier one. */
+export function deriveCurrentTraits(
+  answers: IntakeAnswers,
+  checkIns: CheckInScores[],
+  window: ObservationWindow,
+  findings: Finding[],
+): UserTraits {
+  const intakeTraits = deriveIntakeTraits(answers);
+  return new Map([
+    ...intakeTraits,
+    ...listResolvedEntries(intakeTraits, checkIns),
+    ...listScoreEntries(checkIns, window),
+    ...listStoolEntries(checkIns),
+    ...listTagEntries(checkIns),
+    ...listFindingEntries(findings),
+    ...listTrendEntries(answers, checkIns),
+  ]);
+}

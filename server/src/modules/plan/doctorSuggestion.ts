@@ -1,0 +1,53 @@
+import type { DoctorNotice } from '../../common/schemas.ts';
+import { formatList } from '../../common/text.ts';
+import { listUnmeasuredSymptoms, MIN_CHECK_IN_COUNT } from './measurements.ts';
+import { MONTH_WINDOW } from './observations.ts';
+import type { PlanDraft } from './planDraft.ts';
+
+const MIN_MARKED_BLOATING_SCORE = 6;
+/** NICE CG122 advises tests for bloating on more than 12 days a month, especially from age 50. */
+const MAX_BLOATED_DAYS_PER_MONTH = 12;
+
+function explainFrequentBloating({
+  state,
+  observations,
+}: PlanDraft): string | null {
+  const dayCount = observations.checkIns.filter(
+    ({ bloating }) => bloating >= MIN_MARKED_BLOATING_SCORE,
+  ).length;
+  return state.answers.ageBand === 'over_50' &&
+    dayCount > MAX_BLOATED_DAYS_PER_MONTH
+    ? `You logged strong bloating on ${dayCount} days ${MONTH_WINDOW.phrase}. After 50, bloating that often is worth having a doctor check soon.`
+    : null;
+}
+
+function explainLackOfProgress({ state, traits }: PlanDraft): string | null {
+  const trend = traits.get('trend:not_improved');
+  return state.phase !== 'foundation' && trend !== undefined
+    ? `It has been ${state.reviewedWeekCount} weeks, and ${trend.clause}. A doctor can look for causes that daily habits will not change. Your check-ins are useful to bring along.`
+    : null;
+}
+
+function explainUnmeasuredSymptoms({ state }: PlanDraft): string | null {
+  const symptoms = listUnmeasuredSymptoms(state.answers);
+  return symptoms.length > 0
+    ? `You started this plan with ${formatList(symptoms)}. If that is no better by now, it is time to have a doctor take a look.`
+    : null;
+}
+
+/** With too few check-ins to reconsider it, the earlier suggestion stands. */
+export function buildDoctorSuggestion(
+  draft: PlanDraft,
+  isPhaseChange: boolean,
+): DoctorNotice | null {
+  const message =
+    explainFrequentBloating(draft) ??
+    explainLackOfProgress(draft) ??
+    (isPhaseChange ? explainUnmeasuredSymptoms(draft) : null);
+  if (message !== null) {
+    return { level: 'doctor', title: 'Worth a visit to your doctor', message };
+  }
+  return draft.checkIns.length < MIN_CHECK_IN_COUNT
+    ? draft.state.doctorSuggestion
+    : null;
+}

@@ -1,0 +1,210 @@
+import type { IntakeAnswers, Symptom } from '../../content/intakeAnswers.ts';
+import {
+  BLOATING,
+  CONSTIPATION,
+  GAS,
+  LOOSE_STOOLS,
+  PAIN,
+  type Trait,
+} from '../../content/interventions/traits.ts';
+import {
+  TARGET_METRICS,
+  type TargetMetric,
+} from '../../content/interventions/types.ts';
+import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
+import { calculateMean } from '../checkIns/weeklyMeans.ts';
+
+export const MIN_CHECK_IN_COUNT = 3;
+export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
+  bloating: BLOATING,
+  gas: GAS,
+  pain: PAIN,
+  energy: ['score:energy'],
+  stool: [...CONSTIPATION, ...LOOSE_STOOLS, 'stool:mixed'],
+};
+
+const MAX_SCORE = 10;
+const MAX_MILD_SEVERITY = 3;
+const MIN_SCORE_CHANGE = 1;
+/** Two days of a week. */
+const MIN_STOOL_CHANGE = 2.5;
+/** High enough that no share of irregular days counts as worse than an intake's irregular pattern. */
+const IRREGULAR_PATTERN_VALUE = 8;
+const MAX_HARD_STOOL_TYPE = 2;
+const MIN_LOOSE_STOOL_TYPE = 6;
+
+export type CheckInScores = Pick<
+  CheckIn,
+  | 'date'
+  | 'bloating'
+  | 'gas'
+  | 'pain'
+  | 'energy'
+  | 'stoolType'
+  | 'hasNoBowelMovement'
+  | 'tags'
+>;
+
+/** `value` runs from 0 to 10. For `stool` it is the share of irregular days on that scale. */
+export interface Measurement {
+  metric: TargetMetric;
+  value: number;
+}
+
+export interface Comparison {
+  trend: 'improved' | 'steady' | 'worsened';
+  /** Positive when the metric got worse. */
+  severityChange: number;
+  isMild: boolean;
+  /** For example, "your bloating is down from 7 to 4.5". */
+  clause: string;
+}
+
+export function countStoolDays(checkIns: CheckInScores[]): {
+  hardCount: number;
+  looseCount: number;
+  totalCount: number;
+} {
+  const stoolTypes = checkIns.flatMap(({ stoolType, hasNoBowelMovement }) =>
+    hasNoBowelMovement ? MAX_HARD_STOOL_TYPE : (stoolType ?? []),
+  );
+  return {
+    hardCount: stoolTypes.filter(type => type <= MAX_HARD_STOOL_TYPE).length,
+    looseCount: stoolTypes.filter(type => type >= MIN_LOOSE_STOOL_TYPE).length,
+    totalCount: stoolTypes.length,
+  };
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** Returns null with fewer than `MIN_CHECK_IN_COUNT` answers for `metric`. */
+export function measureCheckIns(
+  checkIns: CheckInScores[],
+  metric: TargetMetric,
+): Measurement | null {
+  if (metric === 'stool') {
+    const { hardCount, looseCount, totalCount } = countStoolDays(checkIns);
+    return totalCount < MIN_CHECK_IN_COUNT
+      ? null
+      : {
+          metric,
+          value: roundToTenth(
+            (MAX_SCORE * (hardCount + looseCount)) / totalCount,
+          ),
+        };
+  }
+  const mean = calculateMean(checkIns, metric);
+  return mean === null || checkIns.length < MIN_CHECK_IN_COUNT
+    ? null
+    : { metric, value: roundToTenth(mean) };
+}
+
+export function measureIntake(
+  answers: IntakeAnswers,
+  metric: TargetMetric,
+): Measurement {
+  if (metric !== 'stool') {
+    return { metric, value: answers[metric] };
+  }
+  const isIrregular =
+    answers.stoolPattern !== 'regular' ||
+    answers.symptoms.includes('constipation') ||
+    answers.symptoms.includes('loose_stools');
+  return { metric, value: isIrregular ? IRREGULAR_PATTERN_VALUE : 0 };
+}
+
+export function getSeverity({ metric, value }: Measurement): number {
+  return metric === 'energy' ? MAX_SCORE - value : value;
+}
+
+export function isMild(measurement: Measurement): boolean {
+  return getSeverity(measurement) <= MAX_MILD_SEVERITY;
+}
+
+/** Lists the digestive metrics that were more than mild at the intake, most severe first. */
+export function listMainComplaints(answers: IntakeAnswers): Measurement[] {
+  return TARGET_METRICS.filter(metric => metric !== 'energy')
+    .map(metric => measureIntake(answers, metric))
+    .filter(measurement => !isMild(measurement))
+    .sort((first, second) => second.value - first.value);
+}
+
+/** Lists the user's symptoms for which a check-in has no field. */
+export function listUnmeasuredSymptoms({ symptoms }: IntakeAnswers): Symptom[] {
+  return symptoms.filter(
+    symptom => symptom === 'heartburn' || symptom === 'nausea',
+  );
+}
+
+function getTrend(
+  metric: TargetMetric,
+  severityChange: number,
+): Comparison['trend'] {
+  if (
+    Math.abs(severityChange) <
+    (metric === 'stool' ? MIN_STOOL_CHANGE : MIN_SCORE_CHANGE)
+  ) {
+    return 'steady';
+  }
+  return severityChange < 0 ? 'improved' : 'worsened';
+}
+
+/** Returns "2 of 7 days" or "all 7 days". */
+export function formatDayShare(dayCount: number, totalCount: number): string {
+  return dayCount === totalCount
+    ? `all ${totalCount} days`
+    : `${dayCount} of ${totalCount} days`;
+}
+
+function describeStools(checkIns: CheckInScores[]): string {
+  const { hardCount, looseCount, totalCount } = countStoolDays(checkIns);
+  const regularCount = totalCount - hardCount - looseCount;
+  return regularCount === 0
+    ? `you logged no well-formed stools in ${totalCount} days`
+    : `your stools were well formed on ${formatDayShare(regularCount, totalCount)}`;
+}
+
+function describeScore(
+  { metric, value }: Measurement,
+  currentValue: number,
+  trend: Comparison['trend'],
+): string {
+  return trend === 'steady'
+    ? `your ${metric} is steady at about ${Math.round(currentValue)}`
+    : `your ${metric} is ${currentValue < value ? 'down' : 'up'} from ${value} to ${currentValue}`;
+}
+
+/** Returns null when `checkIns` are too few to measure the metric of `baseline`. */
+export function compareWithBaseline(
+  baseline: Measurement,
+  checkIns: CheckInScores[],
+): Comparison | null {
+  const current = measureCheckIns(checkIns, baseline.metric);
+  if (current === null) {
+    return null;
+  }
+  const severityChange = roundToTenth(
+    getSeverity(current) - getSeverity(baseline),
+  );
+  const trend = getTrend(baseline.metric, severityChange);
+  return {
+    trend,
+    severityChange,
+    isMild: isMild(current),
+    clause:
+      baseline.metric === 'stool'
+        ? describeStools(checkIns)
+        : describeScore(baseline, current.value, trend),
+  };
+}
+
+export function compareWithIntake(
+  answers: IntakeAnswers,
+  checkIns: CheckInScores[],
+): Comparison[] {
+  return listMainComplaints(answers).flatMap(
+    baseline => compareWithBaseline(baseline, checkIns) ?? [],
+  );
+}

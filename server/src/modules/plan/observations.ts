@@ -1,0 +1,63 @@
+import { daysInWeek } from 'date-fns/constants';
+import {
+  addDaysToDate,
+  isDateInRange,
+  type DateRange,
+  type IsoDate,
+} from '../../common/dates.ts';
+import type { DailyLog } from '../dailyLogs/dailyLog.schemas.ts';
+import type { Finding } from '../insights/findings.ts';
+import type { SupplementEntry } from '../supplements/supplement.schemas.ts';
+import type { CheckInScores } from './measurements.ts';
+
+/** A number of days up to yesterday, and how a sentence names them. */
+export interface ObservationWindow {
+  dayCount: number;
+  phrase: string;
+}
+
+export const WEEK_WINDOW: ObservationWindow = {
+  dayCount: daysInWeek,
+  phrase: 'in the past week',
+};
+export const PHASE_CHANGE_WINDOW: ObservationWindow = {
+  dayCount: 14,
+  phrase: 'in the past two weeks',
+};
+export const MONTH_WINDOW: ObservationWindow = {
+  dayCount: 30,
+  phrase: 'in the past month',
+};
+
+/** What the user logged in `MONTH_WINDOW`. */
+export interface Observations {
+  checkIns: CheckInScores[];
+  dailyLogs: DailyLog[];
+  activeEntries: SupplementEntry[];
+  /** Findings with high confidence only. */
+  findings: Finding[];
+}
+
+export const NO_OBSERVATIONS: Observations = {
+  checkIns: [],
+  dailyLogs: [],
+  activeEntries: [],
+  findings: [],
+};
+
+export function getWindowRange(
+  { dayCount }: ObservationWindow,
+  today: IsoDate,
+): DateRange {
+  return {
+    startDate: addDaysToDate(today, -dayCount),
+    endDate: addDaysToDate(today, -1),
+  };
+}
+
+export function filterCheckIns(
+  checkIns: CheckInScores[],
+  range: DateRange,
+): CheckInScores[] {
+  return checkIns.filter(({ date }) => isDateInRange(date, range));
+}

@@ -1,0 +1,61 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { IsoDate } from '../../common/dates.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { PHASE_CHANGE_WINDOW, WEEK_WINDOW } from './observations.ts';
+import { countCompletedWeeks, getPhaseKey, getPlanDay } from './planClock.ts';
+import {
+  addReportedItem,
+  createDraft,
+  updateState,
+  type PlanInputs,
+} from './planDraft.ts';
+import { fillToMinimum } from './planItems.ts';
+import type { PlanSchedule, PlanState } from './planTypes.ts';
+import { removeExcludedItems } from './safetyUpdate.ts';
+import { completeExpiredItems, listExpiredItems } from './trials.ts';
+import { reviewPlan } from './weeklyReview.ts';
+
+export function isUpdateDue(
+  state: PlanState,
+  answers: IntakeAnswers,
+  schedule: PlanSchedule,
+  today: IsoDate,
+): boolean {
+  return (
+    countCompletedWeeks(schedule, today) > state.reviewedWeekCount ||
+    listExpiredItems(state, schedule, today).length > 0 ||
+    !isDeepStrictEqual(state.answers, answers)
+  );
+}
+
+/**
+ * Applies everything that is due: changed `answers`, expired items and the weekly review.
+ * However many weeks have passed, there is one review, for the phase that the clock is in.
+ */
+export function advancePlan(
+  state: PlanState,
+  answers: IntakeAnswers,
+  inputs: PlanInputs,
+): PlanState {
+  const { schedule, today } = inputs;
+  const reviewedWeekCount = countCompletedWeeks(schedule, today);
+  const isReviewDue = reviewedWeekCount > state.reviewedWeekCount;
+  const phase = isReviewDue
+    ? getPhaseKey(getPlanDay(schedule, today))
+    : state.phase;
+  const isPhaseChange = phase !== state.phase;
+
+  const draft = createDraft(
+    { ...state, answers, phase },
+    inputs,
+    isPhaseChange ? PHASE_CHANGE_WINDOW : WEEK_WINDOW,
+  );
+  const unexpired = completeExpiredItems(draft);
+  const safe = isDeepStrictEqual(state.answers, answers)
+    ? unexpired
+    : removeExcludedItems(unexpired);
+  const advanced = isReviewDue
+    ? reviewPlan(updateState(safe, { reviewedWeekCount }), isPhaseChange)
+    : fillToMinimum(safe, addReportedItem);
+  return advanced.state;
+}
