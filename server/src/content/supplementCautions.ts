@@ -57,6 +57,7 @@ const KIDNEY_LOAD: SupplementCaution = {
 };
 const REFLUX: SupplementCaution = {
   effect: 'can make heartburn worse',
+  medications: ['acid_reducer'],
   conditions: ['reflux_disease'],
 };
 const MINERAL_BINDING: SupplementCaution = {
@@ -102,6 +103,7 @@ const THYROID_LEVELS: SupplementCaution = {
 const ACARBOSE: SupplementCaution = {
   effect: 'can work against acarbose and similar medicines',
   medications: ['diabetes'],
+  conditions: ['diabetes'],
 };
 const SEAFOOD_SOURCE: SupplementCaution = {
   effect: 'can be made from fish or shellfish',
@@ -129,6 +131,10 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
     name: 'alginate',
     aliases: ['gaviscon', 'alginic acid'],
     cautions: [
+      {
+        effect: 'can mask symptoms that a doctor should check first',
+        warningSigns: ['difficulty_swallowing', 'weight_loss'],
+      },
       MINERAL_BINDING,
       {
         effect: 'often comes with a lot of sodium',
@@ -391,8 +397,9 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
       GALLBLADDER,
       REFLUX,
       {
-        effect: 'needs a dose chosen with your clinician in pregnancy',
-        pregnancyStatuses: ['pregnant'],
+        effect:
+          'needs a dose chosen with your clinician in pregnancy or breastfeeding',
+        pregnancyStatuses: ['pregnant', 'breastfeeding'],
       },
     ],
   },
@@ -563,6 +570,10 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
     name: 'peppermint oil',
     aliases: ['peppermint', 'ibgard', 'colpermin'],
     cautions: [
+      {
+        effect: 'comes in capsules that must be swallowed whole',
+        warningSigns: ['difficulty_swallowing'],
+      },
       REFLUX,
       GALLBLADDER,
       {
@@ -654,8 +665,8 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
   {
     key: 'saccharomyces_boulardii',
     name: 'S. boulardii',
-    aliases: ['boulardii', 'saccharomyces', 'florastor'],
-    cautions: [INFECTION],
+    aliases: ['boulardii', 'saccharomyces', 'florastor', 'probiotic yeast'],
+    cautions: [INFECTION, PREGNANCY_UNSTUDIED],
   },
   {
     key: 'senna',

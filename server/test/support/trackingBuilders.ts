@@ -99,9 +99,14 @@ export async function fetchDailyLog(user, date = INITIAL_DATE) {
   return body.dailyLogs[0];
 }
 
+export function loadUserContext({ database, config, clock }, user) {
+  const keyring = new Keyring(config.DATA_ENCRYPTION_KEY);
+  return findOrCreateAccount({ database, keyring, clock }, user.email, 'UTC');
+}
+
 /** Stores a plan with one item, independently of the plan rules, and returns the item's id. */
 export async function insertPlanItem(
-  { database, config, clock },
+  server,
   user,
   {
     kind = 'lifestyle',
@@ -109,12 +114,7 @@ export async function insertPlanItem(
     endDate = null,
   } = {},
 ) {
-  const keyring = new Keyring(config.DATA_ENCRYPTION_KEY);
-  const { cipher, userId, now } = await findOrCreateAccount(
-    { database, keyring, clock },
-    user.email,
-    'UTC',
-  );
+  const { database, cipher, userId, now } = await loadUserContext(server, user);
   const planId = crypto.randomUUID();
   const id = crypto.randomUUID();
   await database.insert(plans).values({

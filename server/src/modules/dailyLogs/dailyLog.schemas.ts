@@ -36,7 +36,5 @@ export const dailyLogListSchema = z
   })
   .meta({ id: 'DailyLogList' });
 
-export type SupplementLog = z.infer<typeof supplementLogSchema>;
-export type HabitLog = z.infer<typeof habitLogSchema>;
 export type DailyLog = z.infer<typeof dailyLogSchema>;
 export type DailyLogList = z.infer<typeof dailyLogListSchema>;
