@@ -1,3 +1,5 @@
+import { addDaysToDate } from '../../src/common/dates.ts';
+
 export const FIRST_MONDAY = '2027-01-04';
 
 const UPDATED_AT = '2027-01-04T12:00:00Z';
@@ -64,6 +66,23 @@ export function buildDailyLog(
       planItemId: id,
       done: isCompleted,
       updatedAt: UPDATED_AT,
+    })),
+  };
+}
+
+/** By default, symptoms are 2 on days with the habit `walk` and 6 on other days. */
+export function buildScheduledDiary({
+  dayCount = 28,
+  schedules = { walk: isPrimaryDay },
+  getScores = dayIndex => buildScores(isPrimaryDay(dayIndex) ? 2 : 6),
+} = {}) {
+  const keys = Object.keys(schedules);
+  return {
+    factors: keys.map(key => ({ key, kind: 'habit' })),
+    days: Array.from({ length: dayCount }, (_, dayIndex) => ({
+      ...getScores(dayIndex),
+      date: addDaysToDate(FIRST_MONDAY, dayIndex),
+      factorKeys: keys.filter(key => schedules[key](dayIndex)),
     })),
   };
 }

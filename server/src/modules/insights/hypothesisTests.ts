@@ -24,7 +24,7 @@ const EXPECTED_DIRECTION_WEIGHT = 0.8;
 const UNEXPECTED_DIRECTION_WEIGHT = 0.2;
 const SINGLE_SYMPTOM_WEIGHT = 0.05;
 
-export const EXPECTED_DIRECTIONS: Record<FactorKind, Direction> = {
+const EXPECTED_DIRECTIONS: Record<FactorKind, Direction> = {
   supplement: 'decrease',
   habit: 'decrease',
   tag: 'increase',
