@@ -1,0 +1,58 @@
+import { distance } from 'fastest-levenshtein';
+import MiniSearch from 'minisearch';
+import type { Food } from '../../content/foods/foodTypes.ts';
+import { FOOD_NAMES, splitFoodWords } from './foodNames.ts';
+import { isUniversalModifier, removeUnits } from './queryModifiers.ts';
+
+const MAX_SUGGESTIONS = 5;
+const MIN_FUZZY_TERM_LENGTH = 4;
+/** The allowed edit distance, as a fraction of the term's length. */
+const FUZZINESS = 0.3;
+const CONNECTING_WORDS = ['and', 'with', 'on', 'in'];
+
+const searchIndex = new MiniSearch<{ id: number; text: string }>({
+  fields: ['text'],
+  searchOptions: {
+    prefix: true,
+    fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && FUZZINESS,
+    maxFuzzy: 2,
+  },
+});
+searchIndex.addAll(
+  FOOD_NAMES.map((name, id) => ({ id, text: name.words.join(' ') })),
+);
+
+/** Returns foods that `query` may be a typo, prefix or combination of. Never use one for a verdict. */
+export function suggestFoods(query: string): Food[] {
+  const searchText = removeUnits(splitFoodWords(query))
+    .filter(
+      word => !isUniversalModifier(word) && !CONNECTING_WORDS.includes(word),
+    )
+    .join(' ');
+  const matches = searchIndex.search(searchText).flatMap(result => {
+    const name = FOOD_NAMES[Number(result.id)];
+    if (name === undefined) {
+      return [];
+    }
+    const nameText = name.words.join(' ');
+    return {
+      food: name.food,
+      termCount: result.queryTerms.length,
+      isPrefix: nameText.startsWith(searchText),
+      wordCount: name.words.length,
+      editDistance: distance(searchText, nameText),
+    };
+  });
+  // The index's own score favors rare words, which puts "garlic knots" above "garlic".
+  matches.sort(
+    (first, second) =>
+      second.termCount - first.termCount ||
+      Number(second.isPrefix) - Number(first.isPrefix) ||
+      first.wordCount - second.wordCount ||
+      first.editDistance - second.editDistance,
+  );
+  return [...new Set(matches.map(match => match.food))].slice(
+    0,
+    MAX_SUGGESTIONS,
+  );
+}
