@@ -12,6 +12,7 @@ import {
   dropDatabase,
   generateTemporaryDatabaseUrl,
 } from './databaseAdmin.ts';
+import { demoRoutes } from './demo/demo.routes.ts';
 import { devRoutes } from './dev.routes.ts';
 import { DevClock } from './devClock.ts';
 import { startSmtpSink } from './smtpSink.ts';
@@ -19,7 +20,7 @@ import { startSmtpSink } from './smtpSink.ts';
 await runEntryPoint(async () => {
   const config = loadDevConfig();
   const { values } = parseArgs({
-    options: { 'temporary-database': { type: 'boolean' } },
+    options: { 'temporary-database': { type: 'boolean', default: false } },
   });
   const isDatabaseTemporary = values['temporary-database'];
   const databaseUrl = isDatabaseTemporary
@@ -37,7 +38,9 @@ await runEntryPoint(async () => {
   );
   const receiptVerifier = new FakeReceiptVerifier(clock);
 
-  const app = buildApp({ config, database, clock, mailer, receiptVerifier });
+  const appOptions = { config, database, clock, mailer, receiptVerifier };
+  const app = buildApp(appOptions);
+  app.register(demoRoutes, { ...appOptions, isDatabaseTemporary });
   app.register(devRoutes, { clock, smtpSink, receiptVerifier });
 
   closeWithGrace(async ({ err }) => {

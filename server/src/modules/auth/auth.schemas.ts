@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { timezoneSchema } from '../../common/schemas.ts';
 import { accountSchema } from '../account/account.schemas.ts';
-import { entitlementSchema } from '../entitlements/entitlement.schemas.ts';
 import { CODE_DIGIT_COUNT } from './signInCodeRules.ts';
 
 const MAX_EMAIL_LENGTH = 254;
@@ -43,7 +42,6 @@ export const signInResponseSchema = z
   .object({
     token: z.string(),
     account: accountSchema,
-    entitlement: entitlementSchema,
   })
   .meta({ id: 'SignInResponse' });
 

@@ -100,7 +100,7 @@ export async function getEntitlement(
 }
 
 /** Returns the entitlement without contacting the store. */
-export async function getStoredEntitlement(
+async function getStoredEntitlement(
   context: UserContext,
 ): Promise<Entitlement> {
   return buildEntitlement(await findEntitlement(context), context.now);

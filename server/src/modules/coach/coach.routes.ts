@@ -1,0 +1,3 @@
+import type { RouteModule } from '../../dependencies.ts';
+
+export const coachRoutes: RouteModule = () => undefined;

@@ -1,0 +1,3 @@
+import type { RouteModule } from '../../dependencies.ts';
+
+export const dataExportRoutes: RouteModule = () => undefined;
