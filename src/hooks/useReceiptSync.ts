@@ -1,0 +1,3 @@
+export function useReceiptSync(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+export function useSyncWorker(): void {
+  return;
+}

@@ -1,0 +1,33 @@
+import type { Billing } from './billing';
+
+export interface Clock {
+  getCurrentTime(): Date;
+  /** The current IANA zone. Hermes' `Date` keeps the launch zone after travel, so dates use this one. */
+  getTimezone(): string;
+}
+
+export type SecretName = 'session' | 'storageKey';
+
+export interface SecureStore {
+  getSecret(name: SecretName): Promise<string | null>;
+  setSecret(name: SecretName, value: string): Promise<void>;
+  removeSecret(name: SecretName): Promise<void>;
+}
+
+export interface Haptics {
+  playFeedback(kind: 'selection' | 'success'): void;
+}
+
+export interface SplashScreen {
+  hideSplashScreen(): Promise<void>;
+}
+
+/** Everything that depends on the device. An entry point passes it to `App`. */
+export interface Platform {
+  apiUrl: string;
+  billing: Billing;
+  clock: Clock;
+  haptics: Haptics;
+  secureStore: SecureStore;
+  splashScreen: SplashScreen;
+}

@@ -1,0 +1,32 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Persister } from '@tanstack/react-query-persist-client';
+import type { EncryptedStorage, StorageKey } from './encryptedStorage';
+import type { SessionStore } from './sessionStore';
+
+const QUERY_CACHE_KEY: StorageKey<string | null> = {
+  name: 'session/queryCache',
+  defaultValue: null,
+};
+
+/** Creates the persister of the current session's query cache. */
+export function createQueryPersister(
+  storage: EncryptedStorage,
+  sessionStore: SessionStore,
+): Persister {
+  const session = sessionStore.getSession();
+
+  async function storeCache(serializedCache: string | null): Promise<void> {
+    // Writes are throttled, so one can arrive after its session has ended.
+    if (sessionStore.getSession() === session) {
+      await storage.setValue(QUERY_CACHE_KEY, serializedCache);
+    }
+  }
+
+  return createAsyncStoragePersister({
+    storage: {
+      getItem: () => storage.getValue(QUERY_CACHE_KEY),
+      setItem: (_name, serializedCache) => storeCache(serializedCache),
+      removeItem: () => storeCache(null),
+    },
+  });
+}

@@ -1,0 +1,60 @@
+import { ChangeNotifier } from '../helpers/changeNotifier';
+import type { SecureStore } from '../platform/platform';
+import type { EncryptedStorage } from './encryptedStorage';
+
+export interface Session {
+  accountId: string;
+  token: string;
+}
+
+export type SessionEndReason = 'expired' | 'signedOut' | 'accountDeleted';
+
+export class SessionStore extends ChangeNotifier {
+  /** Why the last session ended during this launch. */
+  endReason: SessionEndReason | null = null;
+
+  constructor(
+    private readonly secureStore: SecureStore,
+    private readonly storage: EncryptedStorage,
+    private session: Session | null,
+  ) {
+    super();
+  }
+
+  readonly getSession = (): Session | null => this.session;
+
+  async startSession(session: Session): Promise<void> {
+    await this.secureStore.setSecret('session', JSON.stringify(session));
+    this.session = session;
+    this.endReason = null;
+    this.notifyListeners();
+  }
+
+  /** An expired session keeps the account's values, such as unsent entries, for its next sign-in. */
+  async endSession(reason: SessionEndReason): Promise<void> {
+    const { session } = this;
+    if (session === null) {
+      return;
+    }
+    this.session = null;
+    this.endReason = reason;
+    await this.secureStore.removeSecret('session');
+    await this.storage.removeValues('session/');
+    if (reason !== 'expired') {
+      await this.storage.removeValues(`account/${session.accountId}/`);
+    }
+    this.notifyListeners();
+  }
+}
+
+export async function openSessionStore(
+  secureStore: SecureStore,
+  storage: EncryptedStorage,
+): Promise<SessionStore> {
+  const secret = await secureStore.getSecret('session');
+  return new SessionStore(
+    secureStore,
+    storage,
+    secret === null ? null : (JSON.parse(secret) as Session),
+  );
+}

@@ -1,0 +1,7 @@
+import type { MainStackParamList, TabParamList } from '../navigation/routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends MainStackParamList, TabParamList {}
+  }
+}
