@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import {
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../../constants/typography';
+import { useColors } from '../../hooks/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  const variantStyle = TEXT_VARIANTS[variant];
+
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_FONT_SIZE / variantStyle.fontSize,
+      )}
+      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
