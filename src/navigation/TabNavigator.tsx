@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useIsSubscribed } from '../hooks/useEntitlement';
+import { CoachScreen } from '../screens/coach/CoachScreen';
+import { SubscriptionGate } from '../screens/paywall/SubscriptionGate';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { TrackScreen } from '../screens/track/TrackScreen';
+import type { MainScreenProps, TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator({
+  navigation,
+}: MainScreenProps<'Tabs'>): ReactElement {
+  const isSubscribed = useIsSubscribed();
+  const proTabListeners = isSubscribed
+    ? {}
+    : { tabPress: () => navigation.navigate('Paywall') };
+
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Group
+        screenLayout={({ route, children }) => (
+          <SubscriptionGate routeName={route.name}>{children}</SubscriptionGate>
+        )}
+      >
+        <Tab.Screen
+          name="Today"
+          component={TodayScreen}
+          listeners={proTabListeners}
+        />
+        <Tab.Screen
+          name="Plan"
+          component={PlanScreen}
+          listeners={proTabListeners}
+        />
+        <Tab.Screen
+          name="Coach"
+          component={CoachScreen}
+          listeners={proTabListeners}
+        />
+        <Tab.Screen
+          name="Track"
+          component={TrackScreen}
+          listeners={proTabListeners}
+        />
+      </Tab.Group>
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

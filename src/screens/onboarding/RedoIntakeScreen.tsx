@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/StackHeader';
+
+export function RedoIntakeScreen(): ReactElement {
+  return <Screen header={<StackHeader title="RedoIntake" />} />;
+}

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/common/AppText';
+import { Badge } from '../../components/common/Badge';
+import { Button } from '../../components/common/Button';
+import { ChipGroup } from '../../components/common/Chip';
+import { TextButton } from '../../components/common/TextButton';
+import { WelcomeHero } from '../../components/onboarding/WelcomeHero';
+import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
+
+export function WelcomeScreen({
+  navigation,
+}: OnboardingScreenProps<'Welcome'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <ScrollView
+      bounces={false}
+      contentContainerStyle={[
+        styles.screen,
+        { paddingBottom: Math.max(insets.bottom, SPACE.sm) },
+      ]}
+    >
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <WelcomeHero />
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="display" align="center">
+          Find out what{'\n'}your gut agrees with
+        </AppText>
+        <AppText color="textMuted" align="center">
+          A plan built around your symptoms and what you have already tried.
+        </AppText>
+        <ChipGroup style={styles.badges}>
+          <Badge icon="time-outline" label="About 3 minutes" />
+          <Badge icon="eye-outline" label="See your result first" />
+        </ChipGroup>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label="Start"
+          onPress={() => navigation.navigate('Disclaimer')}
+        />
+        <TextButton
+          label="I already have an account"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flexGrow: 1, backgroundColor: colors.background },
+  introduction: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    maxWidth: 360,
+    padding: SPACE.md,
+  },
+  badges: { justifyContent: 'center', marginTop: SPACE.sm },
+  actions: { gap: SPACE.sm, paddingHorizontal: SCREEN_MARGIN },
+}));
