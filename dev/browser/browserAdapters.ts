@@ -1,0 +1,25 @@
+import type { SecureStore } from '../../src/platform/platform';
+import type { DevAdapters } from '../DevApp';
+
+const localSecureStore: SecureStore = {
+  getSecret: name => Promise.resolve(localStorage.getItem(`keychain/${name}`)),
+  setSecret(name, value) {
+    localStorage.setItem(`keychain/${name}`, value);
+    return Promise.resolve();
+  },
+  removeSecret(name) {
+    localStorage.removeItem(`keychain/${name}`);
+    return Promise.resolve();
+  },
+};
+
+export const browserAdapters: DevAdapters = {
+  apiUrl: `${location.origin}/api`,
+  clock: {
+    getCurrentTime: () => new Date(),
+    getTimezone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  },
+  haptics: { playFeedback: () => undefined },
+  secureStore: localSecureStore,
+  splashScreen: { hideSplashScreen: () => Promise.resolve() },
+};
