@@ -1,0 +1,39 @@
+export function createFakeSecureStore() {
+  const secrets = new Map<string, string>();
+  return {
+    getSecret: async name => secrets.get(name) ?? null,
+    setSecret: async (name, value) => void secrets.set(name, value),
+    removeSecret: async name => void secrets.delete(name),
+  };
+}
+
+/** A clock that changes only when a test assigns `time` or `timezone`. */
+export function createFakeClock(
+  time = '2027-01-15T09:00:00Z',
+  timezone = 'UTC',
+) {
+  const clock = {
+    time,
+    timezone,
+    getCurrentTime: () => new Date(clock.time),
+    getTimezone: () => clock.timezone,
+  };
+  return clock;
+}
+
+export function createFakePlatform(overrides = {}) {
+  return {
+    apiUrl: 'https://api.lovage.example',
+    billing: {
+      getPackages: jest.fn(async () => []),
+      purchase: jest.fn(async () => null),
+      restore: jest.fn(async () => null),
+      getEntitlement: jest.fn(async () => null),
+    },
+    clock: createFakeClock(),
+    haptics: { playFeedback: jest.fn() },
+    secureStore: createFakeSecureStore(),
+    splashScreen: { hideSplashScreen: jest.fn() },
+    ...overrides,
+  };
+}
