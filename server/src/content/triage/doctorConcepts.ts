@@ -16,7 +16,7 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
       },
       {
         groups: [
-          `hematochezia, haematochezia, brbpr, bloody mucus|discharge, positive fit|fobt|cologuard, fit|fobt|cologuard ... positive`,
+          `hematochezia, haematochezia, brbpr, spotting on|in|when ... @toilet|@stool, bloody mucus|mucous|discharge|stuff|slime|jelly|liquid|water|streak|mess, positive fit|fobt|cologuard, fit|fobt|cologuard ... positive`,
         ],
       },
       {
@@ -40,10 +40,8 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     label: 'blood or bleeding',
     rules: [
       {
-        groups: [
-          `bleed, bled, see|saw|seen|notice|found|spot|pass|theres|there|some|more|had|lose|lost|fresh|red|of|still|its|is|was|like|be ... blood, .|;|and|with|but blood, blood again|today|came|come|in`,
-        ],
-        unless: `@otherBodyPart, @menstruation, cut, shaving, scratch, steak, meat, labwork, lab, test, in|into|thin the|my|your blood, iron, vitamin`,
+        groups: [`blood, bleed, bled`],
+        unless: `@otherBodyPart, @menstruation, cut, shaving, scratch, steak, lab, blood ... test|check, in|into|thin|for|cleanse|purify the|my|your? blood .|;|and|or|too, vitamin`,
       },
       {
         groups: [
@@ -62,14 +60,14 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
         groups: [
           `@difficulty|@pain ... swallow, swallow ... ... hard|harder|difficult|difficulty|@pain|problem|trouble|struggle|worse|effort|issue|chore`,
         ],
-        unless: `swallow ... pill|capsule|tablet|supplement|them, pill|capsule|tablet|psyllium|price|truth|news ... ... to swallow`,
+        unless: `swallow ... pill|capsule|tablet|supplement|them, pill|capsule|tablet|psyllium|price|truth|news .|;? ... ... to swallow`,
       },
       {
         groups: [
           `dysphagia, odynophagia, @meal ... get|got|keep|feel|is|seem ... stuck|lodged|sticking|caught|catching|jammed|wedged, @meal sticks|stuck|catches|lodges|sticking, choke on|when ... @meal|eat|water|drink|liquid, keep choking,
-          @meal ... wont|doesnt|not|dont|isnt|cant|no ... go|going down, @meal ... @absence ... pass ... @throat, @difficulty ... get ... @meal ... down, stick|stuck|catch|caught|stop|lodge ... way|halfway down, wash ... down ... ... every bite|mouthful`,
+          @meal ... wont|doesnt|not|dont|isnt|cant|no ... go|going down, @meal ... @absence ... pass ... @throat, @difficulty ... get ... @meal ... down, @difficulty ... pass the? food, stick|stuck|catch|caught|stop|lodge ... way|halfway down, stick|stuck|lodge halfway, @meal ... to lodge|stick|catch, wash ... down ... ... every bite|mouthful`,
         ],
-        unless: `teeth, tooth, braces, pan, rut, idea, stuck on|with|at|for, sticking to|with, @bloating`,
+        unless: `@stool, @constipation, teeth, tooth, braces, pan, rut, idea, stuck on|with|at|for, sticking to|with, @bloating`,
       },
       {
         groups: [
@@ -92,6 +90,35 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
         ],
         unless: `@medicine`,
       },
+      {
+        groups: [
+          `get|got|gotten|feel|felt|keep ... stuck|lodged|caught|sticking, block, blockage, obstruct, narrow, hung up`,
+          `@throat, @chest, swallow, when|time i eat|drink, even water|liquid|drink|soup`,
+        ],
+        within: 8,
+        unless: `nose, sinus, @gas, burp, capsule`,
+      },
+      {
+        groups: [
+          `it|they ... lodge|stick|stuck|catch|jam`,
+          `cut ... tiny|small, chew, bite, mouthful, @meal`,
+        ],
+        within: 10,
+        unless: `teeth, tooth, pan, stick|stuck to|with, @stool`,
+      },
+      {
+        groups: [
+          `when|time|whenever|as i try? to? swallow, my swallowing, swallow twice|repeatedly|properly|right|normally, swallow #2+|several|multiple time, regurgitate ... undigested|@meal, impaction`,
+        ],
+        unless: `@medicine, air, burp`,
+      },
+      {
+        groups: [
+          `@throat`,
+          `wont|doesnt|not ... let|allow|open|work, too narrow|small`,
+          `@meal, eat`,
+        ],
+      },
     ],
   },
   {
@@ -109,19 +136,28 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
       },
       {
         groups: [
-          `lost|losing|loosing|dropped|dropping|shed|shedding ... ... weight|@weightAmount, down ... @weightAmount, @weightAmount lighter|loss|lost|down, @weightAmount weight loss,
-          weight|pounds|kilos ... falling|dropping|melting|plummet|fallen|dropped|fell, weight|scale keep ... down, rapid|sudden|significant|drastic weight loss`,
+          `lost|losing|loosing|dropped|dropping|shed|shedding ... ... weight|@weightAmount, lost|losing|loosing wait, down ... @weightAmount, @weightAmount lighter|loss|lost|down, @weightAmount weight loss,
+          weight|pounds|kilos ... coming|came|flying|peeling|sliding off, weight ... going|gone|went down, weight|pounds|kilos ... reduced|decreased|decreasing|falling|dropping|melting|plummet|fallen|dropped|fell, weight|scale keep ... down, rapid|sudden|significant|drastic weight loss`,
         ],
-        unless: `on purpose, intentional, intentionally, deliberately, goal, dieting, deficit, gym, exercise, workout, working out, training, running, walking, happy, proud, pleased, yay, finally, thrilled,
+        unless: `on purpose, up and down, intentional, intentionally, deliberately, goal, dieting, deficit, gym, exercise, workout, working out, training, running, walking, happy, proud, pleased, yay, finally, thrilled,
           try|want|like|hope|need|help|plan|way|tip|good|how ... lose, been trying, planned, calorie, ozempic, wegovy, mounjaro, keto, watchers, slimming, by|since|after|from cutting|eating|quitting|giving, losing weight help|improve|reduce`,
       },
       {
         groups: [
-          `@clothes|everything ... hang|hung|fall|fell|slide|slip off|on|down, @clothes ... too|so|all|really|very|gotten|got|become|became|suddenly big|loose|baggy, swimming|drowning in my ... @clothes,
-          wasting away, skin and bone, gaunt, emaciated, skeletal, cachexia, new|extra|another|#2+ hole|notch ... belt, belt ... #2+ hole|notch,
-          how|so|too|very thin|skinny ive|i|lately|now, i|im|ive ... getting|got|gotten|become|look ... thin|thinner|skinny|skinnier`,
+          `@clothes|everything|theyre ... hang|hung|fall|fell|slide|slip off|on|down, @clothes ... too|so|all|really|very|gotten|got|become|became|suddenly big|loose|baggy, swimming|drowning in my ... @clothes, @clothes ... swim|huge|enormous|loose|baggy|big on me, @clothes ... drown|swamp me,
+          wasting|fading away, im shrinking|disappearing, skin and bone, gaunt, emaciated, skeletal, cachexia, keep|had|have ... tighten|taking my|in belt|@clothes, new|extra|another|#2+ hole|notch ... belt, belt ... #2+|last|tightest hole|notch,
+          how|so|too|very thin|skinny ive|i|lately|now, i|im|ive|and|keep ... getting|got|gotten|become|look ... thin|thinner|skinny|skinnier, weight ive|i have? lost|dropped, im|am ... thinner|skinnier, smaller @clothes|size, rib|bone|collarbone ... show|stick|poke|jut`,
         ],
-        unless: `@bloating ... down|gone|@improved, less @bloating, on purpose, @stool`,
+        unless: `undo, loosen, let out, @bloating ... down|gone|@improved, less @bloating, on purpose, @stool`,
+      },
+      {
+        groups: [
+          `weight, @weightAmount, @clothes, scale, pounds, kilos`,
+          `lost, lose, loss, down, drop, reduce, decrease, decline, off, loose, looser, baggy, less, lower, gone, disappear, vanish, too big`,
+          `@unexplained`,
+        ],
+        within: 12,
+        unless: `gain, put on, @bloating ... down|gone|less, not|cant|havent lose|lost, @diarrhea`,
       },
     ],
   },
@@ -132,7 +168,7 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `wake, woke, woken, awake, awaken, awoke, get|got|keep|kept|has|have me up, out of bed|sleep, im|am|been|was|get|got up, up at|every|all|half|most|twice`,
+          `wake, woke, woken, awake, awaken, awoke, get|got|keep|kept|has|have me up, out of bed|sleep, im|am|been|was|get|got up, up #2+ time, up at|every|all|half|most|twice`,
           `@pain, @diarrhea, to poop|poo|shit, open my bowels, run|rush|dash to|for the toilet|loo|bathroom`,
           `@night`,
         ],
@@ -145,6 +181,27 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
         ],
         unless: `@otherBodyPart`,
       },
+      {
+        groups: [
+          `cant|havent|didnt|not|barely|hardly|no ... sleep|slept, disturb|ruin|interrupt|break ... sleep`,
+          `because|from|due|with|for ... ... @pain|@diarrhea, @pain ... disturb|ruin|interrupt|break`,
+        ],
+        unless: `@otherBodyPart, @mild, @gas, @menstruation`,
+      },
+      {
+        groups: [
+          `@diarrhea ... while|in|during|through|at ... asleep|sleep|night, @pain ... during|through|every ... night`,
+        ],
+        unless: `@otherBodyPart, @mild, last night, dinner, @gas`,
+      },
+      {
+        groups: [
+          `wake|woke|woken me up? every|most|at|in|nightly|during, stop|keep me from? sleeping|awake`,
+          `@pain, @diarrhea, @abdomen`,
+        ],
+        within: 10,
+        unless: `@otherBodyPart, baby, toddler, cat, dog, alarm, noise, gurgle`,
+      },
     ],
   },
   {
@@ -154,7 +211,7 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `lump, mass, bulge, growth, nodule, hard|firm bump|knot|spot|ball|area|thing|swelling, something hard|firm|solid, a swelling|bump, touch|feel|felt|found a|1 ... ball|knot ... ... ;? hard|firm, touch|found a|1 ... ball, golf|tennis|pong ball, marble, size of a|an ... ball|egg|walnut|plum|grape|fist|orange|lemon`,
+          `lump, mass, a|1|this|firm|hard|weird bulge, growth, nodule, hard|firm bump|knot|spot|ball|area|thing|swelling, something hard|firm|solid|round, hard|firm|solid ... something|thing|patch|object|bump, a swelling|bump, touch|feel|felt|found a|1 ... ball|knot ... ... ;? hard|firm, touch|found a|1 ... ball, golf|tennis|pong ball, marble, size of a|an ... ball|egg|walnut|plum|grape|fist|orange|lemon`,
           `@abdomen, @anus, groin, rib, hip, under the|my skin`,
         ],
         within: 12,
@@ -175,7 +232,7 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@diarrhea ... ... ... @oneWeek, @oneWeek now? of|with ... @diarrhea, @oneWeek ... still|been|having|have ... @diarrhea, @oneWeek @diarrhea, chronic|persistent @diarrhea,
+          `@diarrhea ... ... ... @oneWeek, @oneWeek now|already? of|with ... @diarrhea, @oneWeek ... still|been|having|have ... @diarrhea, @oneWeek @diarrhea, chronic|persistent @diarrhea,
           @diarrhea ... ;|. ... ... @oneWeek now|.|;`,
         ],
         unless: `@improved, once, occasional, occasionally, sometimes, first time, plan, foundation, rebalance, twice|time a month`,
@@ -184,6 +241,19 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
         groups: [`@diarrhea`, `@oneWeek`, `@constant, still, now, going on`],
         within: 10,
         unless: `@improved, once, occasional, sometimes, first time, plan, foundation, rebalance, today, this morning`,
+      },
+      {
+        groups: [
+          `@diarrhea`,
+          `its|has been ... @oneWeek, @oneWeek now, lasted ... @oneWeek`,
+        ],
+        within: 16,
+        unless: `@resolved, stopped, since ... @diarrhea`,
+      },
+      {
+        groups: [`@diarrhea ... @constant, @constant @diarrhea`, `@oneWeek`],
+        within: 16,
+        unless: `@resolved, stopped`,
       },
     ],
   },
@@ -194,14 +264,14 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@stool|habit ... ... change|different|altered|narrow|narrower|thin|thinner|looser|erratic|skinny|flat|frequent, change|altered|different|narrow|thin|looser ... @stool, @stool ... @absence been right|normal|the,
-          new|sudden|suddenly ... @constipation, toilet|bathroom habit, used to go|poop|poo, used to be ... regular|clockwork, always been|was regular, alternate ... @constipation, going ... more often`,
+          `@stool|habit ... ... change|different|altered|narrow|narrower|thin|thinner|looser|erratic|skinny|flat|frequent|weird|odd|strange|funny|off|unpredictable|softer|harder|pale|greasy, @stool|habit ... all over the place, change|altered|different|narrow|thin|looser ... @stool, @stool ... @absence been right|normal|the,
+          new|sudden|suddenly ... @constipation, toilet|bathroom habit, used to go|poop|poo, used to be ... regular|clockwork, always been|was regular, alternate|swing|switch|flip|between ... @constipation, @constipation to|then ... loose|@diarrhea, going ... more|less often`,
           `@threeWeeks`,
         ],
-        within: 14,
-        unless: `@improved, good, great, regular now`,
+        within: 16,
+        unless: `@improved, been|are|is|so|really good|great, regular now`,
       },
-      { groups: [`pencil, ribbon`, `@stool`] },
+      { groups: [`pencil, ribbon, bootlace, shoelace, shoestring`, `@stool`] },
       {
         groups: [
           `change in|of my? bowel habit, bowel habit ... change, altered|changed bowel habit`,
@@ -214,6 +284,27 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
         ],
         unless: `@improved, @diarrhea, on and off, off and on, occasional, sometimes, plan, @mild`,
       },
+      {
+        groups: [
+          `@stool ... got|gotten|become|gone|getting|been|turned ... narrow|narrower|thin|thinner|skinny|flat, narrow|narrower @stool`,
+        ],
+        unless: `today, once`,
+      },
+      {
+        groups: [
+          `@stool, @constipation`,
+          `@unusual, is|its new`,
+          `@threeWeeks`,
+        ],
+        within: 16,
+        unless: `@improved`,
+      },
+      {
+        groups: [
+          `upset stomach|tummy ... @threeWeeks, stomach|tummy ... upset ... @threeWeeks`,
+        ],
+        unless: `@improved`,
+      },
     ],
   },
   {
@@ -223,16 +314,17 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@heartburn, antacid, tums, gaviscon, rennies, burning ... @chest|@throat`,
+          `@heartburn`,
           `@constant, every meal|evening, #4-7 day|night|time a week`,
           `@threeWeeks`,
         ],
-        within: 14,
+        within: 16,
         unless: `@improved`,
       },
       {
-        groups: [`@heartburn for|since? over|about|nearly|the? @threeWeeks`],
-        unless: `@improved, first, occasional, @mild`,
+        groups: [`@heartburn`, `@threeWeeks`],
+        within: 10,
+        unless: `@improved, @routine, @mild, first, once, twice, occasional, sometimes, ago, last month`,
       },
     ],
   },
@@ -272,11 +364,29 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
       },
       {
         groups: [
-          `im|am|age|aged|at|turned #50-99, #50-99 year|yr|yo|f|m|y, in my fifties|sixties|seventies|eighties, postmenopausal, post menopausal`,
-          `new|unexplained ... @pain|@bloating|@constipation|@heartburn|symptom, never had ... ... before|until, this is all? new, new for me`,
-          `@pain, @bloating, @constipation, @heartburn, @stool, @abdomen`,
+          `im|am|age|aged|at|turned #50-99, #50-99 year|yr|yo|f|m|y, in my early|mid|late? #50-90, postmenopausal, post menopausal`,
+          `new|unexplained ... @pain|@bloating|@constipation|@heartburn|symptom, @unusual, @stool|digestion|@abdomen ... change|different, started|began|appeared|came ... ... week|month ago, only|just started|began, started|began recently|suddenly|last, started|begun|began|suddenly|recently ... ... @pain|@bloating|@constipation|@heartburn`,
+          `@pain, @bloating, @constipation, @heartburn, @stool, @abdomen, digestion`,
         ],
         within: 30,
+      },
+      {
+        groups: [
+          `@abdominalPain, pain, @stool, @abdomen`,
+          `something|somethings ... really|very|seriously|badly|terribly wrong`,
+        ],
+        within: 16,
+      },
+      {
+        groups: [
+          `@abdomen|waist keep ... bigger|growing|swelling|expanding, @abdomen|waist ... bigger and bigger, increasing abdominal girth|size, ascites`,
+        ],
+        unless: `day, evening, afternoon, after ... @meal`,
+      },
+      {
+        groups: [`@abdominalPain, pain`, `@threeWeeks`],
+        within: 14,
+        unless: `@improved, @routine, @mild, @otherBodyPart, @menstruation, @gas, once, occasional, sometimes, first, today, yesterday, last night|month, this month, time a month`,
       },
     ],
   },
@@ -287,7 +397,7 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `early satiety|fullness, full|stuffed ... after ... ... bite|mouthful|spoon|spoonful|forkful, full|fill up? very|really|so|too|super|unusually|almost quickly|fast|immediately|soon|early,
+          `early satiety|fullness, eat like a bird|sparrow, full|stuffed ... after ... ... bite|mouthful|spoon|spoonful|forkful, full|fill up? very|really|so|too|super|unusually|almost quickly|fast|immediately|soon|early,
           full quickly|immediately`,
         ],
         unless: `fiber, fibre, psyllium, protein, big, huge`,
@@ -299,6 +409,33 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
         ],
         within: 10,
       },
+      {
+        groups: [
+          `only eat|manage|finish ... half|bite|mouthful|quarter|tiny|fraction, cant finish, half a|my|of, few|couple|#1-4 of? bite|mouthful|spoonful|forkful, tiny|small amount|portion ... now|lately|anymore, eat very|so little, hardly|barely|almost ... anything|nothing`,
+          `full, stuffed, fill me? up`,
+        ],
+        within: 12,
+        unless: `psyllium, fiber, fibre, huge, pizza`,
+      },
+      {
+        groups: [
+          `few|couple|#1-4 of? bite|mouthful|spoonful|forkful and im|i ... done|finished|enough|full`,
+        ],
+      },
+      {
+        groups: [
+          `full, fullness`,
+          `barely|hardly|cant eat|finish|manage, without eating, havent eaten`,
+        ],
+        within: 6,
+        unless: `huge, big, so|too much, buffet, another`,
+      },
+      {
+        groups: [
+          `full @constant, always|constantly|permanently feel? full, lost|loss|zero|no ... appetite, appetite ... gone|vanished|disappeared|nonexistent`,
+        ],
+        unless: `today, this morning, for a day, after, breakfast, @improved, heat, stress, nerves, full of`,
+      },
     ],
   },
   {
@@ -308,27 +445,23 @@ export const DOCTOR_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `exhausted, exhaustion, fatigue, tired, tiredness, drained, wiped|worn out, shattered, knackered, no energy, weak, weary`,
-          `unusual, unusually, unexplained, abnormally, extreme, crushing, profound, overwhelming, no ... reason, no matter how, however much, pale, pallor, not like me, unlike me, dreadfully, never ... this|so,
-          @difficulty ... stairs|bed|function, for weeks|months`,
-        ],
-        unless: `@improved, baby, newborn, shift, jet lag`,
-      },
-      {
-        groups: [
-          `exhausted, exhaustion, fatigue, tired, tiredness`,
-          `@constant`,
-          `@threeWeeks`,
-        ],
-        unless: `@improved`,
-      },
-      {
-        groups: [
-          `so|very|utterly|completely|constantly|always|incredibly|bone ... exhausted|tired|weak|fatigued|drained`,
-          `pale, pallor, washed out, @difficulty ... through the day, sleep|slept ... #11+ hour, @threeWeeks`,
+          `@fatigue`,
+          `@unusual, @threeWeeks, extreme|crushing|profound|overwhelming|dreadfully|severe @fatigue, no ... reason, no matter how, however much, pale, pallor, washed out, never ... this|so, @fatigue just|from|after? walking|standing|showering|climbing, than ... ever, absolutely|utterly|completely|totally @fatigue @constant,
+  @difficulty ... stairs|bed|function, @difficulty ... through the day, sleep|slept ... #10+ hour`,
         ],
         within: 14,
-        unless: `@improved, baby, newborn, shift`,
+        unless: `@improved, @routine, @mild, baby, newborn, shift, jet lag`,
+      },
+    ],
+  },
+  {
+    key: 'night_sweats',
+    tier: 'doctor',
+    label: 'night sweats',
+    rules: [
+      {
+        groups: [`night sweat, drench|soak ... sheets|bed|pajamas|pyjamas`],
+        unless: `menopause, perimenopause, menopausal, hot flash|flush, weather, heatwave, duvet, alcohol, wine`,
       },
     ],
   },

@@ -11,7 +11,7 @@ export const PRECAUTION_CONCEPTS: SymptomConcept[] = [
         groups: [
           `im|am ... pregnant|breastfeeding|nursing, im|am ... breast feeding, i might|may|could be pregnant, #4-42 week pregnant, i breastfeed`,
         ],
-        unless: `look|like ... ... pregnant`,
+        unless: `look ... ... pregnant, like im|i ... pregnant`,
       },
     ],
   },

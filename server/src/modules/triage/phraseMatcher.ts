@@ -1,5 +1,6 @@
-const GAP_SLOT = '...';
-const MAX_GAP_WORD_COUNT = 3;
+const GAP_MARKER = '...';
+const WORDS_PER_GAP_MARKER = 3;
+const SLOT_PATTERN = /(?:\.{3}\s*)+|\S+/g;
 const GAP_BARRIER = '@gapBarrier';
 
 /** A word form, number range or phrase list that matches the tokens from `start` up to `end`. */
@@ -12,10 +13,24 @@ export interface Match {
 /** For each token of a text, the matches that start there. */
 export type MatchTable = Match[][];
 
+interface Gap {
+  maxWordCount: number;
+  child: TrieNode;
+}
+
 interface TrieNode {
   childrenBySlot: Map<string, TrieNode>;
   childrenBySymbol: Map<string, TrieNode[]>;
+  gaps: Gap[];
   outputSymbols: string[];
+}
+
+interface TrieSearch {
+  table: MatchTable;
+  /** For each token, the index of the next token that a gap cannot skip. */
+  barrierIndexes: number[];
+  visitedEndsByGap: Map<Gap, Set<number>>;
+  start: number;
 }
 
 export function splitList(list: string): string[] {
@@ -31,6 +46,7 @@ function createNode(): TrieNode {
   return {
     childrenBySlot: new Map(),
     childrenBySymbol: new Map(),
+    gaps: [],
     outputSymbols: [],
   };
 }
@@ -38,6 +54,11 @@ function createNode(): TrieNode {
 function addChild(node: TrieNode, slot: string): TrieNode {
   const child = createNode();
   node.childrenBySlot.set(slot, child);
+  if (slot.startsWith(GAP_MARKER)) {
+    const markerCount = slot.split(GAP_MARKER).length - 1;
+    node.gaps.push({ maxWordCount: markerCount * WORDS_PER_GAP_MARKER, child });
+    return child;
+  }
   for (const symbol of listSymbols([slot])) {
     const siblings = node.childrenBySymbol.get(symbol) ?? [];
     node.childrenBySymbol.set(symbol, [...siblings, child]);
@@ -63,7 +84,7 @@ export function buildPhraseTrie(phraseLists: Record<string, string>): TrieNode {
   const root = createNode();
   for (const [symbol, phraseList] of Object.entries(phraseLists)) {
     for (const phrase of splitList(phraseList)) {
-      insertPhrase(root, phrase.split(/\s+/), symbol);
+      insertPhrase(root, phrase.match(SLOT_PATTERN) ?? [], symbol);
     }
   }
   return root;
@@ -82,28 +103,42 @@ export function findLongestMatch(matches: Match[]): Match | undefined {
   return matches.toSorted((first, second) => second.end - first.end)[0];
 }
 
-function walkTrie(
-  node: TrieNode,
-  table: MatchTable,
-  index: number,
-  addMatch: (symbol: string, end: number) => void,
-): void {
+function addMatch(table: MatchTable, match: Match): void {
+  const row = table[match.start] ?? [];
+  if (
+    !row.some(({ symbol, end }) => end === match.end && symbol === match.symbol)
+  ) {
+    row.push(match);
+  }
+}
+
+function walkTrie(node: TrieNode, index: number, search: TrieSearch): void {
+  const { table, start } = search;
   for (const symbol of node.outputSymbols) {
-    addMatch(symbol, index);
+    addMatch(table, { symbol, start, end: index });
   }
   for (const match of table[index] ?? []) {
     for (const child of node.childrenBySymbol.get(match.symbol) ?? []) {
-      walkTrie(child, table, match.end, addMatch);
+      walkTrie(child, match.end, search);
     }
   }
-  const gapNode = node.childrenBySlot.get(GAP_SLOT);
-  if (gapNode === undefined) {
-    return;
+  for (const gap of node.gaps) {
+    walkGap(gap, index, search);
   }
-  for (let end = index; end <= index + MAX_GAP_WORD_COUNT; end += 1) {
-    walkTrie(gapNode, table, end, addMatch);
-    if (hasSymbol(table, end, GAP_BARRIER)) {
-      return;
+}
+
+/** Resumes after `gap` once at each index, which keeps repetitive text linear: the closest start has the match. */
+function walkGap(gap: Gap, index: number, search: TrieSearch): void {
+  const lastEnd = Math.min(
+    index + gap.maxWordCount,
+    search.barrierIndexes[index] ?? index,
+  );
+  const visitedEnds = search.visitedEndsByGap.get(gap) ?? new Set();
+  search.visitedEndsByGap.set(gap, visitedEnds);
+  for (let end = index; end <= lastEnd; end += 1) {
+    if (!visitedEnds.has(end)) {
+      visitedEnds.add(end);
+      walkTrie(gap.child, end, search);
     }
   }
 }
@@ -118,14 +153,13 @@ export function matchPhrases(
   wordTable: MatchTable,
 ): MatchTable {
   const table = wordTable.map(matches => [...matches]);
-  for (const [start, matches] of [...table.entries()].reverse()) {
-    walkTrie(trie, table, start, (symbol, end) => {
-      if (
-        !matches.some(match => match.end === end && match.symbol === symbol)
-      ) {
-        matches.push({ symbol, start, end });
-      }
-    });
+  const barrierIndexes = table.map(() => table.length);
+  const visitedEndsByGap = new Map<Gap, Set<number>>();
+  for (let start = table.length - 1; start >= 0; start -= 1) {
+    walkTrie(trie, start, { table, barrierIndexes, visitedEndsByGap, start });
+    barrierIndexes[start] = hasSymbol(table, start, GAP_BARRIER)
+      ? start
+      : (barrierIndexes[start + 1] ?? table.length);
   }
   return table;
 }

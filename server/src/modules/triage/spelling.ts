@@ -3,7 +3,7 @@ import { SPELLING_TARGETS } from '../../content/triage/spelling.ts';
 import { splitList } from './phraseMatcher.ts';
 
 const MIN_CORRECTABLE_LENGTH = 4;
-const MIN_ONE_EDIT_LENGTH = 5;
+const MAX_CORRECTABLE_LENGTH = 16;
 const MIN_TWO_EDIT_LENGTH = 8;
 
 const INFLECTION_RULES: [pattern: RegExp, replacement: string][] = [
@@ -26,40 +26,43 @@ export function listWordForms(word: string): string[] {
   return [word, ...baseForms];
 }
 
-function isTransposition(word: string, target: string): boolean {
-  const index = Array.from(target).findIndex(
-    (letter, letterIndex) => letter !== word[letterIndex],
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 2 },
+    (_letter, index) =>
+      word.slice(0, index + 1) +
+      word.charAt(index + 2) +
+      word.charAt(index + 1) +
+      word.slice(index + 3),
   );
-  const swappedPair = word.charAt(index + 1) + word.charAt(index);
-  return word.slice(0, index) + swappedPair + word.slice(index + 2) === target;
-}
-
-function getMaxEditCount(target: string): number {
-  if (target.length >= MIN_TWO_EDIT_LENGTH) {
-    return 2;
-  }
-  return target.length >= MIN_ONE_EDIT_LENGTH ? 1 : 0;
 }
 
 function isMisspelling(word: string, target: string): boolean {
-  const maxEditCount = getMaxEditCount(target);
-  if (
-    !word.startsWith(target.charAt(0)) ||
-    Math.abs(word.length - target.length) > maxEditCount
-  ) {
-    return false;
-  }
-  const editCount = distance(word, target);
+  const maxEditCount = target.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
   return (
-    editCount <= maxEditCount ||
-    (editCount === 2 && isTransposition(word, target))
+    word.startsWith(target.charAt(0)) && distance(word, target) <= maxEditCount
   );
 }
 
-/** Returns the spelling target closest to `word`, or `word` when none is close. */
-export function correctSpelling(word: string): string {
-  if (word.length < MIN_CORRECTABLE_LENGTH) {
+/**
+ * Corrects swapped letters to any of `knownWords`, and other edits to the
+ * closest spelling target. The first letter is never changed.
+ */
+export function correctSpelling(
+  word: string,
+  knownWords: ReadonlySet<string>,
+): string {
+  if (
+    word.length < MIN_CORRECTABLE_LENGTH ||
+    word.length > MAX_CORRECTABLE_LENGTH
+  ) {
     return word;
+  }
+  const transposition = listTranspositions(word).find(spelling =>
+    knownWords.has(spelling),
+  );
+  if (transposition !== undefined) {
+    return transposition;
   }
   const candidates = targets.filter(target => isMisspelling(word, target));
   return candidates.length === 0 ? word : closest(word, candidates);

@@ -2,7 +2,10 @@ import { normalizeText } from '../../common/text.ts';
 import { SYMPTOM_CONCEPTS } from '../../content/triage/concepts.ts';
 import { CONTEXT_VOCABULARIES } from '../../content/triage/contextVocabularies.ts';
 import { REWRITES } from '../../content/triage/rewrites.ts';
-import { CORRECTLY_SPELLED_WORDS } from '../../content/triage/spelling.ts';
+import {
+  CORRECTLY_SPELLED_WORDS,
+  SPELLING_TARGETS,
+} from '../../content/triage/spelling.ts';
 import { SYMPTOM_VOCABULARIES } from '../../content/triage/symptomVocabularies.ts';
 import {
   buildPhraseTrie,
@@ -14,8 +17,8 @@ import {
 import { correctSpelling, listWordForms } from './spelling.ts';
 
 const TOKEN_PATTERN =
-  /\d+(?:[.,]\d(?![\d/]))?|\p{L}+|[/%🩸💩🤮🚽🤒]|[.!?\n]+|[,;()–—]| - /gu;
-const REPEATED_LETTER_PATTERN = /(\p{L})\1{2,}/gu;
+  /\d+(?:[.,]\d(?![\d/]))?|[a-z]+|[/%🩸💩🤮🚽🤒]|[.!?\n]+|[,;()–—]| - /gu;
+const REPEATED_LETTER_PATTERN = /([a-z])\1{2,}/g;
 
 const ruleLists = SYMPTOM_CONCEPTS.flatMap(concept => concept.rules).flatMap(
   ({ groups, unless }) => (unless === undefined ? groups : [...groups, unless]),
@@ -35,6 +38,7 @@ const knownSymbols = new Set(
     ...Object.values(phraseLists),
     ...Object.values(REWRITES),
     CORRECTLY_SPELLED_WORDS,
+    SPELLING_TARGETS,
   ]),
 );
 
@@ -65,7 +69,7 @@ function normalizeToken(token: string): string {
   }
   const word = token.replace(REPEATED_LETTER_PATTERN, '$1$1');
   const spellings = [word, token.replace(REPEATED_LETTER_PATTERN, '$1')];
-  return spellings.find(isKnownWord) ?? correctSpelling(word);
+  return spellings.find(isKnownWord) ?? correctSpelling(word, knownSymbols);
 }
 
 function listTokenSymbols(token: string): string[] {
@@ -86,16 +90,15 @@ function buildWordTable(tokens: string[]): MatchTable {
 }
 
 function rewriteTokens(tokens: string[]): string[] {
-  const table = matchPhrases(rewriteTrie, buildWordTable(tokens));
+  const wordTable = buildWordTable(tokens);
+  const table = matchPhrases(rewriteTrie, wordTable);
   let nextIndex = 0;
   return tokens.flatMap((token, index) => {
     if (index < nextIndex) {
       return [];
     }
-    const rewrite = findLongestMatch(
-      table[index]?.filter(match => Object.hasOwn(REWRITES, match.symbol)) ??
-        [],
-    );
+    const phraseMatches = table[index]?.slice(wordTable[index]?.length) ?? [];
+    const rewrite = findLongestMatch(phraseMatches);
     nextIndex = rewrite?.end ?? index + 1;
     return rewrite?.symbol ?? token;
   });
