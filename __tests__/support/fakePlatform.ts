@@ -31,6 +31,10 @@ export function createFakePlatform(overrides = {}) {
       getEntitlement: jest.fn(async () => null),
     },
     clock: createFakeClock(),
+    fileSharing: {
+      shareFile: jest.fn(async () => undefined),
+      removeSharedFiles: jest.fn(async () => undefined),
+    },
     haptics: { playFeedback: jest.fn() },
     secureStore: createFakeSecureStore(),
     splashScreen: { hideSplashScreen: jest.fn() },

@@ -1,4 +1,4 @@
-import type { SecureStore } from '../../src/platform/platform';
+import type { FileSharing, SecureStore } from '../../src/platform/platform';
 import type { DevAdapters } from '../DevApp';
 
 const localSecureStore: SecureStore = {
@@ -13,12 +13,24 @@ const localSecureStore: SecureStore = {
   },
 };
 
+const downloadFileSharing: FileSharing = {
+  shareFile({ fileName, mimeType, base64Content }) {
+    const link = document.createElement('a');
+    link.href = `data:${mimeType};base64,${base64Content}`;
+    link.download = fileName;
+    link.click();
+    return Promise.resolve();
+  },
+  removeSharedFiles: () => Promise.resolve(),
+};
+
 export const browserAdapters: DevAdapters = {
   apiUrl: `${location.origin}/api`,
   clock: {
     getCurrentTime: () => new Date(),
     getTimezone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
+  fileSharing: downloadFileSharing,
   haptics: { playFeedback: () => undefined },
   secureStore: localSecureStore,
   splashScreen: { hideSplashScreen: () => Promise.resolve() },

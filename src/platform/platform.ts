@@ -14,6 +14,20 @@ export interface SecureStore {
   removeSecret(name: SecretName): Promise<void>;
 }
 
+export interface SharedFile {
+  /** With its extension, and without a directory. */
+  fileName: string;
+  mimeType: string;
+  base64Content: string;
+}
+
+export interface FileSharing {
+  /** Opens the system share sheet. Also resolves when the user cancels. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the temporary copies that `shareFile` has not deleted yet. */
+  removeSharedFiles(): Promise<void>;
+}
+
 export interface Haptics {
   playFeedback(kind: 'selection' | 'success'): void;
 }
@@ -27,6 +41,7 @@ export interface Platform {
   apiUrl: string;
   billing: Billing;
   clock: Clock;
+  fileSharing: FileSharing;
   haptics: Haptics;
   secureStore: SecureStore;
   splashScreen: SplashScreen;

@@ -3,6 +3,7 @@ import { trigger } from 'react-native-haptic-feedback';
 import { getTimeZone } from 'react-native-localize';
 import type { Platform } from '../platform';
 import { keychainSecureStore } from './keychainSecureStore';
+import { nativeFileSharing } from './nativeFileSharing';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -12,6 +13,7 @@ const HAPTIC_TYPES = {
 /** The adapters that release and debug builds share. */
 export const nativeAdapters: Omit<Platform, 'apiUrl' | 'billing'> = {
   clock: { getCurrentTime: () => new Date(), getTimezone: getTimeZone },
+  fileSharing: nativeFileSharing,
   haptics: { playFeedback: kind => trigger(HAPTIC_TYPES[kind]) },
   secureStore: keychainSecureStore,
   splashScreen: { hideSplashScreen: () => BootSplash.hide({ fade: true }) },
