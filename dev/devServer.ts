@@ -3,10 +3,13 @@ import axios from 'axios';
 export interface DevServerSettings {
   clockOffsetMs: number;
   isAutoRenewing: boolean;
+  coachMode: 'normal' | 'slow' | 'failing';
 }
 
 export interface DevServerState extends DevServerSettings {
   latestMail: { email: string; code: string } | null;
+  /** Null while the fake model is in use. */
+  coachModelName: string | null;
 }
 
 export async function fetchDevServerState(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   appConfigSchema,
+  coachConfigSchema,
   databaseUrlSchema,
   parseConfig,
 } from '../src/config.ts';
@@ -24,4 +25,12 @@ const devConfigSchema = appConfigSchema.extend({
 
 export function loadDevConfig(): z.infer<typeof devConfigSchema> {
   return parseConfig(devConfigSchema, { ...DEV_DEFAULTS, ...process.env });
+}
+
+/** Returns null when no `COACH_` variable is set. Setting only some of them is an error. */
+export function loadCoachConfig(): z.infer<typeof coachConfigSchema> | null {
+  const isConfigured = Object.keys(coachConfigSchema.shape).some(
+    variableName => process.env[variableName],
+  );
+  return isConfigured ? parseConfig(coachConfigSchema, process.env) : null;
 }

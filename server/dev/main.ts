@@ -5,8 +5,10 @@ import { runEntryPoint } from '../src/common/startup.ts';
 import { createDatabase } from '../src/database/client.ts';
 import { migrateDatabase } from '../src/database/migrations.ts';
 import { createSmtpMailer } from '../src/modules/auth/mailer.ts';
+import { createOpenAiCoachModel } from '../src/modules/coach/openAiCoachModel.ts';
+import { FakeCoachModel } from '../test/fakes/fakeCoachModel.ts';
 import { FakeReceiptVerifier } from '../test/fakes/fakeReceiptVerifier.ts';
-import { loadDevConfig } from './config.ts';
+import { loadCoachConfig, loadDevConfig } from './config.ts';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -23,6 +25,8 @@ await runEntryPoint(async () => {
     options: { 'temporary-database': { type: 'boolean', default: false } },
   });
   const isDatabaseTemporary = values['temporary-database'];
+  // End-to-end tests run on a temporary database, and always against the fake model.
+  const coachConfig = isDatabaseTemporary ? null : loadCoachConfig();
   const databaseUrl = isDatabaseTemporary
     ? generateTemporaryDatabaseUrl(config.DATABASE_URL)
     : config.DATABASE_URL;
@@ -37,11 +41,27 @@ await runEntryPoint(async () => {
     'Lovage <hello@lovage.example>',
   );
   const receiptVerifier = new FakeReceiptVerifier(clock);
+  const fakeCoachModel = new FakeCoachModel();
+  const coachModel =
+    coachConfig === null ? fakeCoachModel : createOpenAiCoachModel(coachConfig);
 
-  const appOptions = { config, database, clock, mailer, receiptVerifier };
+  const appOptions = {
+    config,
+    database,
+    clock,
+    mailer,
+    coachModel,
+    receiptVerifier,
+  };
   const app = buildApp(appOptions);
   app.register(demoRoutes, { ...appOptions, isDatabaseTemporary });
-  app.register(devRoutes, { clock, smtpSink, receiptVerifier });
+  app.register(devRoutes, {
+    clock,
+    smtpSink,
+    receiptVerifier,
+    fakeCoachModel,
+    coachModelName: coachConfig?.COACH_MODEL ?? null,
+  });
 
   closeWithGrace(async ({ err }) => {
     if (err) {

@@ -24,6 +24,13 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_user_id_date_pk" PRIMARY KEY("user_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "model_call_counts" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"call_count" integer NOT NULL,
+	CONSTRAINT "model_call_counts_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "daily_logs" (
 	"user_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -126,6 +133,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_call_counts" ADD CONSTRAINT "model_call_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_logs" ADD CONSTRAINT "daily_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { AppConfig } from './config.ts';
 import type { Database } from './database/client.ts';
 import type { Keyring } from './database/keyring.ts';
 import type { Mailer } from './modules/auth/mailer.ts';
+import type { CoachModel } from './modules/coach/coachModel.ts';
 import type { ReceiptVerifier } from './modules/entitlements/receiptVerifier.ts';
 
 /** What an entry point passes to `buildApp`. */
@@ -12,6 +13,7 @@ export interface AppOptions {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  coachModel: CoachModel;
   receiptVerifier: ReceiptVerifier;
   /** Defaults to standard output. */
   logStream?: { write(line: string): void };

@@ -6,6 +6,7 @@ import { parseConfig, productionConfigSchema } from './config.ts';
 import { createDatabase } from './database/client.ts';
 import { migrateDatabase } from './database/migrations.ts';
 import { createSmtpMailer } from './modules/auth/mailer.ts';
+import { createOpenAiCoachModel } from './modules/coach/openAiCoachModel.ts';
 import { rejectingReceiptVerifier } from './modules/entitlements/receiptVerifier.ts';
 
 /** Longer than the 30-second model timeout, so that a chat request in progress completes. */
@@ -21,6 +22,7 @@ await runEntryPoint(async () => {
     database,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    coachModel: createOpenAiCoachModel(config),
     receiptVerifier: rejectingReceiptVerifier,
   });
   await startListening(app, config.HOST, config.PORT);

@@ -15,6 +15,7 @@ import { findOrCreateAccount } from '../../src/modules/account/account.service.t
 import { createSmtpMailer } from '../../src/modules/auth/mailer.ts';
 import { createSession } from '../../src/modules/auth/session.service.ts';
 import { FakeClock } from '../fakes/fakeClock.ts';
+import { FakeCoachModel } from '../fakes/fakeCoachModel.ts';
 import {
   createSandboxReceipt,
   FakeReceiptVerifier,
@@ -41,12 +42,14 @@ export async function createTestServer() {
   const keyring = new Keyring(config.DATA_ENCRYPTION_KEY);
   const clock = new FakeClock(INITIAL_TIME);
   const receiptVerifier = new FakeReceiptVerifier(clock);
+  const coachModel = new FakeCoachModel();
   const smtpSink = await startSmtpSink();
   const logLines: string[] = [];
   const options = {
     config,
     database,
     clock,
+    coachModel,
     receiptVerifier,
     mailer: createSmtpMailer(smtpSink.url, 'hello@lovage.example'),
     logStream: { write: (line: string) => logLines.push(line) },
@@ -56,6 +59,7 @@ export async function createTestServer() {
   beforeEach(() => {
     clock.setTime(INITIAL_TIME);
     receiptVerifier.setAutoRenewal(true);
+    coachModel.mode = 'normal';
   });
 
   afterAll(async () => {
