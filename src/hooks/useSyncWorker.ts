@@ -1,3 +1,56 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { QUERY_KEYS } from '../constants/queryKeys';
+import { getRetryDelayMs, type QueuedWrite } from '../helpers/syncQueue';
+import { useForegroundEffect } from './useForegroundEffect';
+import { useIsOnline } from './useIsOnline';
+import { useSyncQueue } from './useSyncQueue';
+
+/** Calls `sendQueue`, with backoff, until it succeeds. Returns a function that stops the retries. */
+function startSending(sendQueue: () => Promise<boolean>): () => void {
+  let isStopped = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  async function attemptSend(retryIndex: number): Promise<void> {
+    const isComplete = await sendQueue();
+    if (!isComplete && !isStopped) {
+      timeoutId = setTimeout(
+        () => void attemptSend(retryIndex + 1),
+        getRetryDelayMs(retryIndex),
+      );
+    }
+  }
+
+  void attemptSend(0);
+  return () => {
+    isStopped = true;
+    clearTimeout(timeoutId);
+  };
+}
+
+function useTrendInvalidation(syncedWrites: QueuedWrite[]): void {
+  const queryClient = useQueryClient();
+  const handledWritesRef = useRef(syncedWrites);
+
+  useEffect(() => {
+    if (handledWritesRef.current !== syncedWrites) {
+      handledWritesRef.current = syncedWrites;
+      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.trends });
+    }
+  }, [syncedWrites, queryClient]);
+}
+
+/** Sends the queue at launch, after a write, on reconnect and on foreground. */
 export function useSyncWorker(): void {
-  return;
+  const { queue, sendQueue } = useSyncQueue();
+  const { pendingWrites, syncedWrites } = queue;
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline && pendingWrites.length > 0) {
+      return startSending(sendQueue);
+    }
+  }, [isOnline, pendingWrites, sendQueue]);
+  useForegroundEffect(() => void sendQueue());
+  useTrendInvalidation(syncedWrites);
 }

@@ -1,0 +1,23 @@
+import type { IsoDate } from '../helpers/dates';
+import type {
+  CheckIn,
+  CheckInList,
+  CheckInWriteInput,
+} from '../types/api.generated';
+import { apiClient } from './apiClient';
+
+export async function fetchCheckIns(
+  startDate: IsoDate,
+  signal: AbortSignal,
+): Promise<CheckInList> {
+  const response = await apiClient.get<CheckInList>('/checkins', {
+    params: { startDate },
+    signal,
+  });
+  return response.data;
+}
+
+export async function saveCheckIn(write: CheckInWriteInput): Promise<CheckIn> {
+  const response = await apiClient.post<CheckIn>('/checkins', write);
+  return response.data;
+}
