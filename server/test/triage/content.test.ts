@@ -34,9 +34,9 @@ it('gives each concept its own key', () => {
   expect(conceptKeys).toEqual([...new Set(conceptKeys)]);
 });
 
-it('lists only existing concepts in alongside', () => {
+it('refers only to existing concepts', () => {
   const references = SYMPTOM_CONCEPTS.flatMap(
-    concept => concept.alongside ?? [],
+    ({ alongside = [], includedIn = [] }) => [...alongside, ...includedIn],
   );
 
   expect(conceptKeys).toEqual(expect.arrayContaining(references));

@@ -25,6 +25,12 @@ describe('buildTextNotice', () => {
     ).toMatch(/^You mentioned a fever and trouble swallowing\./);
   });
 
+  it('names overlapping symptoms once', () => {
+    expect(buildTextNotice('blood in my diarrhea').message).toMatch(
+      /^You mentioned diarrhea with blood\./,
+    );
+  });
+
   it('names only the symptoms at the highest level', () => {
     expect(
       buildTextNotice('I am anemic and I have chest pain').message,

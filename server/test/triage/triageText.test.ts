@@ -124,6 +124,7 @@ describe.each([
     'hyperbole and look-alikes',
     [
       ['Blood orange', 'none'],
+      ['I walked 5 kms today', 'none'],
       ['My blood sugar dips in the afternoon', 'none'],
       ['My hay fever is playing up', 'none'],
       ['This diarrhea is bloody annoying', 'none'],
@@ -144,6 +145,7 @@ describe.each([
       ['I can’t swallow', 'doctor'],
       ['pooping 🩸', 'doctor'],
       ['bloat when I poop', 'none'],
+      ["Tummy rumbling and I'm starving", 'none'],
       ['a flood in the toilet', 'none'],
       ['more fiber and fewer cramps', 'none'],
     ],

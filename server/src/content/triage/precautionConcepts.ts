@@ -9,7 +9,8 @@ export const PRECAUTION_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `im|am ... pregnant|breastfeeding|nursing, im|am ... breast feeding, i might|may|could be pregnant, #4-42 week pregnant, i breastfeed`,
+          `im|am ... pregnant|breastfeeding|nursing, im|am ... breast feeding,
+          i might|may|could be pregnant, #4-42 week pregnant, i breastfeed`,
         ],
         unless: `look ... ... pregnant, like im|i ... pregnant`,
       },
@@ -22,9 +23,12 @@ export const PRECAUTION_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `i|im|ive|am|me ... take|on|started|prescribed ... prescription|anticoagulant|warfarin|eliquis|apixaban|xarelto|insulin|metformin|ozempic,
-          i|im|ive|am|me ... take|on|started|prescribed ... levothyroxine|antidepressant|sertraline|lithium|prednisone|statin|antibiotic|opioid|chemo|chemotherapy,
-          i|im|ive|am|me ... take|on|started ... circulation|thyroid|heart @medicine, doctor|gp ... prescribed, i|ive was|been|got prescribed`,
+          `i|im|ive|am|me ... take|on|started|prescribed ...
+            prescription|anticoagulant|warfarin|eliquis|apixaban|xarelto|insulin|metformin|ozempic,
+          i|im|ive|am|me ... take|on|started|prescribed ...
+            levothyroxine|antidepressant|sertraline|lithium|prednisone|statin|antibiotic|opioid|chemo|chemotherapy,
+          i|im|ive|am|me ... take|on|started ... circulation|thyroid|heart @medicine,
+          doctor|gp ... prescribed, i|ive was|been|got prescribed`,
         ],
       },
     ],
@@ -36,10 +40,14 @@ export const PRECAUTION_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `i|ive|im ... have|got|had|diagnosed ... diabetes|crohns|colitis|ibd|celiac|coeliac|gallstones|cirrhosis|anorexia|bulimia,
-          i|ive|im ... have|got|had|diagnosed ... kidney|liver|heart|gallbladder|eating disease|failure|condition|disorder,
-          im|am a? diabetic|celiac|coeliac|immunocompromised|immunosuppressed|anorexic|bulimic, my crohns|colitis|diabetes|anorexia|bulimia, my eating disorder,
-          i|ive had ... bowel|gut|stomach|gastric|bariatric|colon|gallbladder surgery|bypass|sleeve|resection|removed`,
+          `i|ive|im ... have|got|had|diagnosed ...
+            diabetes|crohns|colitis|ibd|celiac|coeliac|gallstones|cirrhosis|anorexia|bulimia,
+          i|ive|im ... have|got|had|diagnosed ... kidney|liver|heart|gallbladder|eating
+            disease|failure|condition|disorder,
+          im|am a? diabetic|celiac|coeliac|immunocompromised|immunosuppressed|anorexic|bulimic,
+          my crohns|colitis|diabetes|anorexia|bulimia, my eating disorder,
+          i|ive had ... bowel|gut|stomach|gastric|bariatric|colon|gallbladder
+            surgery|bypass|sleeve|resection|removed`,
         ],
       },
     ],
@@ -65,8 +73,10 @@ export const PRECAUTION_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `my mom|mum|mother|dad|father|sister|brother ... ... bowel|colon|colorectal|rectal|ovarian cancer,
-        family history of bowel|colon|colorectal|rectal|ovarian cancer, bowel|colon|colorectal|rectal|ovarian cancer runs in`,
+          `my mom|mum|mother|dad|father|sister|brother ... ...
+            bowel|colon|colorectal|rectal|ovarian cancer,
+          family history of bowel|colon|colorectal|rectal|ovarian cancer,
+          bowel|colon|colorectal|rectal|ovarian cancer runs in`,
         ],
       },
     ],

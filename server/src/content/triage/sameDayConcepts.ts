@@ -8,12 +8,14 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `melena, melaena, tarry, tarlike, like ... tar, tar like, black ;|and? sticky, sticky ;|and? black`,
+          `melena, melaena, tarry, tarlike, like ... tar, tar like, black ;|and? sticky,
+          sticky ;|and? black`,
         ],
       },
       {
         groups: [
-          `@black, maroon, burgundy, dark red, like charcoal, coffee ground|grind, dark ... sticky, dark ; sticky, sticky ... dark`,
+          `@black, maroon, burgundy, dark red, like charcoal, coffee ground|grind, dark ... sticky,
+          dark ; sticky, sticky ... dark`,
           `@stool, toilet, loo, lavatory, bathroom, wipe, when i go|went`,
         ],
         unless: `black @clothes|leggings|top|shirt`,
@@ -21,7 +23,8 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       {
         groups: [`very|really|super|extremely|unusually dark`, `@stool`],
         within: 4,
-        unless: `iron, pepto, bismuth, charcoal, blueberry, spinach, licorice, liquorice, @redFood, dark green|brown`,
+        unless: `iron, pepto, bismuth, charcoal, blueberry, spinach, licorice, liquorice, @redFood,
+          dark green|brown`,
       },
       {
         groups: [
@@ -51,19 +54,31 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `fever, feverish, febrile, pyrexia, pyrexial, rigors, high|raised|elevated|running|spiked|slight a? temp|temperature,
-          have|got|had|with|and|ive|get|developed|plus|run a bit? of? a? temp|temperature, temp|temperature ... high|raised|elevated|spike|up|climbing|soaring,
-          im|am|been|and|forehead|;|. is? burning up, shakes|shivers|shaking ... roasting|boiling|burning, the|have|got|with|and|shaking chills|shivers, forehead ... boiling|hot|burning|roasting|scorching|fire, hot to the? touch, hot and cold ;|.|and|all, chills and|;, teeth ... chatter,
-          shiver|shivery|freezing ... sweat|sweaty|hot|boiling, hot|sweat|sweaty|boiling ... shiver|shivery|freezing`,
+          `fever, feverish, febrile, pyrexia, pyrexial, rigors,
+          high|raised|elevated|running|spiked|slight a? temp|temperature,
+          have|got|had|with|and|ive|get|developed|plus|run a bit? of? a? temp|temperature,
+          temp|temperature ... high|raised|elevated|spike|up|climbing|soaring,
+          im|am|been|and|forehead|;|. is? burning up,
+          shakes|shivers|shaking ... roasting|boiling|burning,
+          the|have|got|with|and|shaking chills|shivers,
+          forehead ... boiling|radiator|furnace|oven|stove|hot|burning|roasting|scorching|fire,
+          hot to the? touch, hot and cold ;|.|and|all, chills and|;, teeth ... chatter,
+          shiver|shivery|freezing ... sweat|sweaty|hot|boiling,
+          hot|sweat|sweaty|boiling ... ... shiver|shivery|freezing`,
         ],
-        unless: `weather, outside, oven, cook, heatwave, #97-99.9, #36-37.7 c|degrees, burning up my|into`,
+        unless: `weather, outside, oven, cook, heatwave, #97-99.9, #36-37.7 c|degrees,
+          burning up my|into`,
       },
       {
         groups: [
-          `temp|temperature|thermometer|t ... ... @feverReading, temp|temperature|thermometer ... ;|. ... @feverReading, @feverReading point? #1-9? f|c|degree|deg|celsius|fahrenheit|centigrade|temp|temperature,
+          `temp|temperature|thermometer|mercury|t ... ... @feverReading,
+          temp|temperature|thermometer ... ;|. ... @feverReading,
+          @feverReading point? #1-9? f|c|degree|deg|celsius|fahrenheit|centigrade|temp|temperature,
+          @feverReading and climbing|rising,
           running|spiked a|at|between|around? @feverReading ;|.|to|and|since|all|for|with`,
         ],
-        unless: `weather, shade, outside, out there|here|today, oven, cook, heatwave, heat, sauna, bath, yogurt, yoghurt, kefir, ferment, brew, yoga, summer, humid, sun, tea`,
+        unless: `weather, shade, outside, out there|here|today, oven, cook, heatwave, heat, sauna,
+          bath, yogurt, yoghurt, kefir, ferment, brew, yoga, summer, humid, sun, tea`,
       },
       {
         groups: [
@@ -74,7 +89,9 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       },
       {
         groups: [
-          `.|;|at|was|is|hit|its|reached|reads|says|to|with|of|around|about|got|showed|said|read|now|still #100.4-100.9|#101.1-101.9|#102.1-102.9|#103.1-103.9|#38.1-38.9|#39.1-39.9 .|;|this|last|now|today|tonight|and|since|all|with`,
+          `.|;|at|was|is|hit|its|reached|reads|says|to|with|of|around|about|got|showed|said|read|now|still
+            #100.4-100.9|#101.1-101.9|#102.1-102.9|#103.1-103.9|#38.1-38.9|#39.1-39.9
+            .|;|this|last|now|today|tonight|and|since|all|with`,
         ],
         unless: `weight, weigh, scale, weather, outside, bmi, waist`,
       },
@@ -87,16 +104,36 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@absence|@difficulty ... keep|kept|hold|held ... ... down, @absence ... stay|stays down, nothing stay inside|down, keep|kept|hold nothing down, i @vomit it .|;|all|up|again|immediately, nothing stay in .|;|me|and, @vomit ;? so did, cracker|toast|sip|water|soup ... and it came straight|right? back, @meal ... @vomit ... ... water|tea, @absence ... keep|kept ... ... ... in|inside me|my, cant keep ... food|anything|water|fluid in, am|im sick after everything|anything|every, @vomit after ... everything|anything|every, cant ... tolerate|retain ... fluid|liquid|water|oral,
-          everything|anything|whatever|water|sip|all|every ... ... come|came straight|right? back? up, water|sip|drink ... come|came straight|right? back,
-          everything|anything|whatever|all ... eat|drink ... @vomit, @absence ... ... without @vomit, every time i eat|drink ... @vomit, even ... water|sip|fluid|liquid ... @vomit, @vomit ... even water|liquid|fluid, @vomit ... everything|nonstop|constantly|repeatedly|continuously, nonstop|constant|persistent|intractable|projectile|keep|kept @vomit,
-          @vomit ... all day|night|morning|weekend, @vomit ... daily|regularly|frequently|often, @vomit ... @several|multiple time, @vomit ... every|most ... hour|minute|time|meal|day|morning|evening|night, @vomit ... #4+ time|x, @vomit x #4+, @vomit ... ;? ... fourth|fifth|sixth|seventh|eighth|ninth|tenth|th time, @vomit ... since`,
+          `@absence|@difficulty ... keep|kept|hold|held ... ... down, @absence ... stay down|put,
+          nothing stay inside|down, keep|kept|hold nothing down,
+          i @vomit it .|;|all|up|again|immediately, nothing stay in .|;|me|and, @vomit ;? so did,
+          cracker|toast|sip|water|soup ... and it came straight|right? back,
+          @meal ... @vomit ... ... water|tea, @absence ... keep|kept ... ... ... in|inside me|my,
+          cant keep ... food|anything|water|fluid in, am|im sick after everything|anything|every,
+          @vomit after ... everything|anything|every,
+          cant ... tolerate|retain ... fluid|liquid|water|oral,
+          everything|anything|whatever|water|sip|all|every ... ... come|came straight|right? back?
+            up, everything|anything|whatever ... ... come|came straight|right back,
+          water|sip|drink ... come|came straight|right? back,
+          everything|anything|whatever|all ... eat|drink ... @vomit,
+          @absence ... ... without @vomit, every time i eat|drink ... @vomit,
+          even ... water|sip|fluid|liquid ... @vomit, @vomit ... even water|liquid|fluid,
+          @vomit ... everything|nonstop|constantly|repeatedly|continuously,
+          nonstop|constant|persistent|intractable|projectile|keep|kept @vomit,
+          @vomit ... all day|night|morning|weekend, @vomit ... daily|regularly|frequently|often,
+          @vomit ... @several|multiple time,
+          @vomit ... every|most ... hour|minute|time|meal|day|morning|evening|night,
+          @vomit ... #4+ time|x, @vomit x #4+,
+          @vomit ... ;? ... fourth|fifth|sixth|seventh|eighth|ninth|tenth|th time, @vomit ... since`,
         ],
-        unless: `keep ... cost|stress|weight|portion|@bloating|@gas|sugar|calorie|intake|noise|carb|@heartburn|symptom ... down, keep|kept come up`,
+        unless: `keep ...
+            cost|stress|weight|portion|@bloating|@gas|sugar|calorie|intake|noise|carb|@heartburn|symptom
+            ... down, keep|kept come up`,
       },
       {
         groups: [
-          `@vomit ... ... @twoDays, @twoDays of|with ... @vomit, @twoDays ... still|been|im|i ... @vomit, @twoDays @vomit, @vomit ... ;|. ... @twoDays now`,
+          `@vomit ... ... @twoDays, @twoDays of|with ... @vomit,
+          @twoDays ... still|been|im|i ... @vomit, @twoDays @vomit, @vomit ... ;|. ... @twoDays now`,
         ],
         unless: `ago, once, came|come up`,
       },
@@ -106,7 +143,8 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
           `@twoDays, @constant, still, again and again, over and over`,
         ],
         within: 8,
-        unless: `@resolved, @routine, ago, once, came|come back? up, like|nearly|almost|might|gonna|could|to|of @vomit, hangover`,
+        unless: `@resolved, @routine, ago, once, came|come back? up,
+          like|nearly|almost|might|gonna|could|to|of @vomit, hangover`,
       },
     ],
   },
@@ -117,9 +155,11 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@strong @abdomen? pain|stomachache, pain|hurt ... @strong, lot of pain, @abdominalPain|pain ... ... @unrelieved`,
+          `@strong @abdomen? pain|stomachache, pain|hurt ... @strong, lot of pain,
+          @abdominalPain|pain ... ... @unrelieved`,
         ],
-        unless: `@otherBodyPart, @improved, @mild, @menstruation, @gas, @bloating, second, brief, usual, stitch`,
+        unless: `@otherBodyPart, @improved, @mild, @menstruation, @gas, @bloating, second, brief,
+          usual, stitch`,
       },
     ],
   },
@@ -130,13 +170,17 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `severely|very|really|so|badly|seriously|extremely|dangerously dehydrated, barely|hardly|scarcely ... @urine, very little @urine, @urine very little,
-          eye ... sunken, sunken eye, no tears`,
+          `severely|very|really|so|badly|seriously|extremely|dangerously dehydrated,
+          barely|hardly|scarcely ... @urine, very little @urine, @urine very little, eye ... sunken,
+          sunken eye, no tears`,
         ],
       },
       {
         groups: [
-          `dehydrated, dehydration, mouth|tongue|lip ... dry|parched|cracked|sandpaper|cotton, so|very|really|extremely thirsty, @absence ... @urine ... much, @dizzy, dry mouth, dizzy|lightheaded|headed ... stand|standing|stood, dark ... @urine, @urine ... dark|brown`,
+          `dehydrated, dehydration,
+          mouth|tongue|lip ... dry|parched|cracked|sandpaper|cardboard|cotton,
+          so|very|really|extremely thirsty, @absence ... @urine ... much, @dizzy, dry mouth,
+          dizzy|lightheaded|headed ... stand|standing|stood, dark ... @urine, @urine ... dark|brown`,
           `@vomit, @diarrhea, stomach bug|flu, food poisoning`,
         ],
         within: 20,
@@ -148,6 +192,13 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
         ],
         within: 16,
       },
+      {
+        groups: [
+          `@urine`,
+          `hardly|barely any, only|just a trickle|dribble, only ... once today|since|all|in`,
+        ],
+        within: 10,
+      },
     ],
   },
   {
@@ -157,7 +208,8 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `jaundice, icterus, icteric, i|im|ive|me|am ... look|turn|gone|going|become ... @yellow,  im|am @yellow, and look ... @yellow, @yellow tinge|tint|cast|hue`,
+          `jaundice, icterus, icteric, i|im|ive|me|am ... look|turn|gone|going|become ... @yellow,
+          im|am @yellow, and look ... @yellow, @yellow tinge|tint|cast|hue`,
         ],
         unless: `@stool, @urine`,
       },
@@ -179,12 +231,15 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       },
       {
         groups: [
-          `look ... simpson|minion, @urine ... cola|coke|guinness, cola|coke|tea colored|coloured @urine`,
+          `look ... simpson|minion, @urine ... cola|coke|guinness,
+          cola|coke|tea colored|coloured @urine`,
         ],
       },
       {
         groups: [
-          `@stool is|was|are|were|has|have|look|turn|gone|went ... white|clay|putty|chalky|chalk|grey|gray|pale, white|clay|putty|chalky|grey|gray|pale colored|coloured? @stool`,
+          `@stool is|was|are|were|has|have|look|turn|gone|went ...
+            white|clay|putty|chalky|chalk|grey|gray|pale,
+          white|clay|putty|chalky|grey|gray|pale colored|coloured? @stool`,
         ],
         unless: `speck, bit, seed, rice, bread, mucus, pale brown`,
       },
@@ -207,7 +262,9 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       {
         groups: [
           `@antibiotic`,
-          `explosive|urgent|foul|frequent|constant|nonstop|mushy ... @stool, @stool ... explosive|nonstop|constantly|foul|mush, running|rushing|dashing to ... @toilet, on the toilet|loo all, right|straight through me`,
+          `explosive|urgent|foul|frequent|constant|nonstop|mushy ... @stool,
+          @stool ... explosive|nonstop|constantly|foul|mush, running|rushing|dashing to ... @toilet,
+          on the toilet|loo all, right|straight through me`,
         ],
         within: 30,
         unless: `@longPast`,

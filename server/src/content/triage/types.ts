@@ -25,6 +25,8 @@ export interface SymptomConcept {
   rules: SymptomRule[];
   /** Keys of other concepts, one of which must match too. */
   alongside?: string[];
+  /** Keys of concepts whose labels already include this one's. A notice names only those. */
+  includedIn?: string[];
   /** Replaces the wording of the tier. */
   wording?: { title: string; message: string };
 }

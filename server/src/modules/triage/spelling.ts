@@ -4,7 +4,7 @@ import { splitList } from './phraseMatcher.ts';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MAX_CORRECTABLE_LENGTH = 16;
-const MIN_TWO_EDIT_LENGTH = 8;
+const MIN_TWO_EDIT_LENGTH = 9;
 
 const INFLECTION_RULES: [pattern: RegExp, replacement: string][] = [
   [/(?<=.[^s])s$/, ''],

@@ -26,6 +26,10 @@ function buildConceptNotice(concepts: SymptomConcept[]): DoctorNotice | null {
   const { level, title, advice } = NOTICE_WORDING[mostUrgentConcept.tier];
   const labels = concepts
     .filter(concept => NOTICE_WORDING[concept.tier].level === level)
+    .filter(
+      ({ includedIn = [] }) =>
+        !concepts.some(({ key }) => includedIn.includes(key)),
+    )
     .slice(0, MAX_LABEL_COUNT)
     .map(concept => concept.label);
   return {
