@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useIsSubscribed } from '../hooks/useEntitlement';
+import {
+  isAwaitingServer,
+  useSubscriptionStatus,
+} from '../hooks/useEntitlement';
 import { CoachScreen } from '../screens/coach/CoachScreen';
 import { SubscriptionGate } from '../screens/paywall/SubscriptionGate';
 import { PlanScreen } from '../screens/plan/PlanScreen';
@@ -15,10 +18,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator({
   navigation,
 }: MainScreenProps<'Tabs'>): ReactElement {
-  const isSubscribed = useIsSubscribed();
-  const proTabListeners = isSubscribed
-    ? {}
-    : { tabPress: () => navigation.navigate('Paywall') };
+  const status = useSubscriptionStatus();
+  const proTabListeners =
+    status === 'active' || isAwaitingServer(status)
+      ? {}
+      : { tabPress: () => navigation.navigate('Paywall') };
 
   return (
     <Tab.Navigator

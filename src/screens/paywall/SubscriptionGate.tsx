@@ -1,37 +1,46 @@
-import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Screen } from '../../components/common/Screen';
-import { useIsSubscribed } from '../../hooks/useEntitlement';
+import {
+  Activity,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useSubscriptionStatus } from '../../hooks/useEntitlement';
 import type { MainStackParamList, TabParamList } from '../../navigation/routes';
+import { LockedStackScreen } from './LockedStackScreen';
+import { isProTabName } from './lockedTabs';
+import { LockedTabScreen } from './LockedTabScreen';
 
 interface SubscriptionGateProps extends PropsWithChildren {
   routeName: keyof MainStackParamList | keyof TabParamList;
 }
 
-/** Renders a Pro screen for a subscriber, and its locked state for anyone else. */
+/**
+ * Renders a Pro screen for a subscriber, and its locked state for anyone else.
+ * A screen that locks while it is open keeps its state, such as typed text.
+ */
 export function SubscriptionGate({
   routeName,
   children,
-}: SubscriptionGateProps): ReactNode {
-  const navigation = useNavigation();
+}: SubscriptionGateProps): ReactElement {
+  const status = useSubscriptionStatus();
+  const isUnlocked = status === 'active';
+  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(isUnlocked);
 
-  if (useIsSubscribed()) {
-    return children;
+  if (isUnlocked && !hasBeenUnlocked) {
+    setHasBeenUnlocked(true);
   }
+
+  const lockedScreen = isProTabName(routeName) ? (
+    <LockedTabScreen tabName={routeName} status={status} />
+  ) : (
+    <LockedStackScreen status={status} />
+  );
   return (
-    <Screen>
-      <EmptyState
-        icon="lock-closed-outline"
-        title={routeName}
-        message="This opens with a subscription."
-      >
-        <Button
-          label="See plans"
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      </EmptyState>
-    </Screen>
+    <>
+      <Activity mode={isUnlocked ? 'visible' : 'hidden'}>
+        {hasBeenUnlocked && children}
+      </Activity>
+      {!isUnlocked && lockedScreen}
+    </>
   );
 }

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import type { IntakeResult } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
+import { Icon } from '../common/Icon';
+import { RowText } from '../common/RowText';
+import { PictureTile } from '../common/Tile';
+import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
+
+/** Below this window height the illustration would push the prices off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 740;
+
+const GROWTH_TILES = [
+  { pictureKey: 'seedling', size: 52 },
+  { pictureKey: 'herb', size: 68 },
+  { pictureKey: 'deciduous-tree', size: 84 },
+] as const;
+
+const BENEFITS = [
+  {
+    icon: 'map-outline',
+    title: 'A plan that adjusts every week',
+    subtitle: 'Each step comes with its reason',
+  },
+  {
+    icon: 'chatbubble-ellipses-outline',
+    title: 'A coach that remembers you',
+    subtitle: 'Ask about foods and supplements',
+  },
+  {
+    icon: 'stats-chart-outline',
+    title: 'See what is helping',
+    subtitle: 'From one short check-in a day',
+  },
+] as const;
+
+interface PaywallIntroductionProps {
+  result: IntakeResult;
+}
+
+export function PaywallIntroduction({
+  result: { paywallHeadline, notice },
+}: PaywallIntroductionProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
+
+  return (
+    <>
+      {notice === null && !isCompact && (
+        <View style={styles.illustration}>
+          {GROWTH_TILES.map(tile => (
+            <PictureTile key={tile.pictureKey} {...tile} />
+          ))}
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'title' : 'display'}
+        align="center"
+        style={styles.headline}
+      >
+        {paywallHeadline}
+      </AppText>
+      <DoctorFirstBanner notice={notice}>
+        <ShareDoctorSummaryButton />
+      </DoctorFirstBanner>
+      <View style={[styles.benefits, isCompact && styles.compactBenefits]}>
+        {BENEFITS.map(({ icon, title, subtitle }) => (
+          <View key={title} style={styles.benefit}>
+            <Icon name={icon} size={24} color="primary" />
+            <RowText title={title} subtitle={isCompact ? null : subtitle} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: SPACE.md,
+  },
+  headline: { alignSelf: 'center', maxWidth: 330 },
+  benefits: { gap: SPACE.md, padding: SPACE.sm },
+  compactBenefits: { gap: SPACE.xs, paddingVertical: 0 },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Screen } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/StackHeader';
+import { ConfirmationState } from '../../components/paywall/ConfirmationState';
+import {
+  isAwaitingServer,
+  type SubscriptionStatus,
+} from '../../hooks/useEntitlement';
+
+const FREE_WORDING = {
+  title: 'This opens with a subscription',
+  message: 'It comes with your plan, your coach and daily tracking.',
+};
+
+const EXPIRED_WORDING = {
+  title: 'Your subscription has ended',
+  message:
+    'Everything you saved is still here, and opens when you subscribe again.',
+};
+
+interface LockedStackScreenProps {
+  status: SubscriptionStatus;
+}
+
+export function LockedStackScreen({
+  status,
+}: LockedStackScreenProps): ReactElement {
+  const navigation = useNavigation();
+
+  if (isAwaitingServer(status)) {
+    return (
+      <Screen header={<StackHeader />}>
+        <ConfirmationState status={status} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={<StackHeader />}
+      footer={
+        <Button
+          label="See subscriptions"
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      }
+    >
+      <EmptyState
+        icon="lock-closed-outline"
+        {...(status === 'expired' ? EXPIRED_WORDING : FREE_WORDING)}
+      />
+    </Screen>
+  );
+}
