@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../helpers/text';
+import { useIsSubscribed } from '../../hooks/useEntitlement';
+import { useReminderSettings } from '../../hooks/useReminderSettings';
+import { listEnabledKinds } from '../../notifications/reminderSettings';
+import { ListRow } from '../common/ListRow';
+import { IconTile } from '../common/Tile';
+
+function useReminderSummary(): string {
+  const isSubscribed = useIsSubscribed();
+  const enabledCount = listEnabledKinds(useReminderSettings()).length;
+
+  if (!isSubscribed) {
+    return 'Included with a subscription';
+  }
+  return enabledCount === 0
+    ? 'Off'
+    : `${formatCount(enabledCount, 'reminder')} on`;
+}
+
+/** The Settings row that opens the Reminders screen. */
+export function RemindersRow(): ReactElement {
+  const navigation = useNavigation();
+  const summary = useReminderSummary();
+
+  return (
+    <ListRow
+      title="Reminders"
+      subtitle={summary}
+      leading={<IconTile icon="notifications-outline" />}
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
+}
