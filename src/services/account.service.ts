@@ -12,3 +12,11 @@ export async function updateAccount(
   const response = await apiClient.patch<Account>('/account', update);
   return response.data;
 }
+
+export async function deleteAccount(): Promise<void> {
+  await apiClient.delete('/account');
+}
+
+export async function revokeToken(): Promise<void> {
+  await apiClient.post('/auth/sign-out', {});
+}

@@ -8,7 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ConfirmationState } from '../../components/paywall/ConfirmationState';
-import { PreviewHero } from '../../components/paywall/PreviewHero';
+import { SummaryHero } from '../../components/paywall/SummaryHero';
 import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorSummaryButton';
 import {
   isAwaitingServer,
@@ -60,7 +60,7 @@ export function LockedTabScreen({
         <ConfirmationState status={status} />
       ) : (
         <>
-          <PreviewHero
+          <SummaryHero
             overline={
               isExpired ? 'Your subscription has ended' : 'With a subscription'
             }

@@ -7,19 +7,19 @@ import { AppText } from '../common/AppText';
 import { HeroCard } from '../common/HeroCard';
 import { PictureTile } from '../common/Tile';
 
-interface PreviewHeroProps {
+interface SummaryHeroProps {
   overline: string;
   title: string;
   message: string;
   pictureKey: PictureKey;
 }
 
-export function PreviewHero({
+export function SummaryHero({
   overline,
   title,
   message,
   pictureKey,
-}: PreviewHeroProps): ReactElement {
+}: SummaryHeroProps): ReactElement {
   const hasLargeText = useHasLargeText();
 
   return (

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useSubscriptionStatus } from '../../hooks/useEntitlement';
+import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { DataList } from './DataList';
+import { SettingsRow } from './SettingsRow';
+
+const RETAINED_DATA_LABELS = [
+  'Your check-ins and streak',
+  'Your chat with the coach',
+  'What you learned about each step',
+  'This plan, under Earlier plans',
+];
+
+export function RedoIntakeRow(): ReactElement {
+  const navigation = useNavigation();
+  const hasPlan = useSubscriptionStatus() !== 'free';
+  const [isOpen, setIsOpen] = useState(false);
+
+  function startIntake(): void {
+    setIsOpen(false);
+    navigation.navigate('RedoIntake');
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon="refresh-outline"
+        title="Redo intake"
+        subtitle="When something has changed"
+        onPress={() => setIsOpen(true)}
+      />
+      <ConfirmationSheet
+        isOpen={isOpen}
+        title="Redo your intake?"
+        message={
+          hasPlan
+            ? 'You begin from your earlier answers. When you finish, your plan restarts at day 1. You keep:'
+            : 'You begin from your earlier answers. When you finish, the new result replaces your saved one.'
+        }
+        confirmLabel="Review my answers"
+        onConfirm={startIntake}
+        onClose={() => setIsOpen(false)}
+      >
+        {hasPlan && <DataList kind="included" labels={RETAINED_DATA_LABELS} />}
+      </ConfirmationSheet>
+    </>
+  );
+}
