@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useLocalDay } from '../../context/LocalDayContext';
+import { formatDate } from '../../helpers/dates';
+import { getPauseStatus } from '../../helpers/planClock';
+import { formatCount } from '../../helpers/text';
+import { useIsSubscribed } from '../../hooks/useEntitlement';
+import { usePlan } from '../../hooks/usePlan';
+import { useResumeAction } from '../../hooks/useResumeAction';
+import type { Plan } from '../../types/api.generated';
+import { ListRow } from '../common/ListRow';
+import { IconTile } from '../common/Tile';
+import { PauseSheet } from './PauseSheet';
+
+const PAUSE_TITLE = 'Pause plan clock';
+const TILE_SIZE = 36;
+
+function DisabledPauseRow({ reason }: { reason: string }): ReactElement {
+  return (
+    <ListRow
+      leading={
+        <IconTile icon="pause-outline" size={TILE_SIZE} tone="neutral" />
+      }
+      title={PAUSE_TITLE}
+      subtitle={reason}
+      isDisabled
+      onPress={() => undefined}
+    />
+  );
+}
+
+function PlanClockRow({ plan }: { plan: Plan }): ReactElement {
+  const status = getPauseStatus(plan, useLocalDay().today);
+  const resumeAction = useResumeAction();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { remainingDayCount, lastEligiblePlanDay } = plan.pause;
+
+  return (
+    <>
+      {status.kind === 'unavailable' && (
+        <DisabledPauseRow reason={status.reason} />
+      )}
+      {status.kind === 'available' && (
+        <ListRow
+          leading={<IconTile icon="pause-outline" size={TILE_SIZE} />}
+          title={PAUSE_TITLE}
+          subtitle={`${formatCount(remainingDayCount, 'pause day')} left, to start by day ${lastEligiblePlanDay}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {status.kind === 'paused' && (
+        <ListRow
+          leading={
+            <IconTile icon="play-outline" size={TILE_SIZE} tone="info" />
+          }
+          title="Resume plan clock"
+          subtitle={`Paused on day ${plan.planDay}. It resumes by itself on ${formatDate(status.resumeDate, 'short')}.`}
+          isDisabled={resumeAction.isBusy}
+          onPress={resumeAction.onPress}
+        />
+      )}
+      <PauseSheet
+        plan={plan}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+/** The pause control in Settings. */
+export function PauseRow(): ReactElement {
+  const isSubscribed = useIsSubscribed();
+  const { data: plan, isFetching } = usePlan();
+
+  if (!isSubscribed) {
+    return <DisabledPauseRow reason="Available with a subscription" />;
+  }
+  if (plan === undefined) {
+    return (
+      <DisabledPauseRow
+        reason={
+          isFetching ? 'Loading your plan' : 'Your plan has not loaded yet'
+        }
+      />
+    );
+  }
+  return <PlanClockRow plan={plan} />;
+}
