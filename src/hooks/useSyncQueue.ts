@@ -13,6 +13,9 @@ import { sendPendingWrites } from '../services/syncSender';
 import { getSyncQueueKey } from '../storage/syncQueueStore';
 import { useStoredValue } from './useStoredValue';
 
+export const STORAGE_FAILURE_MESSAGE =
+  'We could not save this on your phone. Free up some space and try again.';
+
 interface SyncQueueControls {
   queue: SyncQueue;
   unsentCount: number;

@@ -1,7 +1,18 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common/Screen';
-import { StackHeader } from '../../components/common/StackHeader';
+import { CheckInForm } from '../../components/checkIn/CheckInForm';
+import { FormPlaceholder } from '../../components/checkIn/FormPlaceholder';
+import { useCheckIns } from '../../hooks/useCheckIns';
+import type { MainScreenProps } from '../../navigation/routes';
 
-export function CheckInScreen(): ReactElement {
-  return <Screen header={<StackHeader title="CheckIn" />} />;
+export function CheckInScreen({
+  route,
+}: MainScreenProps<'CheckIn'>): ReactElement {
+  const checkInQuery = useCheckIns();
+
+  if (checkInQuery.data === undefined) {
+    return <FormPlaceholder query={checkInQuery} />;
+  }
+  return (
+    <CheckInForm initialDate={route.params.date} history={checkInQuery.data} />
+  );
 }

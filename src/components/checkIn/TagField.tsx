@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { CONTEXT_TAGS, CONTEXT_TAG_KEYS } from '../../constants/checkIn';
+import { SPACE } from '../../constants/layout';
+import type { CheckInFieldProps } from '../../hooks/useCheckInForm';
+import type { ContextTagKey } from '../../types/api.generated';
+import { Chip, ChipGroup } from '../common/Chip';
+import { FieldHeader } from './FieldHeader';
+
+export function TagField({
+  control,
+  datePhrase,
+}: CheckInFieldProps & { datePhrase: string }): ReactElement {
+  const { field } = useController({ control, name: 'tags' });
+  const selectedKeys = field.value;
+
+  function toggleTag(key: ContextTagKey): void {
+    field.onChange(
+      selectedKeys.includes(key)
+        ? selectedKeys.filter(selectedKey => selectedKey !== key)
+        : [...selectedKeys, key],
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <FieldHeader label={`Anything different ${datePhrase}?`} />
+      <ChipGroup>
+        {CONTEXT_TAG_KEYS.map(key => {
+          const isSelected = selectedKeys.includes(key);
+          return (
+            <Chip
+              key={key}
+              role="checkbox"
+              label={CONTEXT_TAGS[key].label}
+              // The check mark replaces the picture, so a selection does not reflow the rows.
+              pictureKey={isSelected ? undefined : CONTEXT_TAGS[key].pictureKey}
+              isSelected={isSelected}
+              onPress={() => toggleTag(key)}
+            />
+          );
+        })}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACE.sm } });
