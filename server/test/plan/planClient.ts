@@ -1,6 +1,11 @@
 import { createSandboxReceipt } from '../fakes/fakeReceiptVerifier.ts';
 import { buildAnswers } from '../support/intakeBuilders.ts';
 
+export const CONSTIPATION_ANSWERS = {
+  symptoms: ['constipation'],
+  stoolPattern: 'hard',
+};
+
 const DEFAULT_CHECK_IN = {
   bloating: 6,
   gas: 3,

@@ -89,7 +89,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     pictureKey: 'high-voltage',
     phases: PHASE_KEYS,
     focusAreaKeys: ['movement'],
-    targetMetric: 'energy',
+    targetMetric: 'stool',
     indications: [
       {
         traits: ['lifestyle:low_activity', ...CONSTIPATION],

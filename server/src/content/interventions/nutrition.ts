@@ -175,7 +175,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
   {
     key: 'alcohol_limit',
     kind: 'nutrition',
-    title: 'Go lighter on alcohol',
+    title: 'Alcohol-free days',
     pictureKey: 'wine-glass',
     phases: PHASE_KEYS,
     focusAreaKeys: ['gentler_drinks'],
@@ -189,10 +189,10 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     ],
     supportingTraits: ['symptom:heartburn', ...LOOSE_STOOLS],
     contraindications: [],
-    amount: 'Alcohol-free on most days',
+    amount: 'No alcohol today',
     slot: 'evening',
     instructions:
-      'Choose your alcohol-free days ahead and have something you like in its place. In pregnancy, and with some medicines, no amount is safe.',
+      'Have something you like ready in its place, and check off each day that you go without. In pregnancy, and with some medicines, no amount is safe.',
     expectation: 'Mornings and sleep are usually the first things to change.',
     stopAdvice:
       'Get medical help if cutting down makes you shaky, sweaty or confused.',
@@ -249,7 +249,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
           'The soluble fiber in oats holds water, which makes stools easier to pass.',
       },
     ],
-    supportingTraits: ['lifestyle:skipped_meals'],
+    supportingTraits: [...CONSTIPATION, 'lifestyle:skipped_meals'],
     contraindications: [
       {
         traits: ['condition:celiac', 'diet:wheat_allergy'],
@@ -453,11 +453,16 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     targetMetric: 'bloating',
     indications: [
       {
+        traits: ['symptom:nausea'],
+        benefit:
+          'Queasiness often eases when the stomach is never very full or very empty.',
+      },
+      {
         traits: REFLUX,
         benefit: 'A less full stomach pushes less acid upward.',
       },
       {
-        traits: ['symptom:nausea', 'tag:ate_out', 'timing:after_meals'],
+        traits: ['tag:ate_out', 'timing:after_meals'],
         benefit: 'Smaller meals leave the stomach sooner and stretch it less.',
       },
     ],
@@ -546,7 +551,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     contraindications: DAIRY_RISKS,
     amount: '1 serving at a time, with food',
     instructions:
-      'Keep the dairy that you enjoy, and have it as part of a meal. Hard cheese has almost no lactose.',
+      'When you have dairy, make it part of a meal. Hard cheese has almost no lactose.',
     expectation: 'Most people manage about a cup of milk this way.',
     stopAdvice:
       'Stop and get help if dairy brings hives, swelling or wheezing.',
@@ -596,7 +601,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     ],
     incompatibleKeys: FOOD_TEST_KEYS,
     amount: '1 tablespoon a day',
-    increasedAmount: '1 small serving a day',
+
     instructions:
       'Start with a forkful of fermented vegetables from the refrigerated aisle, with a meal.',
     expectation:

@@ -4,14 +4,14 @@ export const PHASE_INTRODUCTIONS: Record<PhaseKey, string> = {
   foundation: 'Foundation steadies the basics.',
   rebalance:
     'Rebalance builds on the basics and tries one new thing at a time.',
-  maintenance:
-    'Maintenance keeps what works, widens what you eat, and lets go of the rest.',
+  maintenance: 'Maintenance keeps what works and lets go of the rest.',
 };
 
 /** What the end of a trial says, by how its metric moved. `unknown` stands alone, and the others follow the measurement. */
 export const TRIAL_CONCLUSIONS = {
   restriction: {
-    improved: 'That is promising, and bringing the food back is the real test.',
+    improved:
+      'That is better than before, and bringing the food back is the real test.',
     steady: 'Cutting back made no clear difference.',
     worsened: 'Cutting back did not help.',
     unknown:
@@ -20,7 +20,8 @@ export const TRIAL_CONCLUSIONS = {
   reintroduction: {
     improved:
       'You did well with the food back, so there is no reason to avoid it.',
-    steady: 'Little changed with the food back, so keep eating what sits well.',
+    steady:
+      'Having the food back made no clear difference, so keep eating what sits well.',
     worsened:
       'Things slipped with the food back, so smaller servings may suit you better.',
     unknown: 'This test is done. Keep eating whatever amount sat well.',

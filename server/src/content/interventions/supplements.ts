@@ -150,7 +150,12 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
           'Psyllium soaks up extra water, which gives stools more shape.',
       },
     ],
-    supportingTraits: ['worsened:inulin', 'condition:ibs'],
+    supportingTraits: [
+      'worsened:inulin',
+      'no_effect:magnesium',
+      'no_effect:probiotics',
+      'condition:ibs',
+    ],
     contraindications: PSYLLIUM_RISKS,
     incompatibleKeys: ['partially_hydrolyzed_guar_gum', 'linseed'],
     amount: '1 teaspoon in a full glass of water',

@@ -34,7 +34,7 @@ export type Adjustment = (
   assessments: Assessment[],
 ) => PlanDraft | null;
 
-/** Returns the lowest-ranked established habit that has no clear benefit and is not specific to the phase. */
+/** Returns the latest established habit that the check-ins do not call for and that is not specific to the phase. */
 function findRetirableHabit(
   draft: PlanDraft,
   assessments: Assessment[],
@@ -44,6 +44,7 @@ function findRetirableHabit(
     return (
       item.kind !== 'supplement' &&
       verdict !== 'clearly_helpful' &&
+      !item.citedTraits.some(trait => trait.startsWith('tag:')) &&
       !isTimeLimited &&
       phases.length > 1 &&
       countActiveDays(item, draft) >= MIN_ESTABLISHED_DAYS
@@ -98,18 +99,18 @@ export const addFindingItem: Adjustment = (draft, assessments) =>
     ),
   );
 
-/** Adds an item that exists for this phase only: a food test in Rebalance, a wider diet in Maintenance. */
-export const addPhaseItem: Adjustment = (draft, assessments) =>
-  addPriorityItem(
-    draft,
-    assessments,
-    rankCandidates(draft).find(
-      ({ intervention: { key, kind, phases } }) =>
-        phases.length === 1 &&
-        kind === 'nutrition' &&
-        !(key in draft.state.outcomes),
-    ),
+/** Adds a food test in Rebalance. In Maintenance it widens the diet, unless symptoms persist. */
+export const addPhaseItem: Adjustment = (draft, assessments) => {
+  const { state, traits } = draft;
+  if (state.phase === 'maintenance' && traits.has('trend:not_improved')) {
+    return null;
+  }
+  const candidate = rankCandidates(draft).find(
+    ({ intervention: { key, kind, phases } }) =>
+      phases.length === 1 && kind === 'nutrition' && !(key in state.outcomes),
   );
+  return addPriorityItem(draft, assessments, candidate);
+};
 
 export const addBestItem: Adjustment = (draft, assessments) =>
   addPriorityItem(draft, assessments, rankSpecificCandidates(draft)[0]);
@@ -150,10 +151,17 @@ function endUnhelpfulItem(
     : endItem(draft, item, { result: 'retired', explanation: observation });
 }
 
-function explainUnhelpfulItem({ verdict, observation }: Assessment): string {
-  return verdict === 'ineffective'
-    ? `${observation} It has had a fair try without a clear gain.`
-    : `${observation} Something else may fit your days better.`;
+function explainUnhelpfulItem({
+  item,
+  verdict,
+  observation,
+}: Assessment): string {
+  if (verdict === 'unused') {
+    return `${observation} It makes way for something that may suit you better.`;
+  }
+  return item.kind === 'supplement'
+    ? `${observation} It has had a fair try without a clear gain, so you can stop taking it.`
+    : `${observation} It has had a fair try, so it comes off your daily list. Keep it up only if it feels good.`;
 }
 
 export function stopUnhelpfulItem(
@@ -177,6 +185,7 @@ export const swapUnhelpfulItem: Adjustment = (draft, assessments) => {
   const candidate = findSubstitute(
     rankSpecificCandidates(ended),
     assessment.item,
+    draft.state,
   );
   if (candidate === undefined) {
     return assessments.length > MIN_ITEM_COUNT
@@ -235,7 +244,7 @@ export const simplifyPlan: Adjustment = (draft, assessments) => {
     draft.state.phase === 'maintenance' &&
     draft.traits.has('trend:improved') &&
     assessments.length === MAX_ITEM_COUNT;
-  return canSimplify && habit
+  return canSimplify && habit?.item.baseline
     ? retireHabit(
         draft,
         habit,

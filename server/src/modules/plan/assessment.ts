@@ -1,23 +1,24 @@
 import { getIntervention } from '../../content/interventions/index.ts';
-import {
-  calculateHabitAdherence,
-  calculateSupplementAdherence,
-  type Adherence,
-} from '../dailyLogs/adherence.ts';
+import { listRedFlags } from '../intake/redFlags.ts';
 import { explainExclusion } from './exclusions.ts';
-import { formatDayShare, type Comparison } from './measurements.ts';
-import { getWindowRange } from './observations.ts';
+import { measureUsage, type ItemUsage } from './itemUsage.ts';
+import {
+  compareWithBaseline,
+  formatDayShare,
+  isMarkedlyWorse,
+  type Comparison,
+} from './measurements.ts';
 import type { PlanDraft } from './planDraft.ts';
-import { compareItem, countActiveDays } from './planItems.ts';
+import { compareItem, countActiveDays, listItemCheckIns } from './planItems.ts';
 import type { PlanItem } from './planTypes.ts';
 import { formatSentence } from './reasons.ts';
 
 const MIN_ASSESSABLE_DAYS = 5;
-/** Side effects of a supplement often pass, and a habit often takes hold, within this many days. */
-const SETTLING_DAYS = 14;
+/** Early side effects of a supplement usually pass within this many days. */
+const ADAPTATION_DAYS = 14;
 const MAX_UNSTARTED_DAYS = 56;
-const MIN_ADHERENCE_PERCENTAGE = 50;
-const MIN_HARMFUL_SEVERITY_CHANGE = 2;
+/** A gain that is too small to report still keeps an item from being judged ineffective. */
+const MIN_PARTIAL_GAIN = 0.5;
 
 export type Verdict =
   | 'contraindicated'
@@ -26,6 +27,7 @@ export type Verdict =
   | 'improved'
   | 'unproven'
   | 'stalled'
+  | 'worsened'
   | 'ineffective'
   | 'inconsistent'
   | 'unused';
@@ -38,34 +40,6 @@ export interface Assessment {
 }
 
 type Judgment = Omit<Assessment, 'item'>;
-
-/** Returns null for a supplement that is not on Today. */
-function calculateItemAdherence(
-  item: PlanItem,
-  { observations, schedule, window, today }: PlanDraft,
-): Adherence | null {
-  const { dailyLogs, activeEntries } = observations;
-  const period = {
-    range: getWindowRange(window, today),
-    pausedRanges: schedule.pausedRanges,
-    today,
-  };
-  if (item.kind !== 'supplement') {
-    return calculateHabitAdherence(item, dailyLogs, period);
-  }
-  const entry = activeEntries.find(({ planItemId }) => planItemId === item.id);
-  return entry === undefined
-    ? null
-    : calculateSupplementAdherence(entry, dailyLogs, period);
-}
-
-/** A supplement's trial begins when it reaches Today, which can be weeks after it was suggested. */
-function countTrialDays(item: PlanItem, draft: PlanDraft): number {
-  const entry = draft.observations.activeEntries.find(
-    ({ planItemId }) => planItemId === item.id,
-  );
-  return countActiveDays(entry ?? item, draft);
-}
 
 function judgeSafety(item: PlanItem, { traits }: PlanDraft): Judgment | null {
   const observation = explainExclusion(
@@ -102,34 +76,50 @@ function judgeFinding(
     : null;
 }
 
-function judgeResponse(
-  item: PlanItem,
-  comparison: Comparison | null,
-  trialDayCount: number,
-): Verdict {
-  if (comparison?.trend === 'improved') {
-    return 'improved';
+function judgeUntrackedSupplement(item: PlanItem, draft: PlanDraft): Judgment {
+  if (countActiveDays(item, draft) >= MAX_UNSTARTED_DAYS) {
+    return { verdict: 'unused', observation: 'It is not on your Today list.' };
   }
-  if (comparison === null || comparison.isMild) {
-    return 'unproven';
-  }
-  if (
-    item.kind === 'supplement' &&
-    comparison.trend === 'worsened' &&
-    comparison.severityChange >= MIN_HARMFUL_SEVERITY_CHANGE &&
-    trialDayCount >= SETTLING_DAYS
-  ) {
-    return 'harmful';
-  }
-  if (trialDayCount >= getIntervention(item.interventionKey).trialDays) {
-    return 'ineffective';
-  }
-  return comparison.trend === 'steady' ? 'stalled' : 'unproven';
+  const observation =
+    listRedFlags(draft.state.answers).length > 0
+      ? 'It is not on your Today list. Add it if your clinician says it is fine for you.'
+      : 'It is not on your Today list, so there is nothing to judge.';
+  return { verdict: 'unproven', observation };
 }
 
-function describeAdherence(
+function judgeResponse(
+  comparison: Comparison,
+  { hasCompletedTrial }: ItemUsage,
+): Verdict {
+  if (comparison.trend === 'improved') {
+    return 'improved';
+  }
+  if (comparison.isMild) {
+    return 'unproven';
+  }
+  if (hasCompletedTrial && comparison.severityChange > -MIN_PARTIAL_GAIN) {
+    return 'ineffective';
+  }
+  return comparison.trend === 'steady' ? 'stalled' : 'worsened';
+}
+
+/** Returns the symptom that has risen most since the supplement `item` started. */
+function findPossibleSideEffect(
+  item: PlanItem,
+  draft: PlanDraft,
+): Comparison | undefined {
+  return item.sideEffectBaselines
+    .flatMap(
+      baseline =>
+        compareWithBaseline(baseline, listItemCheckIns(item, draft)) ?? [],
+    )
+    .sort((first, second) => second.severityChange - first.severityChange)
+    .find(({ trend, isMild }) => trend === 'worsened' && !isMild);
+}
+
+function describeUsage(
   { kind }: PlanItem,
-  { completedCount, expectedCount }: Adherence,
+  { completedCount, expectedCount }: ItemUsage,
 ): string {
   if (completedCount === 0) {
     return 'you have not checked it off lately';
@@ -137,55 +127,62 @@ function describeAdherence(
   return `you ${kind === 'supplement' ? 'took it' : 'did this'} on ${formatDayShare(completedCount, expectedCount)}`;
 }
 
-function isAdherent(
+function judgeSymptoms(
   item: PlanItem,
-  { completedCount, percentage }: Adherence,
-): boolean {
-  return getIntervention(item.interventionKey).isOccasional
-    ? completedCount > 0
-    : (percentage ?? 0) >= MIN_ADHERENCE_PERCENTAGE;
+  usage: ItemUsage,
+  draft: PlanDraft,
+): Judgment {
+  const usageClause = describeUsage(item, usage);
+  const comparison = compareItem(item, draft);
+  const sideEffect = findPossibleSideEffect(item, draft);
+  if (sideEffect && isMarkedlyWorse(sideEffect)) {
+    const isHarmful =
+      usage.activeDayCount >= ADAPTATION_DAYS &&
+      comparison?.trend !== 'improved';
+    return {
+      verdict: isHarmful ? 'harmful' : 'worsened',
+      observation: formatSentence([usageClause, sideEffect.clause]),
+    };
+  }
+  if (comparison === null) {
+    return { verdict: 'unproven', observation: formatSentence([usageClause]) };
+  }
+  const verdict = judgeResponse(comparison, usage);
+  return verdict === 'stalled' && sideEffect
+    ? {
+        verdict: 'worsened',
+        observation: formatSentence([usageClause, sideEffect.clause]),
+      }
+    : {
+        verdict,
+        observation: formatSentence([usageClause, comparison.clause]),
+      };
 }
 
 function judgeProgress(item: PlanItem, draft: PlanDraft): Judgment {
-  const trialDayCount = countTrialDays(item, draft);
-  const adherence = calculateItemAdherence(item, draft);
-  if (adherence === null) {
-    return {
-      verdict: trialDayCount >= MAX_UNSTARTED_DAYS ? 'unused' : 'unproven',
-      observation:
-        'It is not on your Today list, so there is nothing to judge.',
-    };
+  const usage = measureUsage(item, draft);
+  if (usage === null) {
+    return judgeUntrackedSupplement(item, draft);
   }
   if (
-    trialDayCount < MIN_ASSESSABLE_DAYS ||
-    adherence.expectedCount < MIN_ASSESSABLE_DAYS
+    Math.min(usage.activeDayCount, usage.expectedCount) < MIN_ASSESSABLE_DAYS
   ) {
     return { verdict: 'unproven', observation: 'It is too early to tell.' };
   }
-  const adherenceClause = describeAdherence(item, adherence);
+  const usageClause = describeUsage(item, usage);
   if (getIntervention(item.interventionKey).isTimeLimited) {
-    return {
-      verdict: 'unproven',
-      observation: formatSentence([adherenceClause]),
-    };
+    return { verdict: 'unproven', observation: formatSentence([usageClause]) };
   }
-  if (!isAdherent(item, adherence)) {
+  if (!usage.isConsistent) {
     return {
-      verdict: trialDayCount >= SETTLING_DAYS ? 'unused' : 'inconsistent',
+      verdict:
+        usage.activeDayCount >= ADAPTATION_DAYS ? 'unused' : 'inconsistent',
       observation: formatSentence([
-        `${adherenceClause}, so we cannot tell what it does for you`,
+        `${usageClause}, so we cannot tell what it does for you`,
       ]),
     };
   }
-  const comparison = compareItem(item, draft);
-  return {
-    verdict: judgeResponse(item, comparison, trialDayCount),
-    observation: formatSentence(
-      comparison === null
-        ? [adherenceClause]
-        : [adherenceClause, comparison.clause],
-    ),
-  };
+  return judgeSymptoms(item, usage, draft);
 }
 
 export function assessItem(item: PlanItem, draft: PlanDraft): Assessment {

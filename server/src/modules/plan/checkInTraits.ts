@@ -22,7 +22,6 @@ import {
   TRAITS_BY_METRIC,
   type CheckInScores,
 } from './measurements.ts';
-import type { ObservationWindow } from './observations.ts';
 
 const MIN_STOOL_DAY_SHARE = 0.5;
 const MIN_TAGGED_DAY_SHARE = 0.4;
@@ -59,10 +58,7 @@ function listResolvedEntries(
     );
 }
 
-function listScoreEntries(
-  checkIns: CheckInScores[],
-  window: ObservationWindow,
-): TraitEntry[] {
+function listScoreEntries(checkIns: CheckInScores[]): TraitEntry[] {
   return METRICS.flatMap(metric => {
     const measurement = measureCheckIns(checkIns, metric);
     return measurement === null
@@ -70,7 +66,7 @@ function listScoreEntries(
       : createScoreEntries(
           metric,
           getSeverity(measurement),
-          `your ${metric} averaged ${measurement.value} ${window.phrase}`,
+          `your ${metric} averaged ${measurement.value} in your check-ins`,
         );
   });
 }
@@ -147,18 +143,18 @@ function listTrendEntries(
     : [];
 }
 
-/** Returns the intake's traits, updated by the `checkIns` of `window`. A later entry overrides an earlier one. */
+/** Returns the intake's traits, updated by the recent `checkIns`. A later entry overrides an earlier one. */
 export function deriveCurrentTraits(
   answers: IntakeAnswers,
   checkIns: CheckInScores[],
-  window: ObservationWindow,
+
   findings: Finding[],
 ): UserTraits {
   const intakeTraits = deriveIntakeTraits(answers);
   return new Map([
     ...intakeTraits,
     ...listResolvedEntries(intakeTraits, checkIns),
-    ...listScoreEntries(checkIns, window),
+    ...listScoreEntries(checkIns),
     ...listStoolEntries(checkIns),
     ...listTagEntries(checkIns),
     ...listFindingEntries(findings),

@@ -7,6 +7,7 @@ import {
 } from '../../content/interventions/index.ts';
 import type { Intervention } from '../../content/interventions/types.ts';
 import { explainExclusion } from './exclusions.ts';
+import { findActiveEntry } from './observations.ts';
 import { listCurrentItems, type PlanDraft } from './planDraft.ts';
 import type { OutcomeResult, PlanState } from './planTypes.ts';
 
@@ -70,11 +71,17 @@ function listInterventionsInUse(state: PlanState): Intervention[] {
   ];
 }
 
-function canAddSupplement({ state, today }: PlanDraft): boolean {
+/** A second supplement waits until the first one is on Today. */
+function canAddSupplement({ state, today, observations }: PlanDraft): boolean {
   const { supplementChangeDate } = state;
+  const supplements = listCurrentItems(state).filter(
+    ({ kind }) => kind === 'supplement',
+  );
   return (
-    listCurrentItems(state).filter(({ kind }) => kind === 'supplement').length <
-      MAX_SUPPLEMENT_COUNT &&
+    supplements.length < MAX_SUPPLEMENT_COUNT &&
+    supplements.every(
+      ({ id }) => findActiveEntry(observations, id) !== undefined,
+    ) &&
     (supplementChangeDate === null ||
       countDaysBetween(supplementChangeDate, today) >= daysInWeek)
   );

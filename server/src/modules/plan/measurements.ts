@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { IntakeAnswers, Symptom } from '../../content/intakeAnswers.ts';
 import {
   BLOATING,
@@ -26,6 +27,7 @@ export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
 const MAX_SCORE = 10;
 const MAX_MILD_SEVERITY = 3;
 const MIN_SCORE_CHANGE = 1;
+const MIN_MARKED_CHANGE = 2;
 /** Two days of a week. */
 const MIN_STOOL_CHANGE = 2.5;
 /** High enough that no share of irregular days counts as worse than an intake's irregular pattern. */
@@ -161,9 +163,11 @@ export function formatDayShare(dayCount: number, totalCount: number): string {
 function describeStools(checkIns: CheckInScores[]): string {
   const { hardCount, looseCount, totalCount } = countStoolDays(checkIns);
   const regularCount = totalCount - hardCount - looseCount;
-  return regularCount === 0
-    ? `you logged no well-formed stools in ${totalCount} days`
-    : `your stools were well formed on ${formatDayShare(regularCount, totalCount)}`;
+  if (regularCount === 0) {
+    return `your stools have not been well formed on the ${totalCount} days you logged`;
+  }
+  const qualifier = regularCount < totalCount / 2 ? 'only ' : '';
+  return `your stools have been well formed on ${qualifier}${formatDayShare(regularCount, totalCount)}`;
 }
 
 function describeScore(
@@ -172,12 +176,11 @@ function describeScore(
   trend: Comparison['trend'],
 ): string {
   return trend === 'steady'
-    ? `your ${metric} is steady at about ${Math.round(currentValue)}`
+    ? `your ${metric} is little changed at ${currentValue}`
     : `your ${metric} is ${currentValue < value ? 'down' : 'up'} from ${value} to ${currentValue}`;
 }
 
-/** Returns null when `checkIns` are too few to measure the metric of `baseline`. */
-export function compareWithBaseline(
+function compareCheckIns(
   baseline: Measurement,
   checkIns: CheckInScores[],
 ): Comparison | null {
@@ -198,6 +201,28 @@ export function compareWithBaseline(
         ? describeStools(checkIns)
         : describeScore(baseline, current.value, trend),
   };
+}
+
+/**
+ * Returns null when `checkIns` are too few to measure the metric of `baseline`. A gain in
+ * the latest week counts even when the mean of a longer window hides it.
+ */
+export function compareWithBaseline(
+  baseline: Measurement,
+  checkIns: CheckInScores[],
+): Comparison | null {
+  const overall = compareCheckIns(baseline, checkIns);
+  const latest = compareCheckIns(baseline, checkIns.slice(-daysInWeek));
+  return overall?.trend === 'steady' && latest?.trend === 'improved'
+    ? { ...latest, clause: `lately ${latest.clause}` }
+    : overall;
+}
+
+export function isMarkedlyWorse({
+  trend,
+  severityChange,
+}: Comparison): boolean {
+  return trend === 'worsened' && severityChange >= MIN_MARKED_CHANGE;
 }
 
 export function compareWithIntake(

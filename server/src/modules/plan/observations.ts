@@ -61,3 +61,10 @@ export function filterCheckIns(
 ): CheckInScores[] {
   return checkIns.filter(({ date }) => isDateInRange(date, range));
 }
+
+export function findActiveEntry(
+  { activeEntries }: Observations,
+  itemId: string,
+): SupplementEntry | undefined {
+  return activeEntries.find(({ planItemId }) => planItemId === itemId);
+}

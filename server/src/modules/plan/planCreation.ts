@@ -52,9 +52,12 @@ function addFirstSupplement(
 }
 
 function addFocusAreaHabit(draft: PlanDraft, key: FocusAreaKey): PlanDraft {
+  const candidates = rankCandidates(
+    updateState(draft, { focusAreaKeys: [key] }),
+  );
   return addCandidate(
     draft,
-    rankCandidates(draft)
+    candidates
       .filter(isHabit)
       .find(({ intervention }) => intervention.focusAreaKeys.includes(key)),
   );

@@ -64,12 +64,7 @@ export function createDraft(
     state: { ...state, items: listLoggableItems(state, today) },
     window,
     checkIns,
-    traits: deriveCurrentTraits(
-      state.answers,
-      checkIns,
-      window,
-      observations.findings,
-    ),
+    traits: deriveCurrentTraits(state.answers, checkIns, observations.findings),
   };
 }
 

@@ -30,32 +30,48 @@ const UNMEASURED_TRAITS: Trait[] = [
   'symptom:nausea',
   'medication:antibiotic',
 ];
+const SIDE_EFFECT_METRICS: TargetMetric[] = ['bloating', 'gas', 'pain'];
 
-/** Measures the metric that `mainTrait` names, or else the most relevant one that has room to improve. */
-function measureBaseline(
+function measureNow(
   { state, checkIns }: PlanDraft,
-  { targetMetric }: Intervention,
-  mainTrait: Trait,
+  metric: TargetMetric,
+): Measurement {
+  return (
+    measureCheckIns(checkIns, metric) ?? measureIntake(state.answers, metric)
+  );
+}
+
+/**
+ * Measures the metric that `citedTraits` name, or else the most relevant one that has room to
+ * improve. An intervention that only starts in Maintenance is not meant to move a symptom.
+ */
+function measureBaseline(
+  draft: PlanDraft,
+  { targetMetric, phases }: Intervention,
+  citedTraits: Trait[],
 ): Measurement | null {
-  if (UNMEASURED_TRAITS.includes(mainTrait)) {
+  if (
+    citedTraits.some(trait => UNMEASURED_TRAITS.includes(trait)) ||
+    phases.every(phase => phase === 'maintenance')
+  ) {
     return null;
   }
-  const metrics: TargetMetric[] = [
-    findTraitMetric(mainTrait) ?? targetMetric,
-    ...listMainComplaints(state.answers).map(({ metric }) => metric),
-  ];
-  const measurements = metrics.map(
-    metric =>
-      measureCheckIns(checkIns, metric) ?? measureIntake(state.answers, metric),
+  const targets = [
+    ...citedTraits.flatMap(trait => findTraitMetric(trait) ?? []),
+    targetMetric,
+  ].map(metric => measureNow(draft, metric));
+  const complaints = listMainComplaints(draft.state.answers).map(({ metric }) =>
+    measureNow(draft, metric),
   );
-  const [, mainComplaint = null] = measurements;
   return (
-    measurements.find(measurement => !isMild(measurement)) ?? mainComplaint
+    [...targets, ...complaints].find(measurement => !isMild(measurement)) ??
+    complaints[0] ??
+    null
   );
 }
 
 export function createItem(
-  { state, today }: PlanDraft,
+  draft: PlanDraft,
   { key, kind, title }: Intervention,
   rationale: Rationale,
   baseline: Measurement | null,
@@ -66,11 +82,15 @@ export function createItem(
     interventionKey: key,
     kind,
     title,
-    phase: state.phase,
+    phase: draft.state.phase,
     baseline,
+    sideEffectBaselines:
+      kind === 'supplement'
+        ? SIDE_EFFECT_METRICS.map(metric => measureNow(draft, metric))
+        : [],
     isInitial: false,
     isAmountIncreased: false,
-    startDate: today,
+    startDate: draft.today,
     endDate: null,
   };
 }
@@ -79,12 +99,13 @@ export function createCandidateItem(
   draft: PlanDraft,
   candidate: Candidate,
 ): PlanItem {
-  const { intervention, mainTrait } = candidate;
+  const { intervention } = candidate;
+  const rationale = buildRationale(candidate, draft.traits);
   return createItem(
     draft,
     intervention,
-    buildRationale(candidate, draft.traits),
-    measureBaseline(draft, intervention, mainTrait.trait),
+    rationale,
+    measureBaseline(draft, intervention, rationale.citedTraits),
   );
 }
 

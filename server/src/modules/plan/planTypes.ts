@@ -25,6 +25,8 @@ export interface PlanItemDetails {
   citedTraits: Trait[];
   /** Null when check-ins do not measure what the item is for. */
   baseline: Measurement | null;
+  /** For a supplement, the starting values of the symptoms that a side effect would raise. */
+  sideEffectBaselines: Measurement[];
   isInitial: boolean;
   isAmountIncreased: boolean;
   /** On a supplement withdrawal, the intervention that is left out. */

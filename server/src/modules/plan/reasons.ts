@@ -1,6 +1,10 @@
-import { capitalizeText } from '../../common/text.ts';
+import { capitalizeText, formatList } from '../../common/text.ts';
 import { REMEDY_PHRASES } from '../../content/answerPhrases.ts';
-import { REFLUX, type Trait } from '../../content/interventions/traits.ts';
+import {
+  REFLUX,
+  STRESS,
+  type Trait,
+} from '../../content/interventions/traits.ts';
 import {
   TARGET_METRICS,
   type Intervention,
@@ -11,6 +15,8 @@ import { TRAITS_BY_METRIC } from './measurements.ts';
 import type { PlanItem } from './planTypes.ts';
 import type { Candidate } from './selection.ts';
 
+const TOPICS = [REFLUX, STRESS, ...Object.values(TRAITS_BY_METRIC)];
+
 export type Rationale = Pick<PlanItem, 'summary' | 'reason' | 'citedTraits'>;
 
 export function findTraitMetric(trait: Trait): TargetMetric | undefined {
@@ -20,13 +26,20 @@ export function findTraitMetric(trait: Trait): TargetMetric | undefined {
 }
 
 /** Traits that share a topic would repeat each other in a sentence. */
-function listTopics(trait: Trait): string[] {
-  const subject = REFLUX.includes(trait) ? 'reflux' : findTraitMetric(trait);
-  return [trait.replace(/:.*/, ''), subject ?? trait];
+function haveSameTopic(first: Trait, second: Trait): boolean {
+  return TOPICS.some(
+    traits => traits.includes(first) && traits.includes(second),
+  );
+}
+
+function getCategory(trait: Trait): string {
+  return trait.replace(/:.*/, '');
 }
 
 export function formatSentence(clauses: string[]): string {
-  return `${capitalizeText(clauses.join(', and '))}.`;
+  const text =
+    clauses.length === 2 ? clauses.join(', and ') : formatList(clauses);
+  return `${capitalizeText(text)}.`;
 }
 
 function listRetrySentences(
@@ -44,25 +57,49 @@ function listRetrySentences(
   ];
 }
 
+/** Prefers the user's rating or stool pattern to the bare name of the symptom. */
+function getMostSpecificClause({
+  mainTrait,
+  additionalTraits,
+}: Candidate): string {
+  const rating = additionalTraits.find(
+    ({ trait }) =>
+      ['score', 'stool'].includes(getCategory(trait)) &&
+      haveSameTopic(trait, mainTrait.trait),
+  );
+  return rating && getCategory(mainTrait.trait) === 'symptom'
+    ? rating.clause
+    : mainTrait.clause;
+}
+
 /** Cites up to two of the user's own answers or check-in results, then says why the item follows from them. */
 export function buildRationale(
-  { intervention, benefit, mainTrait, additionalTraits }: Candidate,
+  candidate: Candidate,
   traits: UserTraits,
 ): Rationale {
-  const mainTopics = listTopics(mainTrait.trait);
-  const secondTrait = additionalTraits.find(({ trait }) =>
-    listTopics(trait).every(topic => !mainTopics.includes(topic)),
+  const { intervention, benefit, mainTrait, additionalTraits } = candidate;
+  const secondTraits = additionalTraits
+    .filter(
+      ({ trait }) =>
+        getCategory(trait) !== getCategory(mainTrait.trait) &&
+        !haveSameTopic(trait, mainTrait.trait),
+    )
+    .slice(0, 1);
+  const mainClause = getMostSpecificClause(candidate);
+  const behavior = secondTraits.find(
+    ({ trait }) => getCategory(trait) === 'lifestyle',
   );
-  const cited =
-    secondTrait === undefined ? [mainTrait] : [mainTrait, secondTrait];
-  const sentences = [
-    formatSentence(cited.map(({ clause }) => clause)),
-    benefit,
-    ...listRetrySentences(intervention, traits),
-  ];
+  const citation = formatSentence([
+    mainClause,
+    ...secondTraits.map(({ clause }) => clause),
+  ]);
   return {
-    summary: `Because ${mainTrait.clause}`,
-    reason: sentences.join(' '),
-    citedTraits: cited.map(({ trait }) => trait),
+    summary: `Because ${behavior && findTraitMetric(mainTrait.trait) ? behavior.clause : mainClause}`,
+    reason: [
+      citation,
+      benefit,
+      ...listRetrySentences(intervention, traits),
+    ].join(' '),
+    citedTraits: [mainTrait, ...secondTraits].map(({ trait }) => trait),
   };
 }

@@ -56,6 +56,7 @@ function createSubstitute(draft: PlanDraft, item: PlanItem): PlanItem | null {
   const candidate = findSubstitute(
     item.kind === 'supplement' && supplements.length > 0 ? supplements : habits,
     item,
+    draft.state,
   );
   return candidate === undefined ? null : createCandidateItem(draft, candidate);
 }

@@ -2,6 +2,7 @@ import { formatList } from '../../common/text.ts';
 import { PHASE_INTRODUCTIONS } from '../../content/interventions/reviewWording.ts';
 import {
   compareWithIntake,
+  isMarkedlyWorse,
   listUnmeasuredSymptoms,
   MIN_CHECK_IN_COUNT,
 } from './measurements.ts';
@@ -22,15 +23,18 @@ function describeMissingCheckIns({ checkIns, window }: PlanDraft): string {
 }
 
 function describeProgress({ state, checkIns, window }: PlanDraft): string[] {
-  const clauses = compareWithIntake(state.answers, checkIns).map(
-    ({ clause }) => clause,
-  );
+  const comparisons = compareWithIntake(state.answers, checkIns);
   const unmeasuredSymptoms = listUnmeasuredSymptoms(state.answers);
   const sentences = [
     `You checked in ${checkIns.length} times ${window.phrase}.`,
   ];
-  if (clauses.length > 0) {
-    sentences.push(formatSentence([formatList(clauses)]));
+  if (comparisons.length > 0) {
+    sentences.push(formatSentence(comparisons.map(({ clause }) => clause)));
+  }
+  if (comparisons.some(isMarkedlyWorse)) {
+    sentences.push(
+      'That is a rough stretch. If it does not ease, please see a doctor.',
+    );
   }
   if (unmeasuredSymptoms.length > 0) {
     sentences.push(

@@ -138,15 +138,18 @@ export function rankSpecificCandidates(draft: PlanDraft): Candidate[] {
   );
 }
 
-/** Returns the best of `candidates` that shares a focus area with `item`, or else the best one. */
+/** Returns the best of `candidates` that serves the same focus area of the user as `item`, or else the best one. */
 export function findSubstitute(
   candidates: Candidate[],
   item: PlanItem,
+  state: PlanState,
 ): Candidate | undefined {
-  const { focusAreaKeys } = getIntervention(item.interventionKey);
+  const servedKeys = getIntervention(item.interventionKey).focusAreaKeys.filter(
+    key => state.focusAreaKeys.includes(key),
+  );
   return (
     candidates.find(({ intervention }) =>
-      intervention.focusAreaKeys.some(key => focusAreaKeys.includes(key)),
+      intervention.focusAreaKeys.some(key => servedKeys.includes(key)),
     ) ?? candidates[0]
   );
 }

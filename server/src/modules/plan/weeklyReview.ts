@@ -10,7 +10,7 @@ import {
   swapUnhelpfulItem,
   withdrawSupplement,
 } from './adjustments.ts';
-import { assessItem, type Assessment } from './assessment.ts';
+import { assessItem, type Assessment, type Verdict } from './assessment.ts';
 import { buildDoctorSuggestion } from './doctorSuggestion.ts';
 import { MIN_CHECK_IN_COUNT } from './measurements.ts';
 import { regenerateItems } from './phaseChange.ts';
@@ -25,7 +25,7 @@ import {
 } from './planDraft.ts';
 import { fillToMinimum } from './planItems.ts';
 import { buildReviewSummary } from './reviewSummary.ts';
-import { findRunningTrial } from './trials.ts';
+import { createReintroduction, findRunningTrial } from './trials.ts';
 
 /** In order of priority. A review applies at most one. */
 const WEEKLY_ADJUSTMENTS = [
@@ -37,6 +37,16 @@ const WEEKLY_ADJUSTMENTS = [
   expandPlan,
   simplifyPlan,
 ];
+
+const KEEP_ADVICE: Partial<Record<Verdict, string>> = {
+  clearly_helpful: 'This one is worth keeping.',
+  improved: 'Keep going.',
+  stalled: 'It needs more time.',
+  worsened:
+    'We will look again next week. If it seems to be the cause, tap “Not for me”.',
+  ineffective: 'It stays for now, so that not too much changes at once.',
+  inconsistent: 'Try tying it to something you already do each day.',
+};
 
 function stopUnsafeItem(
   draft: PlanDraft,
@@ -53,11 +63,15 @@ function stopUnsafeItem(
     ended,
     item,
     'stopped',
-    `${observation} It is best to stop.`,
+    `${observation} ${verdict === 'harmful' ? 'It may not be the cause, but it is best to stop.' : 'It is best to stop.'}`,
   );
-  return item.kind === 'supplement'
-    ? updateState(stopped, { supplementChangeDate: draft.today })
-    : stopped;
+  if (item.kind === 'supplement') {
+    return updateState(stopped, { supplementChangeDate: draft.today });
+  }
+  const reintroduction = createReintroduction(item, draft);
+  return reintroduction === null
+    ? stopped
+    : addReportedItem(stopped, reintroduction);
 }
 
 function keepUnchangedItem(
@@ -78,7 +92,7 @@ function keepUnchangedItem(
     draft,
     item,
     'kept',
-    verdict === 'stalled' ? `${observation} It needs more time.` : observation,
+    [observation, KEEP_ADVICE[verdict]].join(' ').trim(),
   );
   const isHelpful = verdict === 'improved' || verdict === 'clearly_helpful';
   return isHelpful && outcomes[item.interventionKey]?.result !== 'required'

@@ -1,0 +1,273 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { countDaysBetween } from '../../src/common/dates.ts';
+import { getIntervention } from '../../src/content/interventions/index.ts';
+import { mergeSafetyAnswers } from '../../src/modules/intake/answerMerge.ts';
+import { rankFocusAreas } from '../../src/modules/intake/focusAreaRanking.ts';
+import { listRedFlags } from '../../src/modules/intake/redFlags.ts';
+import { intakeAnswersArbitrary } from '../support/intakeArbitraries.ts';
+import {
+  listContraindicatedKeys,
+  listFailedRemedyKeys,
+  REINTRODUCTION_BY_RESTRICTION,
+} from './contraindicationTable.ts';
+import { listKeys } from './planClient.ts';
+import { simulatePlan } from './planSimulation.ts';
+
+const SEED = 20270101;
+const scoreArbitrary = fc.integer({ min: 0, max: 10 });
+
+const eventArbitrary = fc.oneof(
+  {
+    weight: 12,
+    arbitrary: fc.record({
+      checkIn: fc.record(
+        {
+          bloating: scoreArbitrary,
+          gas: scoreArbitrary,
+          pain: scoreArbitrary,
+          energy: scoreArbitrary,
+          stoolType: fc.integer({ min: 1, max: 7 }),
+          tags: fc.subarray(['stress', 'poor_sleep', 'alcohol', 'late_meal']),
+        },
+        { requiredKeys: [] },
+      ),
+      isAdherent: fc.constantFrom(true, true, true, false),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      itemIndex: fc.nat(4),
+      reason: fc.constantFrom('side_effect', 'too_hard', 'unavailable'),
+    }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({ absentDayCount: fc.integer({ min: 1, max: 40 }) }),
+  },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      tagKey: fc.constantFrom('dairy', 'stress', 'ate_out', 'period'),
+    }),
+  },
+  { weight: 1, arbitrary: fc.record({ newAnswers: intakeAnswersArbitrary }) },
+);
+
+/** Returns the plan on day 1 and after each of `events`. */
+function runScenario([initialAnswers, events]) {
+  const simulation = simulatePlan(initialAnswers);
+  const snapshots = [
+    {
+      answers: initialAnswers,
+      plan: simulation.getPlan(),
+      rejectedKeys: [],
+      event: {},
+      previousItems: [],
+    },
+  ];
+  for (const event of events) {
+    let { answers, rejectedKeys } = snapshots.at(-1);
+    const { items } = snapshots.at(-1).plan;
+    if (event.checkIn) {
+      simulation.logDays(7, event.checkIn, event);
+    } else if (event.reason) {
+      const { key } = items[event.itemIndex % items.length];
+      simulation.replaceItem(key, event.reason);
+      rejectedKeys = [...rejectedKeys, key];
+    } else if (event.newAnswers) {
+      answers = mergeSafetyAnswers(answers, event.newAnswers);
+      simulation.changeAnswers(answers);
+    } else if (event.tagKey) {
+      simulation.addFinding(event, 'increase');
+    } else {
+      simulation.skipDays(event.absentDayCount);
+    }
+    snapshots.push({
+      answers,
+      rejectedKeys,
+      event,
+      previousItems: items,
+      plan: simulation.getPlan(),
+    });
+  }
+  return snapshots;
+}
+
+function listSupplements(items) {
+  return items.filter(({ kind }) => kind === 'supplement');
+}
+
+describe('in every phase, and after any review, replacement or new answer', () => {
+  const scenarioArbitrary = fc.tuple(
+    intakeAnswersArbitrary,
+    fc.array(eventArbitrary, { minLength: 18, maxLength: 18 }),
+  );
+  const snapshots = fc
+    .sample(scenarioArbitrary, { seed: SEED, numRuns: 400 })
+    .flatMap(runScenario);
+
+  it('holds no contraindicated item', () => {
+    const violations = snapshots.flatMap(({ answers, plan }) =>
+      listKeys([...plan.items, ...plan.workingItems]).filter(key =>
+        listContraindicatedKeys(answers).includes(key),
+      ),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('holds no variant of a failed remedy', () => {
+    const violations = snapshots.flatMap(({ answers, plan }) =>
+      listKeys([...plan.items, ...plan.workingItems]).filter(key =>
+        listFailedRemedyKeys(answers).includes(key),
+      ),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('holds no item that the user rejected', () => {
+    const violations = snapshots.flatMap(({ plan, rejectedKeys }) =>
+      listKeys(plan.items).filter(key => rejectedKeys.includes(key)),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('lists no current item as left out', () => {
+    const violations = snapshots.flatMap(({ plan }) =>
+      listKeys(plan.items).filter(key =>
+        listKeys(plan.excludedItems).includes(key),
+      ),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('gives every item a reason that addresses the user', () => {
+    const reasons = snapshots.flatMap(({ plan }) =>
+      plan.items.map(({ reason }) => reason),
+    );
+
+    expect(reasons.filter(reason => !/\byour?\b/i.test(reason))).toEqual([]);
+  });
+
+  it('shows no unfilled value in any text', () => {
+    const violations = snapshots.flatMap(
+      ({ plan }) =>
+        JSON.stringify(plan).match(/undefined|NaN| null|\d\.\d\d+ /) ?? [],
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('marks every supplement under a red flag', () => {
+    const violations = snapshots
+      .filter(({ answers }) => listRedFlags(answers).length > 0)
+      .flatMap(({ plan }) =>
+        listSupplements([...plan.items, ...plan.workingItems]),
+      )
+      .filter(({ requiresClinician }) => !requiresClinician);
+
+    expect(violations).toEqual([]);
+  });
+
+  it('holds three to five items', () => {
+    expect(new Set(snapshots.map(({ plan }) => plan.items.length))).toEqual(
+      new Set([3, 4, 5]),
+    );
+  });
+
+  it('holds at most two supplements', () => {
+    expect(
+      new Set(snapshots.map(({ plan }) => listSupplements(plan.items).length)),
+    ).toEqual(new Set([0, 1, 2]));
+  });
+
+  it('starts two supplements at least a week apart', () => {
+    const intervals = snapshots
+      .map(({ plan }) => listSupplements(plan.items))
+      .filter(supplements => supplements.length === 2)
+      .map(([first, second]) =>
+        countDaysBetween(first.startDate, second.startDate),
+      );
+
+    expect(Math.min(...intervals)).toBeGreaterThanOrEqual(7);
+  });
+
+  it('gives every restriction an end date that has not passed', () => {
+    const violations = snapshots.flatMap(({ plan }) =>
+      plan.items.filter(
+        ({ key, endDate }) =>
+          key in REINTRODUCTION_BY_RESTRICTION && !(endDate >= plan.today.date),
+      ),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('follows every restriction with its reintroduction, unless new answers intervene', () => {
+    const results = snapshots
+      .filter(({ event }) => !event.newAnswers)
+      .flatMap(({ plan, previousItems }) =>
+        previousItems
+          .filter(
+            ({ key, startDate }) =>
+              key in REINTRODUCTION_BY_RESTRICTION &&
+              startDate < plan.today.date &&
+              !listKeys(plan.items).includes(key),
+          )
+          .map(
+            ({ key }) =>
+              listKeys(plan.items).includes(
+                REINTRODUCTION_BY_RESTRICTION[key],
+              ) || key,
+          ),
+      );
+
+    expect(new Set(results)).toEqual(new Set([true]));
+  });
+});
+
+describe('on day 1, over 5,000 random intakes', () => {
+  const cases = fc
+    .sample(intakeAnswersArbitrary, { seed: SEED, numRuns: 5000 })
+    .map(answers => ({
+      answers,
+      items: simulatePlan(answers).getPlan().items,
+    }));
+  const countByItemSet = new Map();
+  for (const { items } of cases) {
+    const itemSet = listKeys(items).sort().join();
+    countByItemSet.set(itemSet, (countByItemSet.get(itemSet) ?? 0) + 1);
+  }
+
+  it('gives at least 500 different item sets', () => {
+    expect(countByItemSet.size).toBeGreaterThanOrEqual(500);
+  });
+
+  it('gives no item set to more than 5% of users', () => {
+    expect(Math.max(...countByItemSet.values())).toBeLessThanOrEqual(250);
+  });
+
+  it('has at most one supplement', () => {
+    expect(
+      new Set(cases.map(({ items }) => listSupplements(items).length)),
+    ).toEqual(new Set([0, 1]));
+  });
+
+  it('has an item for each focus area of the result', () => {
+    const unservedKeys = cases.flatMap(({ answers, items }) => {
+      const servedKeys = items.flatMap(
+        ({ key }) => getIntervention(key).focusAreaKeys,
+      );
+      return listKeys(rankFocusAreas(answers)).filter(
+        key => !servedKeys.includes(key),
+      );
+    });
+
+    expect(new Set(unservedKeys)).toEqual(new Set());
+  });
+});
