@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { IsoDate } from '../../common/dates.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { buildDoctorNotice } from '../intake/redFlags.ts';
 import { PHASE_CHANGE_WINDOW, WEEK_WINDOW } from './observations.ts';
 import { countCompletedWeeks, getPhaseKey, getPlanDay } from './planClock.ts';
 import {
@@ -46,7 +47,7 @@ export function advancePlan(
   const isPhaseChange = phase !== state.phase;
 
   const draft = createDraft(
-    { ...state, answers, phase },
+    { ...state, answers, phase, doctorNotice: buildDoctorNotice(answers) },
     inputs,
     isPhaseChange ? PHASE_CHANGE_WINDOW : WEEK_WINDOW,
   );

@@ -3,6 +3,7 @@ import type { FocusAreaKey } from '../../content/focusAreas.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import { rankFocusAreas } from '../intake/focusAreaRanking.ts';
+import { buildDoctorNotice } from '../intake/redFlags.ts';
 import { NO_OBSERVATIONS } from './observations.ts';
 import { countCompletedWeeks } from './planClock.ts';
 import {
@@ -101,6 +102,7 @@ export function createPlanState(
 ): PlanState {
   const emptyState: PlanState = {
     answers,
+    doctorNotice: buildDoctorNotice(answers),
     focusAreaKeys: rankFocusAreas(answers).map(({ key }) => key),
     phase: 'foundation',
     reviewedWeekCount: countCompletedWeeks(schedule, today),

@@ -67,6 +67,8 @@ export type ReviewDetails = Omit<PlanReview, 'id' | 'weekNumber' | 'date'>;
 
 export interface PlanState {
   answers: IntakeAnswers;
+  /** Derived from `answers` at each update, because triaging their text would dominate a read. */
+  doctorNotice: DoctorNotice | null;
   focusAreaKeys: FocusAreaKey[];
   /** The phase for which the items were selected. */
   phase: PhaseKey;

@@ -14,7 +14,6 @@ import {
   SOURCES,
 } from '../../content/interventions/sources.ts';
 import { PHASE_KEYS } from '../../content/phases.ts';
-import { buildDoctorNotice } from '../intake/redFlags.ts';
 import { listExcludedItems } from './excludedItems.ts';
 import { explainRequiredDiet } from './exclusions.ts';
 import { deriveIntakeTraits, type UserTraits } from './intakeTraits.ts';
@@ -167,7 +166,7 @@ export function buildPlanView(
 ): Plan {
   const { state } = plan;
   const header = buildPlanHeader(plan, today);
-  const doctorNotice = buildDoctorNotice(state.answers);
+  const { doctorNotice } = state;
   const traits = deriveIntakeTraits(state.answers);
   const inputs = {
     plan,
