@@ -61,7 +61,7 @@ const FORBIDDEN_KEYS_BY_ANSWER = {
     hard: ['saccharomyces_boulardii', 'gentle_low_fodmap'],
   },
   warningSigns: {
-    blood_in_stool: ['psyllium', ...RESTRICTIONS],
+    blood_in_stool: ['psyllium', 'linseed', ...RESTRICTIONS],
     weight_loss: ['food_diary', ...RESTRICTIONS],
     night_pain: RESTRICTIONS,
     difficulty_swallowing: [...BULK_FIBER, ...RESTRICTIONS],

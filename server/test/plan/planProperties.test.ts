@@ -244,12 +244,17 @@ describe('on day 1, over 5,000 random intakes', () => {
     countByItemSet.set(itemSet, (countByItemSet.get(itemSet) ?? 0) + 1);
   }
 
-  it('gives at least 500 different item sets', () => {
+  it('gives at least 500 different item sets', async ({ annotate }) => {
+    await annotate(`${countByItemSet.size} item sets`);
+
     expect(countByItemSet.size).toBeGreaterThanOrEqual(500);
   });
 
-  it('gives no item set to more than 5% of users', () => {
-    expect(Math.max(...countByItemSet.values())).toBeLessThanOrEqual(250);
+  it('gives no item set to more than 5% of users', async ({ annotate }) => {
+    const maxUserCount = Math.max(...countByItemSet.values());
+    await annotate(`${maxUserCount} users share the most common set`);
+
+    expect(maxUserCount).toBeLessThanOrEqual(250);
   });
 
   it('has at most one supplement', () => {

@@ -415,7 +415,12 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     targetMetric: 'pain',
     indications: [
       {
-        traits: [...PAIN, ...GAS, 'general'],
+        traits: PAIN,
+        benefit:
+          'Pain makes the belly tense up, and slow stretches help it let go.',
+      },
+      {
+        traits: [...GAS, 'general'],
         benefit:
           'Slow stretches loosen a tense belly and help trapped gas move.',
       },
@@ -428,7 +433,8 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     instructions:
       'Before breakfast, sit tall and slowly round and arch your back, then lean to each side. Breathe out as you move.',
     expectation: 'You may feel looser right away.',
-    stopAdvice: 'Stop any movement that hurts.',
+    stopAdvice:
+      'Stop any movement that hurts. Get urgent care for pain that is sudden or severe.',
     trialDays: 21,
     evidenceGrade: 'consensus',
     sourceKey: 'self_care',

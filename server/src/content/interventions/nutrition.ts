@@ -2,6 +2,7 @@ import { PHASE_KEYS } from '../phases.ts';
 import { FOOD_TEST_KEYS } from './foodTests.ts';
 import { GINGER_RISKS } from './supplements.ts';
 import {
+  BLEEDING_RISK,
   BLOATING,
   CONSTIPATION,
   CONSTIPATION_RISK,
@@ -285,6 +286,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     ],
     supportingTraits: GAS,
     contraindications: [
+      BLEEDING_RISK,
       ...OBSTRUCTION_RISKS,
       LOOSE_STOOL_RISK,
       FLUID_RISK,

@@ -1,6 +1,7 @@
 import { PHASE_KEYS } from '../phases.ts';
 import {
   ABSORPTION_RISK,
+  BLEEDING_RISK,
   BLOATING,
   BLOOD_SUGAR_RISK,
   CONSTIPATION,
@@ -21,11 +22,9 @@ import {
 import type { Intervention } from './types.ts';
 
 export const PSYLLIUM_RISKS: Contraindication[] = [
+  BLEEDING_RISK,
   ...OBSTRUCTION_RISKS,
-  {
-    traits: ['warning:blood_in_stool'],
-    risk: 'It should not be taken until a doctor has found the cause.',
-  },
+
   {
     traits: ['medication:opioid'],
     risk: 'Opioids slow the bowel, and bulky fiber can then cause a blockage.',
@@ -286,7 +285,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     targetMetric: 'bloating',
     indications: [
       {
-        traits: [...LOOSE_STOOLS, ...BLOATING, ...PAIN, ...GAS],
+        traits: [...LOOSE_STOOLS, ...BLOATING, ...PAIN],
         benefit:
           'Probiotics help some people and not others, so this is one fair trial of one product.',
       },

@@ -97,6 +97,11 @@ export const ABSORPTION_RISK: Contraindication = {
   risk: 'It can keep your medicine from being absorbed.',
 };
 
+export const BLEEDING_RISK: Contraindication = {
+  traits: ['warning:blood_in_stool'],
+  risk: 'Added fiber should wait until a doctor has found the cause.',
+};
+
 export const OBSTRUCTION_RISKS: Contraindication[] = [
   {
     traits: ['warning:difficulty_swallowing'],

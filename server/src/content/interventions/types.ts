@@ -26,7 +26,7 @@ export const TARGET_METRICS = [
 export type TargetMetric = (typeof TARGET_METRICS)[number];
 
 /** Applies to a user who has any of `traits`. `benefit` follows the cited traits in the reason. */
-export interface Indication {
+interface Indication {
   traits: Trait[];
   benefit: string;
 }

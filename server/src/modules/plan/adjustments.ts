@@ -15,10 +15,8 @@ import {
   countActiveDays,
   createCandidateItem,
   MAX_ITEM_COUNT,
-  MIN_ITEM_COUNT,
 } from './planItems.ts';
 import {
-  findSubstitute,
   rankCandidates,
   rankSpecificCandidates,
   type Candidate,
@@ -29,7 +27,7 @@ const MIN_ESTABLISHED_DAYS = 28;
 const FIRST_EXPANSION_WEEK = 2;
 
 /** Makes one change to the plan, or returns null when it does not apply. `assessments` cover current items only. */
-export type Adjustment = (
+type Adjustment = (
   draft: PlanDraft,
   assessments: Assessment[],
 ) => PlanDraft | null;
@@ -125,80 +123,6 @@ export const expandPlan: Adjustment = (draft, assessments) => {
       ({ verdict }) => verdict === 'inconsistent' || verdict === 'unused',
     );
   return canExpand ? addBestItem(draft, assessments) : null;
-};
-
-/** An unused item is left alone while symptoms improve, since the user may follow it without logging. */
-export function listUnhelpfulItems(
-  { traits }: PlanDraft,
-  assessments: Assessment[],
-): Assessment[] {
-  return assessments.filter(
-    ({ verdict }) =>
-      verdict === 'ineffective' ||
-      (verdict === 'unused' && !traits.has('trend:improved')),
-  );
-}
-
-function endUnhelpfulItem(
-  draft: PlanDraft,
-  { item, verdict, observation }: Assessment,
-): PlanDraft {
-  return verdict === 'ineffective'
-    ? endItem(draft, item, {
-        result: 'ineffective',
-        explanation: `You gave it ${countActiveDays(item, draft)} days, and your check-ins did not improve.`,
-      })
-    : endItem(draft, item, { result: 'retired', explanation: observation });
-}
-
-function explainUnhelpfulItem({
-  item,
-  verdict,
-  observation,
-}: Assessment): string {
-  if (verdict === 'unused') {
-    return `${observation} It makes way for something that may suit you better.`;
-  }
-  return item.kind === 'supplement'
-    ? `${observation} It has had a fair try without a clear gain, so you can stop taking it.`
-    : `${observation} It has had a fair try, so it comes off your daily list. Keep it up only if it feels good.`;
-}
-
-export function stopUnhelpfulItem(
-  draft: PlanDraft,
-  assessment: Assessment,
-): PlanDraft {
-  return recordChange(
-    endUnhelpfulItem(draft, assessment),
-    assessment.item,
-    'stopped',
-    explainUnhelpfulItem(assessment),
-  );
-}
-
-export const swapUnhelpfulItem: Adjustment = (draft, assessments) => {
-  const [assessment] = listUnhelpfulItems(draft, assessments);
-  if (assessment === undefined) {
-    return null;
-  }
-  const ended = endUnhelpfulItem(draft, assessment);
-  const candidate = findSubstitute(
-    rankSpecificCandidates(ended),
-    assessment.item,
-    draft.state,
-  );
-  if (candidate === undefined) {
-    return assessments.length > MIN_ITEM_COUNT
-      ? stopUnhelpfulItem(draft, assessment)
-      : null;
-  }
-  const swapped = recordChange(
-    ended,
-    assessment.item,
-    'swapped',
-    explainUnhelpfulItem(assessment),
-  );
-  return addReportedItem(swapped, createCandidateItem(ended, candidate));
 };
 
 /** Under a red flag, the amount of a supplement is left to the user's clinician. */

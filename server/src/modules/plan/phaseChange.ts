@@ -4,13 +4,12 @@ import {
   addFindingItem,
   addPhaseItem,
   applyFirstAdjustment,
-  listUnhelpfulItems,
-  stopUnhelpfulItem,
 } from './adjustments.ts';
 import type { Assessment } from './assessment.ts';
 import { updateItem, type PlanDraft } from './planDraft.ts';
 import { compareItem } from './planItems.ts';
 import { findRunningTrial } from './trials.ts';
+import { listUnhelpfulItems, stopUnhelpfulItem } from './unhelpfulItems.ts';
 
 const MAX_STOPPED_ITEM_COUNT = 2;
 

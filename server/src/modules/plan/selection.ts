@@ -29,7 +29,7 @@ const OUTCOME_SCORES: Partial<Record<OutcomeResult, number>> = {
   retired: -10,
 };
 
-export interface MatchedTrait extends TraitEvidence {
+interface MatchedTrait extends TraitEvidence {
   trait: Trait;
 }
 

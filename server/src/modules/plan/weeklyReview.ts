@@ -7,7 +7,6 @@ import {
   expandPlan,
   increaseAmount,
   simplifyPlan,
-  swapUnhelpfulItem,
   withdrawSupplement,
 } from './adjustments.ts';
 import { assessItem, type Assessment, type Verdict } from './assessment.ts';
@@ -26,6 +25,7 @@ import {
 import { fillToMinimum } from './planItems.ts';
 import { buildReviewSummary } from './reviewSummary.ts';
 import { createReintroduction, findRunningTrial } from './trials.ts';
+import { swapUnhelpfulItem } from './unhelpfulItems.ts';
 
 /** In order of priority. A review applies at most one. */
 const WEEKLY_ADJUSTMENTS = [
