@@ -9,6 +9,7 @@ export const QUERY_KEYS = {
   entitlement: ['entitlement'],
   foods: ['foods'],
   intake: ['intake'],
+  notificationPermission: ['notificationPermission'],
   plan: ['plan'],
   planHistory: ['planHistory'],
   questionnaire: ['questionnaire'],
