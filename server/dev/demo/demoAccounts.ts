@@ -74,7 +74,8 @@ export const DEMO_ACCOUNTS: Record<DemoAccountKey, DemoAccount> = {
   },
   'day-60-patterns': {
     email: 'day-60-patterns@example.com',
-    seed: 'day-60',
+    // With this seed both patterns are clear by the day 29 review, whatever weekday day 1 is.
+    seed: 'patterns-178',
     planDay: 60,
     isTodayLogged: true,
     answers: buildAnswers({
