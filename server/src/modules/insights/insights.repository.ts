@@ -1,17 +1,15 @@
-import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { DateRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
 import { checkIns } from '../../database/schema/checkIns.ts';
-import { dailyLogs } from '../../database/schema/dailyLogs.ts';
 import { weeklyFindings } from '../../database/schema/insights.ts';
-import { supplementEntries } from '../../database/schema/supplements.ts';
 import { users } from '../../database/schema/users.ts';
 import { getNextAnalysisWindow } from './analysisWindow.ts';
 import type { WeeklyFindings } from './findings.ts';
+import { buildDiaryFingerprint } from './inputFingerprint.ts';
 
 interface WindowState {
   inputFingerprint: string;
@@ -23,53 +21,17 @@ interface WindowState {
 
 const PLACEHOLDERS = {
   userId: sql.placeholder('userId'),
-  startDate: sql.placeholder('startDate'),
   endDate: sql.placeholder('endDate'),
   nextStartDate: sql.placeholder('nextStartDate'),
   nextEndDate: sql.placeholder('nextEndDate'),
 };
-
-/** The first 16 bytes of a `ciphertext` contain its random nonce, so any write to a matching row changes the hash. */
-function buildHashQuery(
-  ciphertext: PgColumn,
-  sortColumn: PgColumn,
-  conditions: SQL[],
-): SQL {
-  return sql`(
-    select md5(string_agg(substring(${ciphertext} for 16), '' order by ${sortColumn}))
-    from ${ciphertext.table}
-    where ${and(...conditions)}
-  )`;
-}
-
-/** Covers supplement entries because their names label and group the factors. */
-function buildInputFingerprint(): SQL<string> {
-  const { userId, startDate, endDate } = PLACEHOLDERS;
-  const checkInHash = buildHashQuery(checkIns.details, checkIns.date, [
-    eq(checkIns.userId, userId),
-    between(checkIns.date, startDate, endDate),
-  ]);
-  const logHash = buildHashQuery(dailyLogs.logs, dailyLogs.date, [
-    eq(dailyLogs.userId, userId),
-    between(dailyLogs.date, startDate, endDate),
-  ]);
-  const entryHash = buildHashQuery(
-    supplementEntries.details,
-    supplementEntries.id,
-    [
-      eq(supplementEntries.userId, userId),
-      lte(supplementEntries.startDate, endDate),
-    ],
-  );
-  return sql`concat(${checkInHash}, ${logHash}, ${entryHash})`;
-}
 
 const getWindowStateQuery = definePreparedQuery(database => {
   const { userId, endDate, nextStartDate, nextEndDate } = PLACEHOLDERS;
   return database
     .select({
       storedRow: weeklyFindings,
-      inputFingerprint: buildInputFingerprint(),
+      inputFingerprint: buildDiaryFingerprint(),
       nextCheckInCount: database.$count(
         checkIns,
         and(

@@ -68,7 +68,9 @@ function measureBaseline(
   if (measurement !== null) {
     return { ...measurement, dayCount: countAnswers(earlierCheckIns, metric) };
   }
-  const intake = intakes.findLast(({ date }) => date <= remedy.startDate);
+  const intake = intakes.findLast(
+    ({ earliestDate }) => earliestDate <= remedy.startDate,
+  );
   return intake === undefined || metric === 'stool'
     ? null
     : { ...measureIntake(intake.answers, metric), dayCount: 0 };

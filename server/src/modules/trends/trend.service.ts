@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { z } from 'zod';
 import {
   getLocalDate,
   type DateRange,
@@ -26,8 +28,12 @@ import {
   listTrackedRemedies,
   type TrackedRemedy,
 } from './trackedRemedies.ts';
-import { findCheckInRange } from './trend.repository.ts';
-import type { Trends, WeekPage } from './trend.schemas.ts';
+import {
+  findCheckInRange,
+  selectSnapshot,
+  upsertSnapshot,
+} from './trend.repository.ts';
+import { trendsSchema, type Trends, type WeekPage } from './trend.schemas.ts';
 import {
   getBaselineRange,
   getTrailingRange,
@@ -37,6 +43,10 @@ import {
 import { buildTrends, RECENT_WEEK_COUNT } from './trendView.ts';
 
 const PAGE_WEEK_COUNT = 12;
+/** UTC-12. An intake stores no zone, and the user's current one may differ. */
+const EARLIEST_TIMEZONE = 'Etc/GMT+12';
+/** Keeps a release from serving a snapshot of another response shape. */
+const SCHEMA_HASH = hash('md5', JSON.stringify(z.toJSONSchema(trendsSchema)));
 
 /** Returns the analysis window of the findings, extended through the current week. */
 function getInputRange(today: IsoDate): DateRange {
@@ -88,7 +98,7 @@ async function loadIntakes(
   return (await listIntakes(context))
     .filter(({ isPlanStart }) => isPlanStart)
     .map(({ completedAt, answers }) => ({
-      date: getLocalDate(completedAt, context.timezone),
+      earliestDate: getLocalDate(completedAt, EARLIEST_TIMEZONE),
       answers,
     }));
 }
@@ -118,11 +128,25 @@ async function loadRecords(context: UserContext): Promise<TrendRecords> {
   };
 }
 
+/**
+ * An unchanged diary costs one query and one decryption. `inputFingerprint` is read before the
+ * records, so a concurrent write leaves a stale fingerprint and the next read recomputes.
+ */
 export async function getTrends(context: UserContext): Promise<Trends> {
-  return buildTrends(
+  const { cachedTrends, inputFingerprint } = await selectSnapshot(
+    context,
+    getInputRange(context.today),
+    `${SCHEMA_HASH}:${context.today}`,
+  );
+  if (cachedTrends !== null) {
+    return cachedTrends;
+  }
+  const trends = buildTrends(
     await loadRecords(context),
     describePatterns(await getWeeklyFindings(context)),
   );
+  await upsertSnapshot(context, trends, inputFingerprint);
+  return trends;
 }
 
 /** A page ends with the week of the last check-in before `beforeDate`, so a long break yields no empty page. */

@@ -22,7 +22,7 @@ export interface TrendRecords {
   pausedRanges: DateRange[];
   remedies: TrackedRemedy[];
   /** The intakes that started a plan, oldest first, as submitted: a safety merge can raise `pain`. */
-  intakes: { date: IsoDate; answers: IntakeAnswers }[];
+  intakes: { earliestDate: IsoDate; answers: IntakeAnswers }[];
 }
 
 export function getTrailingRange(
