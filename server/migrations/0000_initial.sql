@@ -24,6 +24,24 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_user_id_date_pk" PRIMARY KEY("user_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_exchanges" (
+	"user_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_exchanges_user_id_number_pk" PRIMARY KEY("user_id","number"),
+	CONSTRAINT "chat_exchanges_user_id_id_unique" UNIQUE("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "memory_notes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"summary" "bytea" NOT NULL,
+	"last_exchange_number" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "model_call_counts" (
 	"user_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -139,6 +157,8 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memory_notes" ADD CONSTRAINT "memory_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_call_counts" ADD CONSTRAINT "model_call_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_logs" ADD CONSTRAINT "daily_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -249,14 +249,14 @@ export function buildCannedReply(request: ReplyRequest): CoachReply {
       text: '**Please get that help now.** Everything else can wait.',
     };
   }
-  if (level === 'doctor') {
+  if (level === 'doctor' || /tell (my|the) doctor/i.test(text)) {
     return {
       urgency: 'none',
       text: joinParagraphs([
-        'I am glad you mentioned it. This one is for a doctor, and it helps to tell them:',
+        'When you see your doctor, it helps to tell them:',
         formatBullets([
-          'When it started and how often it happens',
-          'Every medicine and supplement you take',
+          '**When it started** and how often it happens',
+          '**What you take**, including supplements',
         ]),
       ]),
     };

@@ -4,7 +4,10 @@ import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import type { Metric, MetricSummary } from '../checkIns/weeklyMeans.ts';
 import type { FoodJudgment } from '../foods/verdictTypes.ts';
 import type { PlanItemView } from '../plan/plan.schemas.ts';
-import type { CautionCheck } from '../supplements/supplement.schemas.ts';
+import type {
+  CautionCheck,
+  SupplementEntry,
+} from '../supplements/supplement.schemas.ts';
 import type { Urgency } from '../triage/triageText.ts';
 
 export interface ChatTurn {
@@ -65,6 +68,7 @@ export interface ReplyRequest {
   profile: IntakeAnswers;
   exclusions: Exclusion[];
   plan: PlanSummary;
+  trackedSupplements: Pick<SupplementEntry, 'name' | 'dose' | 'slot'>[];
   trend: RecentTrend;
   /** The catalog foods that the last message names. */
   foods: FoodFacts[];

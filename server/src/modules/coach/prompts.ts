@@ -60,6 +60,7 @@ export function buildReplyPrompt(request: ReplyRequest): PromptMessage[] {
       profile: request.profile,
       must_avoid: request.exclusions,
       plan: request.plan,
+      tracked_supplements: request.trackedSupplements,
       trend: request.trend,
       foods: request.foods,
       supplements: request.supplements,
