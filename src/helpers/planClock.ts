@@ -1,4 +1,5 @@
-import type { Plan, PlanDay } from '../types/api.generated';
+import { daysInWeek } from 'date-fns/constants';
+import type { Plan, PlanDay, PlanPhase } from '../types/api.generated';
 import type { IsoDate } from './dates';
 
 export type PauseStatus =
@@ -24,4 +25,27 @@ export function getPauseStatus(plan: Plan, date: IsoDate): PauseStatus {
     kind: 'unavailable',
     reason: unavailableReason ?? 'The time for pausing this plan has ended.',
   };
+}
+
+/** Returns the filled fraction of each week of `phase`, or of each day of the week when `phase` has no end. */
+export function listProgressFractions(
+  { firstPlanDay, lastPlanDay }: PlanPhase,
+  day: PlanDay,
+): number[] {
+  if (lastPlanDay === null) {
+    return Array.from({ length: day.ringDayCount }, (_, dayIndex) =>
+      dayIndex < day.ringDay ? 1 : 0,
+    );
+  }
+  const weekCount = (lastPlanDay - firstPlanDay + 1) / daysInWeek;
+  const elapsedDayCount = day.planDay - firstPlanDay + 1;
+  return Array.from({ length: weekCount }, (_, weekIndex) => {
+    const fraction = (elapsedDayCount - weekIndex * daysInWeek) / daysInWeek;
+    return Math.min(Math.max(fraction, 0), 1);
+  });
+}
+
+/** Returns the plan day of the first review after `planDay`. */
+export function getNextReviewDay(planDay: number): number {
+  return Math.ceil(planDay / daysInWeek) * daysInWeek + 1;
 }

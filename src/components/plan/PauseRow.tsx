@@ -7,19 +7,16 @@ import { useIsSubscribed } from '../../hooks/useEntitlement';
 import { usePlan } from '../../hooks/usePlan';
 import { useResumeAction } from '../../hooks/useResumeAction';
 import type { Plan } from '../../types/api.generated';
-import { ListRow } from '../common/ListRow';
-import { IconTile } from '../common/Tile';
+import { SettingsRow } from '../settings/SettingsRow';
 import { PauseSheet } from './PauseSheet';
 
 const PAUSE_TITLE = 'Pause plan clock';
-const TILE_SIZE = 36;
 
 function DisabledPauseRow({ reason }: { reason: string }): ReactElement {
   return (
-    <ListRow
-      leading={
-        <IconTile icon="pause-outline" size={TILE_SIZE} tone="neutral" />
-      }
+    <SettingsRow
+      icon="pause-outline"
+      tone="neutral"
       title={PAUSE_TITLE}
       subtitle={reason}
       isDisabled
@@ -40,18 +37,17 @@ function PlanClockRow({ plan }: { plan: Plan }): ReactElement {
         <DisabledPauseRow reason={status.reason} />
       )}
       {status.kind === 'available' && (
-        <ListRow
-          leading={<IconTile icon="pause-outline" size={TILE_SIZE} />}
+        <SettingsRow
+          icon="pause-outline"
           title={PAUSE_TITLE}
           subtitle={`${formatCount(remainingDayCount, 'pause day')} left, to start by day ${lastEligiblePlanDay}`}
           onPress={() => setIsSheetOpen(true)}
         />
       )}
       {status.kind === 'paused' && (
-        <ListRow
-          leading={
-            <IconTile icon="play-outline" size={TILE_SIZE} tone="info" />
-          }
+        <SettingsRow
+          icon="play-outline"
+          tone="info"
           title="Resume plan clock"
           subtitle={`Paused on day ${plan.planDay}. It resumes by itself on ${formatDate(status.resumeDate, 'short')}.`}
           isDisabled={resumeAction.isBusy}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { usePlan } from '../../hooks/usePlan';
 import { Banner } from '../common/Banner';
 import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
+import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
 /** The items that new answers ruled out, and the suggestion to see a doctor. */
 export function PlanSafetyNotices(): ReactElement {
@@ -18,7 +19,9 @@ export function PlanSafetyNotices(): ReactElement {
           message={explanation}
         />
       ))}
-      <DoctorFirstBanner notice={plan?.doctorSuggestion} />
+      <DoctorFirstBanner notice={plan?.doctorSuggestion}>
+        <ShareDoctorSummaryButton />
+      </DoctorFirstBanner>
     </>
   );
 }

@@ -15,7 +15,7 @@ export function WeeklyReviewCard(): ReactElement | null {
   return (
     <Banner
       tone="primary"
-      icon="sparkles-outline"
+      icon="calendar-outline"
       title={review.title}
       message={describeReviewOutcome(review)}
       action={{

@@ -1,0 +1,142 @@
+import { buildClaim } from '../../server/test/support/intakeBuilders';
+import { openTab, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { fetchPlan, followPlan, PLAN_CASES } from '../support/planCases';
+import { captureScreen } from '../support/screenshots';
+
+const { constipation, reflux } = PLAN_CASES;
+
+async function captureAfterHeading(page, heading, name) {
+  await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  await captureScreen(page, `plan-${name}`);
+}
+
+async function capturePlan(page, name) {
+  await openTab(page, 'Plan');
+  await captureAfterHeading(page, 'Focus on this now', name);
+}
+
+for (const [caseName, { answers, getScores }] of Object.entries(PLAN_CASES)) {
+  test(`plan over 60 days: ${caseName}`, async ({ page, backend, device }) => {
+    const user = await backend.createSubscriber(answers);
+    await device.launchApp(user);
+    await capturePlan(page, `${caseName}-day-1`);
+    await pressButton(page, /^What we left out/);
+    await captureAfterHeading(page, 'What we left out', `${caseName}-excluded`);
+
+    for (const planDay of [8, 29, 60]) {
+      await device.closeApp();
+      await followPlan(backend, user, getScores, planDay);
+      await device.restartApp();
+      await openTab(page, 'Plan');
+      await expect(
+        page.getByText(`Day ${planDay}`, { exact: true }),
+      ).toBeVisible();
+      await expect(
+        page.getByRole('button', { name: 'Read', exact: true }),
+      ).toBeVisible();
+      await capturePlan(page, `${caseName}-day-${planDay}`);
+      await pressButton(page, 'Read');
+      await captureAfterHeading(
+        page,
+        'How it went',
+        `${caseName}-review-${planDay}`,
+      );
+    }
+  });
+}
+
+test('plan sheets', async ({ page, backend, device }) => {
+  await device.launchApp(await backend.createSubscriber(reflux.answers));
+  await openTab(page, 'Plan');
+  await pressButton(page, /^Add to Today/);
+  await captureAfterHeading(page, 'Have you asked', 'add-supplement');
+  await pressButton(page, 'Yes, add it to Today');
+  await pressButton(page, /see the source$/);
+  await captureAfterHeading(page, 'The evidence', 'evidence');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Not for me/);
+  await page.getByRole('radio', { name: 'side effect' }).click();
+  await captureAfterHeading(page, 'What got in the way?', 'replacement');
+  await pressButton(page, 'Replace it');
+  await captureAfterHeading(
+    page,
+    'Your plan is updated',
+    'replacement-outcome',
+  );
+});
+
+test('plan pause', async ({ page, backend, device }) => {
+  await device.launchApp(await backend.createSubscriber(constipation.answers));
+  await device.advanceDays(4);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Pause plan clock/);
+  await captureAfterHeading(page, 'Pause your plan?', 'pause-sheet');
+  await pressButton(page, 'Pause my plan');
+  await capturePlan(page, 'paused');
+});
+
+test('plan versions', async ({ page, backend, device }) => {
+  const user = await backend.createSubscriber(constipation.answers);
+  await followPlan(backend, user, constipation.getScores, 33);
+  await user.api.post(
+    '/intakes/claim',
+    buildClaim(
+      { stoolPattern: 'hard', prescriptionMedications: ['opioid'] },
+      'replace',
+    ),
+  );
+  await device.launchApp(user);
+  await capturePlan(page, 'safety-removal');
+  await pressButton(page, /^Earlier plans/);
+  await expect(page.getByRole('button', { name: /^Plan 1/ })).toBeVisible();
+  await captureScreen(page, 'plan-history');
+  await pressButton(page, /^Plan 1/);
+  await pressButton(page, /^Psyllium husk/);
+  await captureAfterHeading(page, 'Plan 1', 'version');
+});
+
+test('plan empty states', async ({ page, backend, device }) => {
+  const user = await backend.createSubscriber();
+  await fetchPlan(user);
+  await device.launchApp(user);
+  await openTab(page, 'Plan');
+  await pressButton(page, /^What we left out/);
+  await captureAfterHeading(page, 'Nothing left out', 'excluded-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Weekly review/);
+  await captureAfterHeading(page, 'Coming on day 8', 'review-empty');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Earlier plans/);
+  await captureAfterHeading(page, 'No earlier plans yet', 'history-empty');
+  await device.advanceDays(7);
+  await openTab(page, 'Plan');
+  await pressButton(page, /^Weekly review/);
+  await captureAfterHeading(page, 'How it went', 'review-without-check-ins');
+});
+
+test('plan connection states', async ({ page, backend, device }) => {
+  await page.route('**/api/plan', () => undefined);
+  await device.launchApp(await backend.createSubscriber(constipation.answers));
+  await openTab(page, 'Plan');
+  await captureAfterHeading(page, 'Plan', 'loading');
+
+  await page.route('**/api/plan', route => route.fulfill({ status: 503 }));
+  await device.restartApp();
+  await openTab(page, 'Plan');
+  await captureAfterHeading(page, 'That did not load', 'error');
+
+  await page.unroute('**/api/plan');
+  await pressButton(page, 'Try again');
+  await expect(
+    page.getByRole('heading', { name: 'Focus on this now' }),
+  ).toBeVisible();
+  await device.setAirplaneMode(true);
+  await capturePlan(page, 'offline');
+  await pressButton(page, /^Not for me/);
+  await page.getByRole('radio', { name: 'I cannot get it' }).click();
+  await pressButton(page, 'Replace it');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'plan-replacement-offline');
+});

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import type { PlanItem } from '../../types/api.generated';
+import { SectionHeader } from '../common/SectionHeader';
+import { FocusItemCard } from './FocusItemCard';
+import type { ItemRejection } from './ReplacementOutcome';
+import { ReplacementSheet } from './ReplacementSheet';
+
+/** Owns the "Not for me" sheet, which outlives the card that opened it. */
+export function FocusItemList({ items }: { items: PlanItem[] }): ReactElement {
+  const [rejection, setRejection] = useState<ItemRejection | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(item: PlanItem): void {
+    setRejection({ item, previousItemIds: items.map(({ id }) => id) });
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <SectionHeader title="Focus on this now" />
+      {items.map((item, index) => (
+        <FocusItemCard
+          key={item.id}
+          item={item}
+          isInitiallyExpanded={index === 0}
+          onReject={() => openSheet(item)}
+        />
+      ))}
+      {rejection && (
+        <ReplacementSheet
+          key={rejection.item.id}
+          rejection={rejection}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

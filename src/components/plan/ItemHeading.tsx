@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import type { PictureKey } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { PictureTile } from '../common/Tile';
+
+export interface ItemHeadingProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  pictureKey?: PictureKey;
+  tileColor?: ColorName;
+  /** Follows the title, and wraps under it when the line is full. */
+  badge?: ReactNode;
+}
+
+/** The picture and titles of a plan card. `children` sit at the trailing edge. */
+export function ItemHeading({
+  title,
+  subtitle,
+  pictureKey,
+  tileColor,
+  badge,
+  children,
+}: ItemHeadingProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <View style={styles.row}>
+      {pictureKey && !hasLargeText && (
+        <PictureTile pictureKey={pictureKey} color={tileColor} />
+      )}
+      <View style={styles.titles}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </View>
+        {Boolean(subtitle) && (
+          <AppText variant="small" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  titles: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  title: { flexShrink: 1 },
+});
