@@ -2,6 +2,7 @@ import { eq, exists } from 'drizzle-orm';
 import type { UserContext, UserIdentity } from '../../common/userContext.ts';
 import type { Database } from '../../database/client.ts';
 import { getOnlyRow } from '../../database/rows.ts';
+import { signInCodes } from '../../database/schema/auth.ts';
 import { intakes } from '../../database/schema/intakes.ts';
 import { users } from '../../database/schema/users.ts';
 import type { Account } from './account.schemas.ts';
@@ -55,4 +56,19 @@ export async function updateUser(
   changes: { timezone?: string; consentAt?: Date },
 ): Promise<void> {
   await database.update(users).set(changes).where(eq(users.id, userId));
+}
+
+/** Every other table cascades from `users`. Sign-in codes precede the account, so they have no `user_id`. */
+export function deleteUser({ database, userId }: UserContext): Promise<void> {
+  return database.transaction(async transaction => {
+    const [user] = await transaction
+      .delete(users)
+      .where(eq(users.id, userId))
+      .returning({ emailHash: users.emailHash });
+    if (user !== undefined) {
+      await transaction
+        .delete(signInCodes)
+        .where(eq(signInCodes.emailHash, user.emailHash));
+    }
+  });
 }

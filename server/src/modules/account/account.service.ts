@@ -4,7 +4,12 @@ import {
   type UserContext,
 } from '../../common/userContext.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { selectAccount, updateUser, upsertUser } from './account.repository.ts';
+import {
+  deleteUser,
+  selectAccount,
+  updateUser,
+  upsertUser,
+} from './account.repository.ts';
 import type { Account } from './account.schemas.ts';
 
 /** Returns the context of the account for `email`. The caller has verified the address. */
@@ -38,4 +43,8 @@ export async function changeTimezone(
 ): Promise<Account> {
   await updateUser(context, { timezone });
   return selectAccount(context);
+}
+
+export function deleteAccount(context: UserContext): Promise<void> {
+  return deleteUser(context);
 }

@@ -9,9 +9,16 @@ export async function signIn(
   { email, code, timezone }: SignInRequest,
 ): Promise<SignInResponse> {
   await consumeSignInCode(dependencies, email, code);
-  const context = await findOrCreateAccount(dependencies, email, timezone);
-  return {
-    account: await getAccount(context),
-    token: await createSession(context),
-  };
+  // The transaction holds the user's row lock, so a concurrent deletion cannot interleave.
+  return dependencies.database.transaction(async database => {
+    const context = await findOrCreateAccount(
+      { ...dependencies, database },
+      email,
+      timezone,
+    );
+    return {
+      account: await getAccount(context),
+      token: await createSession(context),
+    };
+  });
 }
