@@ -1,3 +1,5 @@
+import { NotificationPressBuffer } from '../../src/platform/notifications';
+
 export function createFakeSecureStore() {
   const secrets = new Map<string, string>();
   return {
@@ -21,6 +23,30 @@ export function createFakeClock(
   return clock;
 }
 
+/** `schedule` holds the pending notifications. A permission request ends as `isGrantedOnRequest`. */
+export function createFakeNotifications({
+  isGranted = false,
+  isGrantedOnRequest = true,
+} = {}) {
+  const pressBuffer = new NotificationPressBuffer();
+  const notifications = {
+    isGranted,
+    schedule: [],
+    hasPermission: async () => notifications.isGranted,
+    requestPermission: jest.fn(
+      async () => (notifications.isGranted = isGrantedOnRequest),
+    ),
+    openSystemSettings: jest.fn(async () => undefined),
+    replaceSchedule: jest.fn(
+      async schedule => void (notifications.schedule = schedule),
+    ),
+    removeAllNotifications: async () => void (notifications.schedule = []),
+    setPressListener: listener => pressBuffer.setListener(listener),
+    pressNotification: id => pressBuffer.recordPress(id),
+  };
+  return notifications;
+}
+
 export function createFakePlatform(overrides = {}) {
   return {
     apiUrl: 'https://api.lovage.example',
@@ -36,8 +62,14 @@ export function createFakePlatform(overrides = {}) {
       removeSharedFiles: jest.fn(async () => undefined),
     },
     haptics: { playFeedback: jest.fn() },
+    notifications: createFakeNotifications(),
     secureStore: createFakeSecureStore(),
     splashScreen: { hideSplashScreen: jest.fn() },
+    timePicker: {
+      presentation: 'dialog',
+      openDialog: jest.fn(),
+      is24HourClock: () => false,
+    },
     ...overrides,
   };
 }

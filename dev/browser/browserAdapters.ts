@@ -1,5 +1,7 @@
 import type { FileSharing, SecureStore } from '../../src/platform/platform';
 import type { DevAdapters } from '../DevApp';
+import { createBrowserNotifications } from './browserNotifications';
+import { BrowserTimeWheel } from './BrowserTimeWheel';
 
 const localSecureStore: SecureStore = {
   getSecret: name => Promise.resolve(localStorage.getItem(`keychain/${name}`)),
@@ -32,6 +34,12 @@ export const browserAdapters: DevAdapters = {
   },
   fileSharing: downloadFileSharing,
   haptics: { playFeedback: () => undefined },
+  notifications: createBrowserNotifications(),
   secureStore: localSecureStore,
   splashScreen: { hideSplashScreen: () => Promise.resolve() },
+  timePicker: {
+    presentation: 'inline',
+    TimeWheel: BrowserTimeWheel,
+    is24HourClock: () => false,
+  },
 };

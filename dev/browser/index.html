@@ -9,6 +9,7 @@
     <title>Lovage</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./system.css" />
   </head>
   <body>
     <div id="root"></div>

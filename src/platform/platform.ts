@@ -1,4 +1,6 @@
 import type { Billing } from './billing';
+import type { Notifications } from './notifications';
+import type { TimePicker } from './timePicker';
 
 export interface Clock {
   getCurrentTime(): Date;
@@ -43,6 +45,8 @@ export interface Platform {
   clock: Clock;
   fileSharing: FileSharing;
   haptics: Haptics;
+  notifications: Notifications;
   secureStore: SecureStore;
   splashScreen: SplashScreen;
+  timePicker: TimePicker;
 }

@@ -6,6 +6,7 @@ import {
 import { openSessionStore, type SessionStore } from '../storage/sessionStore';
 import { configureApiClient } from './apiClient';
 import { CorrectedClock } from './correctedClock';
+import { startDeviceCleanup } from './deviceCleanup';
 import { connectQueryManagers } from './queryClient';
 
 /** The objects that live as long as the app's process. */
@@ -24,5 +25,6 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
   const clock = new CorrectedClock(platform.clock, storage);
   configureApiClient(platform.apiUrl, sessionStore, clock);
   connectQueryManagers(platform.apiUrl);
+  startDeviceCleanup(platform, sessionStore);
   return { platform, storage, sessionStore, clock };
 }

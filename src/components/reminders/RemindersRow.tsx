@@ -2,17 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../helpers/text';
 import { useIsSubscribed } from '../../hooks/useEntitlement';
-import { useReminderSettings } from '../../hooks/useReminderSettings';
+import {
+  useHasBlockedReminders,
+  useReminderSettings,
+} from '../../hooks/useReminderSettings';
 import { listEnabledKinds } from '../../notifications/reminderSettings';
 import { ListRow } from '../common/ListRow';
 import { IconTile } from '../common/Tile';
 
 function useReminderSummary(): string {
   const isSubscribed = useIsSubscribed();
+  const hasBlockedReminders = useHasBlockedReminders();
   const enabledCount = listEnabledKinds(useReminderSettings()).length;
 
   if (!isSubscribed) {
     return 'Included with a subscription';
+  }
+  if (hasBlockedReminders) {
+    return 'Turned off in phone settings';
   }
   return enabledCount === 0
     ? 'Off'

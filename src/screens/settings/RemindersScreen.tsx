@@ -1,7 +1,71 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListCard } from '../../components/common/ListCard';
 import { Screen } from '../../components/common/Screen';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { StackHeader } from '../../components/common/StackHeader';
+import { NextReminderCard } from '../../components/reminders/NextReminderCard';
+import { PermissionBanner } from '../../components/reminders/PermissionBanner';
+import { ReminderEditor } from '../../components/reminders/ReminderEditor';
+import { SUPPLEMENT_SLOTS } from '../../constants/supplementSlots';
+import { useIsSubscribed } from '../../hooks/useEntitlement';
+import { usePlan } from '../../hooks/usePlan';
+import { useHasBlockedReminders } from '../../hooks/useReminderSettings';
+import type { MainScreenProps } from '../../navigation/routes';
 
-export function RemindersScreen(): ReactElement {
-  return <Screen header={<StackHeader title="Reminders" />} />;
+export function RemindersScreen({
+  navigation,
+}: MainScreenProps<'Reminders'>): ReactElement {
+  const isSubscribed = useIsSubscribed();
+  const hasBlockedReminders = useHasBlockedReminders();
+  const isPlanPaused = usePlan().data?.status === 'paused';
+  const header = <StackHeader title="Reminders" />;
+
+  if (!isSubscribed) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button
+            label="See subscription options"
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        }
+      >
+        <EmptyState
+          icon="notifications-outline"
+          title="Reminders come with your plan"
+          message="A discreet nudge for your check-in and supplements, at the times you choose."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {hasBlockedReminders ? <PermissionBanner /> : <NextReminderCard />}
+      <ListCard>
+        <ReminderEditor kind="checkIn" />
+      </ListCard>
+      <SectionHeader title="Supplements" />
+      {isPlanPaused && (
+        <Banner
+          tone="info"
+          icon="pause-circle-outline"
+          title="Your plan is paused"
+          message="These stay quiet until it resumes."
+        />
+      )}
+      <ListCard>
+        {SUPPLEMENT_SLOTS.map(slot => (
+          <ReminderEditor key={slot} kind={slot} />
+        ))}
+      </ListCard>
+      <AppText variant="small" color="textMuted" align="center">
+        Done early? We skip that reminder for the day.
+      </AppText>
+    </Screen>
+  );
 }

@@ -1,0 +1,157 @@
+import {
+  act,
+  cleanup,
+  renderHook,
+  waitFor,
+} from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { useHasNotificationPermission } from '../../src/hooks/useNotificationPermission';
+import { useReminderSync } from '../../src/hooks/useReminderSync';
+import { createFakeNotifications } from '../support/fakePlatform';
+import { buildPauseState, buildPlan } from '../support/planBuilders';
+import {
+  arrangeReminders,
+  buildReminderSettings,
+  INACTIVE_ENTITLEMENT,
+  SETTINGS_KEY,
+} from '../support/reminderBuilders';
+import { createProviders } from '../support/render';
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest
+    .spyOn(AppState, 'addEventListener')
+    .mockImplementation((_type, listener) => {
+      appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    });
+});
+
+function resumeApp() {
+  return act(async () => {
+    appStateListeners.forEach(listener => listener('background'));
+    appStateListeners.forEach(listener => listener('active'));
+  });
+}
+
+async function renderReminderSync(options = {}) {
+  const { wrapper, ...context } = await createProviders(
+    await arrangeReminders({ timeByKind: { evening: '18:00' }, ...options }),
+  );
+  const { result } = await renderHook(
+    () => {
+      useReminderSync();
+      return useHasNotificationPermission();
+    },
+    { wrapper },
+  );
+  await waitFor(() => expect(result.current).toBeDefined());
+  return { ...context, ...context.platform };
+}
+
+function expectNextTime(notifications, time) {
+  return waitFor(() =>
+    expect(notifications.schedule[0]?.timestamp).toBe(Date.parse(time)),
+  );
+}
+
+it('schedules a text that names no supplement at launch', async () => {
+  const { notifications } = await renderReminderSync();
+
+  await waitFor(() =>
+    expect(notifications.schedule[0]).toMatchObject({
+      title: 'Your evening routine',
+      body: 'Tick it off when you are done.',
+    }),
+  );
+});
+
+it('reschedules after an edit', async () => {
+  const { notifications, runtime } = await renderReminderSync();
+
+  await act(() =>
+    runtime.storage.setValue(
+      SETTINGS_KEY,
+      buildReminderSettings({ evening: '19:45' }),
+    ),
+  );
+
+  await expectNextTime(notifications, '2027-01-15T19:45Z');
+});
+
+it('reschedules in the new time zone on resume', async () => {
+  const { notifications, clock } = await renderReminderSync();
+  await expectNextTime(notifications, '2027-01-15T18:00Z');
+
+  clock.timezone = 'America/New_York';
+  await resumeApp();
+
+  await expectNextTime(notifications, '2027-01-15T23:00Z');
+});
+
+it('schedules on resume once permission is granted in system settings', async () => {
+  const { notifications } = await renderReminderSync({
+    notifications: createFakeNotifications(),
+  });
+  expect(notifications.schedule).toEqual([]);
+
+  notifications.isGranted = true;
+  await resumeApp();
+
+  await expectNextTime(notifications, '2027-01-15T18:00Z');
+});
+
+it('starts on the resume date of a paused plan', async () => {
+  const pause = buildPauseState({ resumeDate: '2027-01-20' });
+  const { notifications } = await renderReminderSync({
+    handlers: { 'GET /plan': buildPlan({ status: 'paused', pause }) },
+  });
+
+  await expectNextTime(notifications, '2027-01-20T18:00Z');
+});
+
+it('leaves the pending notifications while the entitlement is unknown', async () => {
+  const { notifications } = await renderReminderSync({
+    handlers: { 'GET /entitlement': () => new Promise(() => undefined) },
+  });
+
+  expect(notifications.replaceSchedule).not.toHaveBeenCalled();
+});
+
+describe('without a subscription', () => {
+  const options = {
+    handlers: { 'GET /entitlement': INACTIVE_ENTITLEMENT },
+    timeByKind: { checkIn: '20:30' },
+  };
+
+  it('empties the schedule', async () => {
+    const { notifications } = await renderReminderSync(options);
+
+    await waitFor(() =>
+      expect(notifications.replaceSchedule).toHaveBeenLastCalledWith([]),
+    );
+  });
+
+  it('requests no subscriber data', async () => {
+    const { notifications, requests } = await renderReminderSync(options);
+    await waitFor(() =>
+      expect(notifications.replaceSchedule).toHaveBeenCalled(),
+    );
+
+    expect(requests.map(({ route }) => route)).toEqual(['GET /entitlement']);
+  });
+});
+
+it.each(['expired', 'signedOut', 'accountDeleted'])(
+  'leaves nothing scheduled when the session ends as %s',
+  async reason => {
+    const { notifications, runtime } = await renderReminderSync();
+    await expectNextTime(notifications, '2027-01-15T18:00Z');
+    await cleanup();
+
+    await runtime.sessionStore.endSession(reason);
+
+    expect(notifications.schedule).toEqual([]);
+  },
+);

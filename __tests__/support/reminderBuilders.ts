@@ -1,0 +1,75 @@
+import { getReminderSettingsKey } from '../../src/notifications/reminderSettings';
+import { openEncryptedStorage } from '../../src/storage/encryptedStorage';
+import { createFakeNotifications, createFakePlatform } from './fakePlatform';
+import { buildPlan } from './planBuilders';
+import { TEST_SESSION } from './render';
+
+export const SETTINGS_KEY = getReminderSettingsKey(TEST_SESSION.accountId);
+
+export const INACTIVE_ENTITLEMENT = {
+  active: false,
+  productId: null,
+  expiresAt: null,
+  checkedAt: '2027-01-15T09:00:00Z',
+};
+
+/** Enables the reminders in `timeByKind`, such as `{ morning: '08:00' }`. */
+export function buildReminderSettings(timeByKind: Record<string, string>) {
+  const settings = { ...SETTINGS_KEY.defaultValue };
+  for (const [kind, time] of Object.entries(timeByKind)) {
+    const [hour, minute] = time.split(':').map(Number);
+    settings[kind] = { isEnabled: true, time: { hour, minute } };
+  }
+  return settings;
+}
+
+export function buildSupplement(overrides = {}) {
+  return {
+    id: 'psyllium-entry',
+    planItemId: null,
+    interventionKey: null,
+    name: 'Psyllium husk',
+    dose: null,
+    slot: 'morning',
+    active: true,
+    startDate: '2027-01-04',
+    endDate: null,
+    cautionCheck: {
+      status: 'not_checked',
+      message: '',
+      requiresClinician: false,
+    },
+    ...overrides,
+  };
+}
+
+/** Returns `createProviders` options for a subscriber with stored reminders and one evening supplement. */
+export async function arrangeReminders({
+  timeByKind = {},
+  handlers = {},
+  notifications = createFakeNotifications({ isGranted: true }),
+  ...platformOverrides
+} = {}) {
+  const platform = createFakePlatform({ notifications, ...platformOverrides });
+  const storage = await openEncryptedStorage(platform.secureStore);
+  await storage.setValue(SETTINGS_KEY, buildReminderSettings(timeByKind));
+  return {
+    platform,
+    handlers: {
+      'GET /plan': buildPlan(),
+      'GET /supplements': {
+        supplements: [
+          buildSupplement({ id: 'evening-entry', slot: 'evening' }),
+        ],
+      },
+      'GET /daily-logs': { dailyLogs: [] },
+      'GET /checkins': {
+        startDate: '2026-12-19',
+        endDate: '2027-01-15',
+        checkIns: [],
+        precedingStreakStartDate: null,
+      },
+      ...handlers,
+    },
+  };
+}

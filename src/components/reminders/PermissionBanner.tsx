@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { usePlatform } from '../../context/RuntimeContext';
+import { Banner } from '../common/Banner';
+import { TextButton } from '../common/TextButton';
+
+export function PermissionBanner(): ReactElement {
+  const { notifications } = usePlatform();
+
+  return (
+    <Banner
+      tone="caution"
+      icon="notifications-off-outline"
+      title="Notifications are off"
+      message="Your times are saved. Allow notifications for Lovage and they will start."
+    >
+      <TextButton
+        label="Open phone settings"
+        icon="open-outline"
+        color="caution"
+        onPress={() => void notifications.openSystemSettings()}
+      />
+    </Banner>
+  );
+}
