@@ -90,3 +90,7 @@ export function getFood(key: string): Food {
   }
   return food;
 }
+
+export function isCatalogKey(key: string): boolean {
+  return FOODS_BY_KEY.has(key);
+}

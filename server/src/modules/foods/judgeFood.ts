@@ -48,7 +48,7 @@ function isGentler(verdict: FoodVerdict, otherVerdict: FoodVerdict): boolean {
   return FOOD_VERDICTS.indexOf(verdict) < FOOD_VERDICTS.indexOf(otherVerdict);
 }
 
-function isSafetyConcern({ basis }: FoodAssessment): boolean {
+export function isSafetyConcern({ basis }: FoodAssessment): boolean {
   return basis === 'allergy' || basis === 'hazard';
 }
 

@@ -5,6 +5,7 @@ import { FOOD_NAMES, splitFoodWords } from './foodNames.ts';
 import { isUniversalModifier, removeUnits } from './queryModifiers.ts';
 
 const MAX_SUGGESTIONS = 5;
+const MAX_EDIT_DISTANCE = 2;
 const MIN_FUZZY_TERM_LENGTH = 4;
 /** The allowed edit distance, as a fraction of the term's length. */
 const FUZZINESS = 0.3;
@@ -15,15 +16,22 @@ const searchIndex = new MiniSearch<{ id: number; text: string }>({
   searchOptions: {
     prefix: true,
     fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && FUZZINESS,
-    maxFuzzy: 2,
+    maxFuzzy: MAX_EDIT_DISTANCE,
   },
 });
 searchIndex.addAll(
   FOOD_NAMES.map((name, id) => ({ id, text: name.words.join(' ') })),
 );
 
-/** Returns foods that `query` may be a typo, prefix or combination of. Never use one for a verdict. */
-export function suggestFoods(query: string): Food[] {
+interface RankedMatch {
+  food: Food;
+  termCount: number;
+  isPrefix: boolean;
+  wordCount: number;
+  editDistance: number;
+}
+
+function rankMatches(query: string): RankedMatch[] {
   const searchText = removeUnits(splitFoodWords(query))
     .filter(
       word => !isUniversalModifier(word) && !CONNECTING_WORDS.includes(word),
@@ -44,15 +52,26 @@ export function suggestFoods(query: string): Food[] {
     };
   });
   // The index's own score favors rare words, which puts "garlic knots" above "garlic".
-  matches.sort(
+  return matches.sort(
     (first, second) =>
       second.termCount - first.termCount ||
       Number(second.isPrefix) - Number(first.isPrefix) ||
       first.wordCount - second.wordCount ||
       first.editDistance - second.editDistance,
   );
-  return [...new Set(matches.map(match => match.food))].slice(
+}
+
+/** Returns foods that `query` may be a typo, prefix or combination of. Never use one for a verdict. */
+export function suggestFoods(query: string): Food[] {
+  return [...new Set(rankMatches(query).map(match => match.food))].slice(
     0,
     MAX_SUGGESTIONS,
+  );
+}
+
+/** Whether the whole of `query` is a near miss or the start of a catalog name. */
+export function isLikelyTypo(query: string): boolean {
+  return rankMatches(query).some(
+    match => match.isPrefix || match.editDistance <= MAX_EDIT_DISTANCE,
   );
 }

@@ -3,11 +3,12 @@ import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 
 /** In order of severity. */
 export const FOOD_VERDICTS = ['fine', 'caution', 'trigger'] as const;
+export const FOOD_MARKINGS = ['agrees', 'bothers'] as const;
 export const FOOD_METRICS = ['bloating', 'gas', 'pain'] as const;
 
 export type FoodVerdict = (typeof FOOD_VERDICTS)[number];
 export type FoodMetric = (typeof FOOD_METRICS)[number];
-export type FoodMarking = 'agrees' | 'bothers';
+export type FoodMarking = (typeof FOOD_MARKINGS)[number];
 
 export interface FoodProfile {
   answers: IntakeAnswers;
