@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useFoodCheck } from '../../hooks/useFoods';
+import { getErrorMessage } from '../../services/apiError';
+import type { FoodCheckRequestInput } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
+import { Skeleton } from '../common/Skeleton';
+import { TextButton } from '../common/TextButton';
+import { FoodChips } from './FoodChips';
+import { FoodResultCard } from './FoodResultCard';
+
+interface FoodCheckOutcomeProps {
+  request: FoodCheckRequestInput;
+  onSelect: (foodName: string) => void;
+  onConfirmSpelling: () => void;
+}
+
+export function FoodCheckOutcome({
+  request,
+  onSelect,
+  onConfirmSpelling,
+}: FoodCheckOutcomeProps): ReactElement {
+  const { data, error, isPaused, refetch } = useFoodCheck(request);
+
+  if (data === undefined && isPaused) {
+    return (
+      <Banner
+        tone="info"
+        icon="cloud-offline-outline"
+        title="Needs connection"
+        message="We will check this as soon as you are back online."
+      />
+    );
+  }
+  if (error !== null) {
+    return (
+      <Banner
+        tone="caution"
+        icon="alert-circle-outline"
+        title="We could not check that"
+        message={getErrorMessage(error)}
+      >
+        <TextButton
+          label="Try again"
+          color="caution"
+          onPress={() => void refetch()}
+        />
+      </Banner>
+    );
+  }
+  if (data === undefined) {
+    return <Skeleton shapes={['row', 140]} />;
+  }
+
+  const { result, suggestions, notice } = data;
+  if (result !== null || notice !== null) {
+    return (
+      <>
+        <DoctorFirstBanner notice={notice} />
+        {result && (
+          <FoodResultCard
+            key={result.label}
+            result={result}
+            onSelectSwap={onSelect}
+          />
+        )}
+      </>
+    );
+  }
+  if (suggestions.length > 0) {
+    return (
+      <Card>
+        <AppText role="heading" variant="heading">
+          Did you mean one of these?
+        </AppText>
+        <FoodChips foods={suggestions} onSelect={onSelect} />
+        <TextButton
+          isSmall
+          label={`No, check “${request.food}”`}
+          onPress={onConfirmSpelling}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Banner
+      tone="info"
+      icon="help-circle-outline"
+      title="We do not know that as a food"
+      message="Check the spelling, or try one main ingredient at a time."
+    />
+  );
+}
