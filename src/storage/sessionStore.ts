@@ -12,6 +12,8 @@ export type SessionEndReason = 'expired' | 'signedOut' | 'accountDeleted';
 export class SessionStore extends ChangeNotifier {
   /** Why the last session ended during this launch. */
   endReason: SessionEndReason | null = null;
+  /** Whether the user signed in during this launch. */
+  isNewSession = false;
 
   constructor(
     private readonly secureStore: SecureStore,
@@ -27,6 +29,7 @@ export class SessionStore extends ChangeNotifier {
     await this.secureStore.setSecret('session', JSON.stringify(session));
     this.session = session;
     this.endReason = null;
+    this.isNewSession = true;
     this.notifyListeners();
   }
 

@@ -1,4 +1,6 @@
-import { WARNING_SIGNS } from './intakeAnswers.ts';
+import type { DoctorNotice } from '../common/schemas.ts';
+import { WARNING_SIGNS, type IntakeAnswers } from './intakeAnswers.ts';
+import { NOTICE_WORDING } from './triage/notices.ts';
 
 export const SEVERE_PAIN_SCORE = 8;
 
@@ -27,4 +29,25 @@ export const PRECAUTION_WORDING = {
   title: 'Check with your doctor first',
   advice:
     'That can affect what is safe for you, so speak with your doctor before you change your diet or add a supplement.',
+};
+
+/** The notice of a question when several of its chosen options raise one. The app lists the options. */
+export const COMBINED_NOTICES: Partial<
+  Record<keyof IntakeAnswers, DoctorNotice>
+> = {
+  warningSigns: {
+    level: 'doctor',
+    title: NOTICE_WORDING.doctor.title,
+    message: `A doctor needs to hear about each of these. ${NOTICE_WORDING.doctor.advice}`,
+  },
+  conditions: {
+    level: 'precaution',
+    title: PRECAUTION_WORDING.title,
+    message: `You told us that you have these conditions. ${PRECAUTION_WORDING.advice}`,
+  },
+  prescriptionMedications: {
+    level: 'precaution',
+    title: PRECAUTION_WORDING.title,
+    message: `You told us that you take these medicines. ${PRECAUTION_WORDING.advice}`,
+  },
 };

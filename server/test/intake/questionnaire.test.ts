@@ -143,3 +143,14 @@ it.each([
 it('limits goalText to 200 characters', () => {
   expect(getQuestion('goalText').maxLength).toBe(200);
 });
+
+it('has a combined notice for every multi choice whose options raise one', () => {
+  expect(
+    listQuestionKeys(
+      question =>
+        question.type === 'multi' &&
+        question.combinedNotice === null &&
+        question.options.some(option => option.notice !== null),
+    ),
+  ).toEqual([]);
+});

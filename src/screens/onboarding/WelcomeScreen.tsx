@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SessionEndNotice } from '../../components/auth/SessionEndNotice';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
@@ -42,13 +43,14 @@ export function WelcomeScreen({
         </ChipGroup>
       </View>
       <View style={styles.actions}>
+        <SessionEndNotice />
         <Button
           label="Start"
           onPress={() => navigation.navigate('Disclaimer')}
         />
         <TextButton
           label="I already have an account"
-          onPress={() => navigation.navigate('SignIn')}
+          onPress={() => navigation.navigate('Email', { purpose: 'signIn' })}
         />
       </View>
     </ScrollView>

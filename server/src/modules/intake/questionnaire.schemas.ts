@@ -60,6 +60,11 @@ const choiceQuestionSchema = questionTextSchema
     optionsExcludedBy: z
       .array(questionKeySchema)
       .describe('Hide the options chosen in these questions.'),
+    combinedNotice: doctorNoticeSchema
+      .nullable()
+      .describe(
+        'Replaces the notices of the chosen options when there are several.',
+      ),
   })
   .meta({ id: 'ChoiceQuestion' });
 

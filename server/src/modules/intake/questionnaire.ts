@@ -5,6 +5,7 @@ import {
   type QuestionContent,
   type ScoreKey,
 } from '../../content/questions.ts';
+import { COMBINED_NOTICES } from '../../content/redFlags.ts';
 import type {
   Question,
   Questionnaire,
@@ -70,6 +71,7 @@ function buildQuestion(
     ...question,
     whyWeAsk,
     options: listOptions(question),
+    combinedNotice: COMBINED_NOTICES[question.key] ?? null,
   };
 }
 

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  isNoneSelected,
+  isOptionSelected,
+  listAvailableOptions,
+  toggleOption,
+  type Answer,
+  type DraftAnswers,
+} from '../../helpers/intakeAnswers';
+import type { ChoiceQuestion } from '../../types/api.generated';
+import { OptionCard } from '../common/OptionCard';
+
+interface ChoiceInputProps {
+  question: ChoiceQuestion;
+  answers: DraftAnswers;
+  onChange: (answer: Answer) => void;
+}
+
+export function ChoiceInput({
+  question,
+  answers,
+  onChange,
+}: ChoiceInputProps): ReactElement {
+  const answer = answers[question.key];
+  const isSingleChoice = question.type === 'single';
+
+  return (
+    <View
+      role={isSingleChoice ? 'radiogroup' : 'group'}
+      aria-label={question.title}
+      style={styles.options}
+    >
+      {listAvailableOptions(question, answers).map(option => (
+        <OptionCard
+          key={option.key}
+          role={isSingleChoice ? 'radio' : 'checkbox'}
+          title={option.label}
+          subtitle={option.description}
+          pictureKey={option.pictureKey}
+          isSelected={isOptionSelected(answer, option.key)}
+          onPress={() =>
+            onChange(
+              isSingleChoice ? option.key : toggleOption(answer, option.key),
+            )
+          }
+        />
+      ))}
+      {question.noneLabel !== null && (
+        <OptionCard
+          role="checkbox"
+          title={question.noneLabel}
+          isSelected={isNoneSelected(answer)}
+          onPress={() => onChange(isNoneSelected(answer) ? undefined : [])}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: 10 } });

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { MAX_SCORE } from '../../constants/metrics';
+import type { GutProfile, IntakeScore } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
+import { ProgressMeter } from '../common/ProgressMeter';
+
+const SYMPTOM_SCORE_COUNT = 3;
+
+function ScoreRow({ scores }: { scores: IntakeScore[] }): ReactElement {
+  return (
+    <HeroTileRow>
+      {scores.map(({ key, label, value, severity }) => (
+        <HeroTile key={key} label={label}>
+          <View style={styles.value}>
+            <AppText variant="heading" color="heroText">
+              {value}
+            </AppText>
+            <AppText variant="small" color="heroMuted">
+              / {MAX_SCORE}
+            </AppText>
+          </View>
+          <ProgressMeter
+            fraction={value / MAX_SCORE}
+            color={severity === 'low' ? 'heroAccent' : 'heroCaution'}
+            trackColor="hero"
+          />
+        </HeroTile>
+      ))}
+    </HeroTileRow>
+  );
+}
+
+interface GutProfileCardProps {
+  profile: GutProfile;
+  scores: IntakeScore[];
+}
+
+export function GutProfileCard({
+  profile,
+  scores,
+}: GutProfileCardProps): ReactElement {
+  return (
+    <HeroCard>
+      <View>
+        <AppText variant="smallStrong" color="heroAccent">
+          Your gut profile
+        </AppText>
+        <AppText role="heading" variant="display" color="heroText">
+          {profile.name}
+        </AppText>
+      </View>
+      <AppText color="heroMuted">{profile.summary}</AppText>
+      <View style={styles.scores}>
+        <ScoreRow scores={scores.slice(0, SYMPTOM_SCORE_COUNT)} />
+        <ScoreRow scores={scores.slice(SYMPTOM_SCORE_COUNT)} />
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  scores: { gap: SPACE.sm },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
+});

@@ -1,0 +1,86 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getAnswerText } from '../../helpers/intakeAnswers';
+import {
+  acknowledgeNotice,
+  requiresAcknowledgment,
+} from '../../helpers/intakeDraft';
+import { openQuestion, openReview } from '../../helpers/intakeNavigation';
+import { buildGoalTextNotice } from '../../helpers/intakeNotices';
+import type { IntakeResult } from '../../types/api.generated';
+import { QueryContent } from '../common/QueryContent';
+import { Screen } from '../common/Screen';
+import { StackHeader } from '../common/StackHeader';
+import { TextButton } from '../common/TextButton';
+import { DoctorNoticeSheet } from './DoctorNoticeSheet';
+import { ResultContent, ResultSkeleton } from './ResultContent';
+import type { StepProps } from './stepProps';
+
+interface ResultStepProps extends StepProps {
+  resultQuery: UseQueryResult<IntakeResult>;
+  saveAction: ReactNode;
+  isRedo: boolean;
+}
+
+export function ResultStep({
+  questions,
+  draft,
+  onChange,
+  headerAction,
+  resultQuery,
+  saveAction,
+  isRedo,
+}: ResultStepProps): ReactElement {
+  const result = resultQuery.data;
+  const goalTextNotice = result?.goalTextNotice
+    ? buildGoalTextNotice(
+        result.goalTextNotice,
+        getAnswerText(draft.answers.goalText),
+      )
+    : null;
+
+  if (
+    goalTextNotice !== null &&
+    requiresAcknowledgment(draft, goalTextNotice)
+  ) {
+    const goalTextIndex = questions.findIndex(({ key }) => key === 'goalText');
+    return (
+      <Screen>
+        <ResultSkeleton />
+        <DoctorNoticeSheet
+          answerNotice={goalTextNotice}
+          onAcknowledge={() =>
+            onChange(acknowledgeNotice(draft, goalTextNotice))
+          }
+          onClose={() => onChange(openQuestion(draft, goalTextIndex))}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader>
+          <TextButton
+            label="Change answers"
+            icon="create-outline"
+            style={styles.reviewButton}
+            onPress={() => onChange(openReview(draft))}
+          />
+          {headerAction}
+        </StackHeader>
+      }
+      footer={result && saveAction}
+    >
+      <QueryContent query={resultQuery} skeleton={<ResultSkeleton />}>
+        {loadedResult => (
+          <ResultContent result={loadedResult} hasPhasePreview={!isRedo} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ reviewButton: { flexShrink: 1 } });

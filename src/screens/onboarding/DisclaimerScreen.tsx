@@ -1,0 +1,123 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccountHeader } from '../../components/auth/AccountHeader';
+import { Button } from '../../components/common/Button';
+import { ListCard } from '../../components/common/ListCard';
+import { OptionCard } from '../../components/common/OptionCard';
+import { Screen } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/StackHeader';
+import { TextButton } from '../../components/common/TextButton';
+import { IconTile } from '../../components/common/Tile';
+import { IllustratedRow } from '../../components/onboarding/IllustratedRow';
+import { ScreenHeading } from '../../components/onboarding/ScreenHeading';
+import { SPACE } from '../../constants/layout';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useIsSignedIn } from '../../context/SessionContext';
+import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
+import { INTAKE_DRAFT_KEY } from '../../storage/intakeDraft';
+
+interface Statement extends ComponentProps<typeof IconTile> {
+  title: string;
+  text: string;
+}
+
+const STATEMENTS: Statement[] = [
+  {
+    icon: 'book-outline',
+    tone: 'primary',
+    title: 'For education only',
+    text: 'Lovage does not diagnose or treat anything, and it does not replace your doctor.',
+  },
+  {
+    icon: 'medkit-outline',
+    tone: 'caution',
+    title: 'When to ask first',
+    text: 'With severe symptoms, a chronic condition, prescription medicines or a pregnancy, talk to your provider before you change your routine.',
+  },
+  {
+    icon: 'sparkles-outline',
+    tone: 'info',
+    title: 'The coach is an AI',
+    text: 'An AI service processes your answers and messages to write its replies. It can be wrong.',
+  },
+];
+
+export function DisclaimerScreen({
+  navigation,
+}: OnboardingScreenProps<'Disclaimer'>): ReactElement {
+  const { platform, storage } = useRuntime();
+  const isSignedIn = useIsSignedIn();
+  // A draft exists only after the disclaimer was accepted.
+  const [isAccepted, setIsAccepted] = useState(
+    () => storage.getValue(INTAKE_DRAFT_KEY) !== null,
+  );
+
+  function toggleAcceptance(): void {
+    platform.haptics.playFeedback('selection');
+    setIsAccepted(!isAccepted);
+  }
+
+  return (
+    <Screen
+      header={isSignedIn ? <AccountHeader /> : <StackHeader />}
+      footer={
+        <>
+          <OptionCard
+            role="checkbox"
+            title="I understand"
+            isSelected={isAccepted}
+            onPress={toggleAcceptance}
+          />
+          <Button
+            label="Continue"
+            isDisabled={!isAccepted}
+            onPress={() => navigation.navigate('Intake')}
+          />
+        </>
+      }
+    >
+      <ScreenHeading title="Before we begin">
+        Three things to know about Lovage.
+      </ScreenHeading>
+      <ListCard>
+        {STATEMENTS.map(({ icon, tone, title, text }) => (
+          <IllustratedRow
+            key={title}
+            illustration={<IconTile icon={icon} tone={tone} />}
+            title={title}
+            text={text}
+          />
+        ))}
+      </ListCard>
+      <View style={styles.links}>
+        <TextButton
+          label="Terms"
+          isSmall
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <TextButton
+          label="Privacy"
+          isSmall
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        {isSignedIn && (
+          <TextButton
+            label="Account"
+            isSmall
+            onPress={() => navigation.navigate('Account')}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.xl,
+    marginVertical: -SPACE.sm,
+  },
+});
