@@ -21,6 +21,8 @@ export const dataExportSchema = z
     supplementLogs: recordListSchema,
     habitLogs: recordListSchema,
     weeklyFindings: recordListSchema,
+    chatMessages: recordListSchema,
+    memoryNote: recordSchema,
     modelCallCounts: recordListSchema,
     entitlement: recordSchema,
     entitlementPeriods: recordListSchema,

@@ -1,6 +1,8 @@
 import type { UserContext } from '../../common/userContext.ts';
 import { getAccount } from '../account/account.service.ts';
 import { listAllCheckIns } from '../checkIns/checkIn.repository.ts';
+import { listChatMessages } from '../coach/chat.service.ts';
+import { findMemoryNote } from '../coach/memory.service.ts';
 import { listAllDailyLogs } from '../dailyLogs/dailyLog.repository.ts';
 import {
   findEntitlement,
@@ -69,6 +71,8 @@ export function exportUserData(userContext: UserContext): Promise<DataExport> {
     supplementEntries: await listAllSupplementEntries(context),
     ...(await exportLogs(context)),
     weeklyFindings: await listWeeklyFindings(context),
+    chatMessages: await listChatMessages(context),
+    memoryNote: await findMemoryNote(context),
     modelCallCounts: await listModelCallCounts(context),
     entitlement: await exportEntitlement(context),
     entitlementPeriods: await listEntitlementPeriods(context),
