@@ -29,7 +29,7 @@ test.beforeEach(async ({ page, backend, device }) => {
 test('a chosen time is scheduled after permission is granted', async ({
   page,
 }) => {
-  await pressButton(page, 'Check-in time, 8:30 PM');
+  await pressButton(page, 'Check-in 8:30 PM');
   await page.getByRole('option', { name: '9', exact: true }).click();
   await pressButton(page, 'Set reminder');
   await pressButton(page, 'Allow');

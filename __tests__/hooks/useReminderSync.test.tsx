@@ -7,6 +7,7 @@ import {
 import { AppState } from 'react-native';
 import { useHasNotificationPermission } from '../../src/hooks/useNotificationPermission';
 import { useReminderSync } from '../../src/hooks/useReminderSync';
+import { useSyncQueue } from '../../src/hooks/useSyncQueue';
 import { createFakeNotifications } from '../support/fakePlatform';
 import { buildPauseState, buildPlan } from '../support/planBuilders';
 import {
@@ -42,12 +43,15 @@ async function renderReminderSync(options = {}) {
   const { result } = await renderHook(
     () => {
       useReminderSync();
-      return useHasNotificationPermission();
+      return {
+        hasPermission: useHasNotificationPermission(),
+        syncQueue: useSyncQueue(),
+      };
     },
     { wrapper },
   );
-  await waitFor(() => expect(result.current).toBeDefined());
-  return { ...context, ...context.platform };
+  await waitFor(() => expect(result.current.hasPermission).toBeDefined());
+  return { ...context, ...context.platform, ...result.current };
 }
 
 function expectNextTime(notifications, time) {
@@ -62,7 +66,7 @@ it('schedules a text that names no supplement at launch', async () => {
   await waitFor(() =>
     expect(notifications.schedule[0]).toMatchObject({
       title: 'Your evening routine',
-      body: 'Tick it off when you are done.',
+      body: 'Check it off when done.',
     }),
   );
 });
@@ -78,6 +82,22 @@ it('reschedules after an edit', async () => {
   );
 
   await expectNextTime(notifications, '2027-01-15T19:45Z');
+});
+
+it('moves to tomorrow after a supplement is logged offline', async () => {
+  const { notifications, syncQueue } = await renderReminderSync();
+  await expectNextTime(notifications, '2027-01-15T18:00Z');
+
+  await act(() =>
+    syncQueue.enqueueWrite({
+      kind: 'supplementLog',
+      date: '2027-01-15',
+      entryId: 'evening-entry',
+      taken: true,
+    }),
+  );
+
+  await expectNextTime(notifications, '2027-01-16T18:00Z');
 });
 
 it('reschedules in the new time zone on resume', async () => {

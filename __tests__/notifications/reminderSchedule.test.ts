@@ -104,16 +104,16 @@ it.each([
   expect(buildSchedule(options)[0].date).toBe('2027-01-15');
 });
 
-it('silences supplement reminders until a pause ends', () => {
-  expect(buildSchedule({ resumeDate: '2027-01-19' })[0].date).toBe(
-    '2027-01-19',
+it('silences supplement reminders until a 14-day pause ends', () => {
+  expect(buildSchedule({ resumeDate: '2027-01-29' })[0].date).toBe(
+    '2027-01-29',
   );
 });
 
 it('keeps the check-in reminder during a pause', () => {
   const schedule = buildSchedule({
     timeByKind: { checkIn: '20:30' },
-    resumeDate: '2027-01-19',
+    resumeDate: '2027-01-29',
   });
 
   expect(schedule[0].date).toBe('2027-01-15');

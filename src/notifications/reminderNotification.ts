@@ -10,15 +10,15 @@ export const REMINDER_TEXTS: Record<
 > = {
   morning: {
     title: 'Your morning routine',
-    body: 'Tick it off when you are done.',
+    body: 'Check it off when done.',
   },
   afternoon: {
     title: 'Your afternoon routine',
-    body: 'Tick it off when you are done.',
+    body: 'Check it off when done.',
   },
   evening: {
     title: 'Your evening routine',
-    body: 'Tick it off when you are done.',
+    body: 'Check it off when done.',
   },
   checkIn: {
     title: 'How are you today?',

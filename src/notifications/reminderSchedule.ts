@@ -8,8 +8,10 @@ import {
   type ReminderSettings,
 } from './reminderSettings';
 
-/** With four kinds this gives at most 48 triggers, under iOS's limit of 64. */
-const SCHEDULE_DAY_COUNT = 12;
+/** Reaches past the longest pause, so reminders restart even if the app stays closed. */
+const SCHEDULE_DAY_COUNT = 16;
+/** iOS discards pending notifications beyond 64. */
+const MAX_REMINDER_COUNT = 48;
 
 interface ScheduleInput {
   settings: ReminderSettings;
@@ -65,5 +67,6 @@ export function buildReminderSchedule(input: ScheduleInput): Reminder[] {
       timestamp: convertToTimestamp({ date, ...settings[kind].time }, timezone),
     }))
     .filter(({ timestamp }) => timestamp > now.getTime())
-    .sort((first, second) => first.timestamp - second.timestamp);
+    .sort((first, second) => first.timestamp - second.timestamp)
+    .slice(0, MAX_REMINDER_COUNT);
 }

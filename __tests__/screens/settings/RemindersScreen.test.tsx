@@ -55,7 +55,7 @@ it('turns a reminder on at the time chosen in the dialog', async () => {
     onConfirm({ hour: 7, minute: 5 }),
   );
 
-  await pressControl('button', 'Check-in time, 8:30 PM');
+  await pressControl('button', /^Check-in 8:30 PM/);
 
   expect(await screen.findByText('Tomorrow at 7:05 AM')).toBeOnTheScreen();
 });

@@ -84,7 +84,7 @@ export function NextReminderCard(): ReactElement {
       <View style={styles.note}>
         <Icon name="lock-closed-outline" size={16} color="heroMuted" />
         <AppText variant="small" color="heroMuted" style={styles.text}>
-          Never names a symptom or supplement
+          No health details on your lock screen
         </AppText>
       </View>
     </HeroCard>

@@ -11,7 +11,7 @@ export function PermissionBanner(): ReactElement {
       tone="caution"
       icon="notifications-off-outline"
       title="Notifications are off"
-      message="Your times are saved. Allow notifications for Lovage and they will start."
+      message="Your reminders are saved. They start once you allow notifications for Lovage."
     >
       <TextButton
         label="Open phone settings"

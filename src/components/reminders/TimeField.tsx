@@ -44,7 +44,7 @@ export function TimeField({
 
   return (
     <View style={styles.field}>
-      <Touchable aria-label={`${label} time, ${timeText}`} onPress={openPicker}>
+      <Touchable accessibilityHint="Changes the time" onPress={openPicker}>
         <AppText variant="small" color="textMuted">
           {label}
         </AppText>

@@ -37,8 +37,8 @@ export function RemindersScreen({
       >
         <EmptyState
           icon="notifications-outline"
-          title="Reminders come with your plan"
-          message="A discreet nudge for your check-in and supplements, at the times you choose."
+          title="Nudges on your time"
+          message="A subscription includes discreet reminders for your check-in and supplements."
         />
       </Screen>
     );
