@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common/Screen';
-import { StackHeader } from '../../components/common/StackHeader';
+import { FormPlaceholder } from '../../components/checkIn/FormPlaceholder';
+import { SupplementForm } from '../../components/supplements/SupplementForm';
+import { useSupplements } from '../../hooks/useSupplements';
+import type { MainScreenProps } from '../../navigation/routes';
 
-export function SupplementFormScreen(): ReactElement {
-  return <Screen header={<StackHeader title="SupplementForm" />} />;
+export function SupplementFormScreen({
+  route,
+}: MainScreenProps<'SupplementForm'>): ReactElement {
+  const supplementQuery = useSupplements();
+
+  if (supplementQuery.data === undefined) {
+    return <FormPlaceholder query={supplementQuery} />;
+  }
+  return (
+    <SupplementForm
+      initialSupplement={supplementQuery.data.find(
+        ({ id }) => id === route.params?.entryId,
+      )}
+    />
+  );
 }

@@ -1,7 +1,48 @@
 import type { ReactElement } from 'react';
+import { CheckInNoticeSheet } from '../../components/checkIn/CheckInNoticeSheet';
+import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
+import { RejectedWriteList } from '../../components/today/RejectedWriteList';
+import { StreakPill } from '../../components/today/StreakPill';
+import { TodayContent } from '../../components/today/TodayContent';
+import { useLocalDay } from '../../context/LocalDayContext';
+import { formatDate } from '../../helpers/dates';
+import { getGreeting } from '../../helpers/todayText';
+import { useStreak } from '../../hooks/useCheckIns';
+import { useTodayData } from '../../hooks/useTodayData';
 
 export function TodayScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Today" />} />;
+  const { today, hour } = useLocalDay();
+  const todayQuery = useTodayData();
+  const streakDayCount = useStreak();
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          overline={formatDate(today, 'full')}
+          title={getGreeting(hour)}
+          titleVariant="title"
+        >
+          {streakDayCount !== undefined && (
+            <StreakPill dayCount={streakDayCount} />
+          )}
+        </TabHeader>
+      }
+      onRefresh={todayQuery.refetch}
+    >
+      <RejectedWriteList />
+      <QueryContent
+        query={todayQuery}
+        skeleton={
+          <Skeleton shapes={[110, 132, 'heading', 'row', 'heading', 'row']} />
+        }
+      >
+        {data => <TodayContent {...data} />}
+      </QueryContent>
+      <CheckInNoticeSheet />
+    </Screen>
+  );
 }

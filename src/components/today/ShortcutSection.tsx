@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { PictureTile } from '../common/Tile';
+
+export function ShortcutSection(): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SectionHeader title="Tools" />
+      <ListCard>
+        <ListRow
+          leading={<PictureTile pictureKey="red-apple" />}
+          title="Food checker"
+          subtitle="Look up a food before you eat it"
+          onPress={() => navigation.navigate('FoodChecker')}
+        />
+        <ListRow
+          leading={<PictureTile pictureKey="pill" />}
+          title="Manage supplements"
+          subtitle="Add one, or change a dose or time"
+          onPress={() => navigation.navigate('Supplements')}
+        />
+      </ListCard>
+    </>
+  );
+}

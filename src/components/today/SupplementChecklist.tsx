@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  formatProgress,
+  groupBySlot,
+  type Routine,
+} from '../../helpers/routine';
+import { ListCard } from '../common/ListCard';
+import { SectionHeader } from '../common/SectionHeader';
+import { ClinicianBadge } from '../supplements/ClinicianBadge';
+import { SlotHeading } from '../supplements/SlotHeading';
+import { LogRow } from './LogRow';
+
+export function SupplementChecklist({
+  routine: { date, supplements },
+}: {
+  routine: Routine;
+}): ReactElement | null {
+  if (supplements.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title="Supplements"
+        detail={`${formatProgress(supplements)} taken`}
+      />
+      <ListCard>
+        {groupBySlot(supplements).map(group => (
+          <View key={group.slot}>
+            <SlotHeading slot={group.slot} />
+            {group.supplements.map(
+              ({ id, name, dose, cautionCheck, ...state }) => (
+                <LogRow
+                  key={id}
+                  title={name}
+                  subtitle={dose}
+                  state={state}
+                  write={{
+                    kind: 'supplementLog',
+                    date,
+                    entryId: id,
+                    taken: !state.isCompleted,
+                    entrySnapshot: { name, dose },
+                  }}
+                >
+                  {cautionCheck.requiresClinician && <ClinicianBadge />}
+                </LogRow>
+              ),
+            )}
+          </View>
+        ))}
+      </ListCard>
+    </>
+  );
+}
