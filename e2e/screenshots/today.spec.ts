@@ -28,7 +28,8 @@ test('today through a day', async ({ page, device, backend }) => {
     await checkbox.click();
   }
   await page.getByText('This week:').scrollIntoViewIfNeeded();
-  await expect(page.getByText('Check-in saved')).toBeHidden();
+  await expect(page.getByText('All done for today')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'today-all-done');
 
   await pressButton(page, /Yesterday’s routine/);
@@ -57,7 +58,7 @@ test('today paused and offline', async ({ page, device, backend }) => {
   const user = await backend.createSubscriber();
   await device.launchApp(user);
   await completeCheckIn(page);
-  await user.api.post('/plan/pause');
+  await user.api.post('/plan/pause', {});
   await device.advanceDays(2);
   await expect(page.getByText('Paused for now')).toBeVisible();
   await device.setAirplaneMode(true);
@@ -65,6 +66,26 @@ test('today paused and offline', async ({ page, device, backend }) => {
   await completeCheckIn(page);
   await expect(page.getByText('Check-in saved')).toBeHidden();
   await captureScreen(page, 'today-paused-offline');
+});
+
+test('today with a rejected check-in', async ({ page, device, backend }) => {
+  await device.launchApp(await backend.createSubscriber());
+  await page.route('**/checkins', route =>
+    route.continue({
+      postData: { ...route.request().postDataJSON(), date: '2026-12-01' },
+    }),
+  );
+  await pressButton(page, 'Check in');
+  await answerRequiredFields(page);
+  await page.getByRole('textbox', { name: 'Note' }).fill('Pizza for lunch');
+  await page.getByRole('radio', { name: 'Yesterday' }).click();
+  await captureScreen(page, 'check-in-switch-day');
+
+  await pressButton(page, 'Bring my answers');
+  await pressButton(page, 'Save check-in');
+  await expect(page.getByText('Not saved')).toBeVisible();
+  await expect(page.getByText('Check-in saved')).toBeHidden();
+  await captureScreen(page, 'today-rejected');
 });
 
 test('supplements', async ({ page, device, backend }) => {

@@ -1,15 +1,17 @@
+import type { ReactElement } from 'react';
 import { useTimezoneSync } from '../hooks/useAccount';
 import { useDateChangeRefresh } from '../hooks/useDateChangeRefresh';
 import { useReceiptSync } from '../hooks/useReceiptSync';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { useSyncWorker } from '../hooks/useSyncWorker';
+import { CheckInNoticeSheet } from './checkIn/CheckInNoticeSheet';
 
-/** Runs a signed-in user's effects. It is a leaf, so their state changes re-render nothing else. */
-export function BackgroundTasks(): null {
+/** Runs a signed-in user's effects and shows their warnings. Their state changes re-render no screen. */
+export function BackgroundTasks(): ReactElement {
   useTimezoneSync();
   useDateChangeRefresh();
   useReceiptSync();
   useSyncWorker();
   useReminderSync();
-  return null;
+  return <CheckInNoticeSheet />;
 }

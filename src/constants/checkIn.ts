@@ -4,7 +4,7 @@ import type {
   Mood,
   PictureKey,
 } from '../types/api.generated';
-import type { Metric } from './metrics';
+import { MAX_SCORE, type Metric } from './metrics';
 
 /** The days of check-ins, up to today, that the app keeps. */
 export const CHECK_IN_HISTORY_DAY_COUNT = 42;
@@ -15,9 +15,9 @@ export const SEVERE_PAIN_SCORE = 8;
 
 export const SEVERE_PAIN_NOTICE: DoctorNotice = {
   level: 'doctor',
-  title: 'Speak with a doctor first',
+  title: 'Speak with a doctor today',
   message:
-    'Pain this strong should be checked today. If it came on suddenly, keeps getting worse, or comes with fever, vomiting or blood, get emergency care now.',
+    'Pain this strong needs checking. If it came on suddenly, keeps getting worse, or comes with fever, vomiting or blood, get emergency care now.',
 };
 
 /** Highest first. The intake's sliders use the same words. */
@@ -34,6 +34,11 @@ export function getScoreWord(metric: Metric, score: number): string {
   const band =
     SCORE_BANDS.find(({ minScore }) => score >= minScore) ?? ZERO_BAND;
   return metric === 'energy' ? band.energy : band.symptom;
+}
+
+/** Returns "None to severe". */
+export function describeScale(metric: Metric): string {
+  return `${getScoreWord(metric, 0)} to ${getScoreWord(metric, MAX_SCORE).toLowerCase()}`;
 }
 
 /** The Bristol scale. */

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { QUERY_KEYS } from '../constants/queryKeys';
-import { getRetryDelayMs, type QueuedWrite } from '../helpers/syncQueue';
+import { getRetryDelayMs } from '../helpers/syncQueue';
+import { useChangeEffect } from './useChangeEffect';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useIsOnline } from './useIsOnline';
 import { useSyncQueue } from './useSyncQueue';
@@ -28,20 +29,9 @@ function startSending(sendQueue: () => Promise<boolean>): () => void {
   };
 }
 
-function useTrendInvalidation(syncedWrites: QueuedWrite[]): void {
-  const queryClient = useQueryClient();
-  const handledWritesRef = useRef(syncedWrites);
-
-  useEffect(() => {
-    if (handledWritesRef.current !== syncedWrites) {
-      handledWritesRef.current = syncedWrites;
-      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.trends });
-    }
-  }, [syncedWrites, queryClient]);
-}
-
 /** Sends the queue at launch, after a write, on reconnect and on foreground. */
 export function useSyncWorker(): void {
+  const queryClient = useQueryClient();
   const { queue, sendQueue } = useSyncQueue();
   const { pendingWrites, syncedWrites } = queue;
   const isOnline = useIsOnline();
@@ -52,5 +42,8 @@ export function useSyncWorker(): void {
     }
   }, [isOnline, pendingWrites, sendQueue]);
   useForegroundEffect(() => void sendQueue());
-  useTrendInvalidation(syncedWrites);
+  useChangeEffect(
+    syncedWrites,
+    () => void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.trends }),
+  );
 }

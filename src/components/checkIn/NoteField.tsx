@@ -15,7 +15,7 @@ export function NoteField({ control }: CheckInFieldProps): ReactElement {
   return (
     <TextField
       label="Note"
-      placeholder="A meal, a symptom, anything to remember"
+      placeholder="A meal, a symptom, anything else"
       multiline
       value={field.value}
       onChangeText={field.onChange}

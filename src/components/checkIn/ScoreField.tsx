@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
+  describeScale,
   getScoreWord,
   SEVERE_PAIN_NOTICE,
   SEVERE_PAIN_SCORE,
@@ -11,7 +12,7 @@ import { METRIC_LABELS, type Metric } from '../../constants/metrics';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CheckInFieldProps } from '../../hooks/useCheckInForm';
 import { AppText } from '../common/AppText';
-import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
+import { Callout } from '../common/Callout';
 import { InlineError } from '../common/InlineError';
 import { ScoreSlider } from '../common/ScoreSlider';
 import { FieldHeader } from './FieldHeader';
@@ -45,7 +46,7 @@ export function ScoreField({
       <View aria-hidden>
         <FieldHeader
           label={METRIC_LABELS[metric]}
-          hint={scoreWord ?? 'Tap or slide'}
+          hint={scoreWord ?? describeScale(metric)}
         >
           {score !== null && <AppText variant="heading">{score}</AppText>}
         </FieldHeader>
@@ -59,7 +60,11 @@ export function ScoreField({
         onChange={field.onChange}
       />
       <InlineError message={fieldState.error?.message} />
-      <DoctorFirstBanner notice={notice} />
+      {notice && (
+        <Callout tone="danger" title={notice.title}>
+          {notice.message}
+        </Callout>
+      )}
     </View>
   );
 }

@@ -5,9 +5,10 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { BRAND_COLORS } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
+import { useToast } from '../../context/ToastContext';
 import { describeStreak } from '../../helpers/todayText';
 import type { CheckInRecord } from '../../helpers/trackingRecords';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useChangeEffect } from '../../hooks/useChangeEffect';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -53,7 +54,13 @@ export function CheckInSummary({
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   const appearance = APPEARANCES[isRoutineComplete ? 'complete' : 'checkedIn'];
-  useAnnouncement(isRoutineComplete ? appearance.title : null);
+  const showToast = useToast();
+  // This card can be scrolled out of view when the last item is logged.
+  useChangeEffect(isRoutineComplete, () => {
+    if (isRoutineComplete) {
+      showToast('That is everything for today');
+    }
+  });
 
   return (
     <Card style={isRoutineComplete && styles.completeCard}>

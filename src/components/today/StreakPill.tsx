@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,6 +9,7 @@ import Animated, {
 import { RADIUS, SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
 import { formatCount } from '../../helpers/text';
+import { useChangeEffect } from '../../hooks/useChangeEffect';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { createSurfaceStyle } from '../common/Card';
@@ -22,11 +23,10 @@ export function StreakPill({ dayCount }: { dayCount: number }): ReactElement {
   const pulseStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
-  const previousCountRef = useRef(dayCount);
   const label = formatCount(dayCount, 'day');
 
-  useEffect(() => {
-    if (dayCount > previousCountRef.current) {
+  useChangeEffect(dayCount, previousCount => {
+    if (dayCount > previousCount) {
       const timing = { duration: DURATION_MS.short };
       // The delay lets the check-in screen close first.
       scale.set(
@@ -36,8 +36,7 @@ export function StreakPill({ dayCount }: { dayCount: number }): ReactElement {
         ),
       );
     }
-    previousCountRef.current = dayCount;
-  }, [dayCount, scale]);
+  });
 
   return (
     <Animated.View

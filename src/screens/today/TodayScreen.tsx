@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { CheckInNoticeSheet } from '../../components/checkIn/CheckInNoticeSheet';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -42,7 +41,6 @@ export function TodayScreen(): ReactElement {
       >
         {data => <TodayContent {...data} />}
       </QueryContent>
-      <CheckInNoticeSheet />
     </Screen>
   );
 }

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeClock, createFakePlatform } from './fakePlatform';
+import { emitForeground } from './foreground';
+import { renderApp } from './render';
+import { buildTodayHandlers } from './trackingBuilders';
+
+export async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function renderToday(handlers = {}, time = undefined) {
+  const clock = createFakeClock(time);
+  const { requests } = await renderApp({
+    platform: createFakePlatform({ clock }),
+    handlers: buildTodayHandlers(handlers),
+  });
+  await screen.findByText('Day 12 of Foundation');
+
+  return {
+    listBodies: route =>
+      requests
+        .filter(request => request.route.startsWith(route))
+        .map(({ body }) => body),
+    resumeAt: async nextTime => {
+      clock.time = nextTime;
+      await emitForeground();
+    },
+  };
+}
