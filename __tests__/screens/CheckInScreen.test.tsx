@@ -102,6 +102,21 @@ it('stays open when the device cannot store the check-in', async () => {
 });
 
 describe('warnings', () => {
+  it("keeps a note's warning while an edit is unsent", async () => {
+    const checkIn = buildCheckIn({
+      note: 'Blood',
+      doctorNotice: { level: 'doctor', title: 'See a doctor', message: '' },
+    });
+    await renderToday({ 'GET /checkins': buildCheckInList([checkIn]) });
+    await pressControl('button', 'Edit today’s check-in');
+    await setScore('Gas', 9);
+
+    await pressControl('button', 'Save check-in');
+    await screen.findByText('Check-in saved');
+
+    expect(await screen.findByText('See a doctor')).toBeVisible();
+  });
+
   it.each([
     [7, 0],
     [8, 1],

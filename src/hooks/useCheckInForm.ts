@@ -48,12 +48,18 @@ export function useCheckInForm(
       form.setError('root', { message: DATE_ERROR_MESSAGE });
       return;
     }
+    const note = answers.note.trim();
+    const savedCheckIn = findCheckIn(history, date);
+    // An unchanged note keeps its warning while the edit is unsent.
+    const doctorNotice =
+      savedCheckIn?.note === note ? savedCheckIn.doctorNotice : null;
     try {
       await enqueueWrite({
         ...answers,
         kind: 'checkIn',
         date,
-        note: answers.note.trim(),
+        note,
+        doctorNotice,
       });
     } catch {
       form.setError('root', { message: STORAGE_FAILURE_MESSAGE });

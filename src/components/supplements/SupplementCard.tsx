@@ -9,7 +9,7 @@ import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { PictureTile } from '../common/Tile';
-import { ClinicianBadge } from './ClinicianBadge';
+import { ClinicianBadge } from '../plan/ClinicianBadge';
 
 export function SupplementCard({
   supplement,

@@ -7,7 +7,7 @@ import {
 } from '../../helpers/routine';
 import { ListCard } from '../common/ListCard';
 import { SectionHeader } from '../common/SectionHeader';
-import { ClinicianBadge } from '../supplements/ClinicianBadge';
+import { ClinicianBadge } from '../plan/ClinicianBadge';
 import { SlotHeading } from '../supplements/SlotHeading';
 import { LogRow } from './LogRow';
 
