@@ -43,6 +43,8 @@ for (const [caseName, { answers, getScores }] of Object.entries(PLAN_CASES)) {
         `${caseName}-review-${planDay}`,
       );
     }
+    await pressButton(page, /^Week 4/);
+    await captureScreen(page, `plan-${caseName}-earlier-review`);
   });
 }
 

@@ -31,17 +31,10 @@ export function describeItemSchedule({
     .join(' · ');
 }
 
-export function describeExcludedItems([
-  firstItem,
-  ...otherItems
-]: ExcludedItem[]): string {
-  if (firstItem === undefined) {
-    return 'Nothing so far';
-  }
-  const example = `${firstItem.title}: ${firstItem.summary}`;
-  return otherItems.length === 0
-    ? example
-    : `${example}, and ${otherItems.length} more`;
+export function describeExcludedItems([firstItem]: ExcludedItem[]): string {
+  return firstItem === undefined
+    ? 'Nothing so far'
+    : `${firstItem.title}: ${firstItem.summary}`;
 }
 
 /** Returns "Jan 4 to Jan 31", "Jan 4" or "Since Jan 4". */

@@ -8,7 +8,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../constants/queryKeys';
-import { usePlatform } from '../context/RuntimeContext';
+import { usePlatform, useRuntime } from '../context/RuntimeContext';
+import { useSession } from '../context/SessionContext';
 import {
   addSupplementToToday,
   fetchPlan,
@@ -17,6 +18,7 @@ import {
   resumePlan,
   type ItemReplacement,
 } from '../services/plan.service';
+import { sendPendingWrites } from '../services/syncSender';
 import type { Plan } from '../types/api.generated';
 import { useIsSubscribed } from './useEntitlement';
 
@@ -45,9 +47,14 @@ function refetchDependentQueries(queryClient: QueryClient, plan: Plan): void {
 
 /** The current plan. Sends no request without a subscription. */
 export function usePlan(): UseQueryResult<Plan> {
+  const runtime = useRuntime();
+  const session = useSession();
+
   return useQuery({
     queryKey: QUERY_KEYS.plan,
     queryFn: async ({ client, signal }) => {
+      // This read can run the weekly review, which must see the queued check-ins and logs.
+      await sendPendingWrites(runtime, session);
       const plan = await fetchPlan(signal);
       refetchDependentQueries(client, plan);
       return plan;

@@ -1,22 +1,10 @@
 import type { ReactElement } from 'react';
-import { TONE_COLORS, type Tone } from '../../constants/colors';
-import type { PlanChange, PlanChangeAction } from '../../types/api.generated';
-import { Badge } from '../common/Badge';
+import { TONE_COLORS } from '../../constants/colors';
+import { CHANGE_APPEARANCES } from '../../constants/plan';
+import type { PlanChange } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
 import { Callout } from '../common/Callout';
-import type { IconName } from '../common/Icon';
 import { ItemHeading } from './ItemHeading';
-
-const ACTION_BADGES: Record<
-  PlanChangeAction,
-  { label: string; tone: Tone; icon: IconName }
-> = {
-  added: { label: 'Added', tone: 'primary', icon: 'add' },
-  stepped_up: { label: 'Stepped up', tone: 'primary', icon: 'arrow-up' },
-  swapped: { label: 'Swapped out', tone: 'caution', icon: 'swap-horizontal' },
-  stopped: { label: 'Stopped', tone: 'caution', icon: 'remove' },
-  completed: { label: 'Finished', tone: 'info', icon: 'flag-outline' },
-  kept: { label: 'Kept', tone: 'neutral', icon: 'checkmark' },
-};
 
 /** What happened to an item and why, as the content of a card. */
 export function ChangeDetails({
@@ -24,20 +12,25 @@ export function ChangeDetails({
 }: {
   change: PlanChange;
 }): ReactElement {
-  const badge = ACTION_BADGES[change.action];
+  const { label, tone } = CHANGE_APPEARANCES[change.action];
+  const { foreground, background } = TONE_COLORS[tone];
 
   return (
     <>
       <ItemHeading
         pictureKey={change.pictureKey}
-        tileColor={TONE_COLORS[badge.tone].background}
+        tileColor={background}
         title={change.title}
-        badge={<Badge {...badge} />}
+        overline={
+          <AppText variant="smallStrong" color={foreground}>
+            {label}
+          </AppText>
+        }
       />
       {change.explanation !== '' && (
         <Callout
           title={change.action === 'completed' ? 'Result' : 'Why'}
-          tone={badge.tone}
+          tone={tone}
         >
           {change.explanation}
         </Callout>

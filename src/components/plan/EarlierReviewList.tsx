@@ -14,13 +14,16 @@ import { ChangeDetails } from './ChangeDetails';
 import { ExpandableCard } from './ExpandableCard';
 
 function EarlierReviewCard({ review }: { review: PlanReview }): ReactElement {
+  const adjustments = listAdjustments(review);
+
   return (
     <ExpandableCard
+      pictureKey={adjustments.at(-1)?.pictureKey ?? 'seedling'}
       title={`Week ${review.weekNumber}`}
       subtitle={`${formatDate(review.date, 'short')} · ${describeReviewOutcome(review)}`}
     >
       <AppText variant="small">{review.summary}</AppText>
-      {listAdjustments(review).map((change, index) => (
+      {adjustments.map((change, index) => (
         <ChangeDetails key={index} change={change} />
       ))}
     </ExpandableCard>

@@ -12,15 +12,32 @@ import { ListRow } from '../common/ListRow';
 import { IconTile } from '../common/Tile';
 import { Touchable } from '../common/Touchable';
 import { ItemHeading } from './ItemHeading';
+import { SegmentedMeter } from './SegmentedMeter';
 
-const GRADE_EXPLANATIONS: Record<PlanItemEvidence['grade'], string> = {
-  moderate:
-    'Several trials point the same way. This is our highest grade, though nothing works for everyone.',
-  low: 'Studies suggest it helps, but they were small or did not all agree.',
-  very_low:
-    'The research is thin so far. Treat it as an experiment, and let your check-ins decide.',
-  consensus:
-    'This is widely recommended, but has had little testing in trials.',
+const GRADE_DETAILS: Record<
+  PlanItemEvidence['grade'],
+  { fractions: number[]; explanation: string }
+> = {
+  moderate: {
+    fractions: [1, 1, 1],
+    explanation:
+      'Several trials point the same way. This is our highest grade, though nothing works for everyone.',
+  },
+  low: {
+    fractions: [1, 1, 0],
+    explanation:
+      'Research suggests it helps, but the trials are few, small or mixed.',
+  },
+  very_low: {
+    fractions: [1, 0, 0],
+    explanation:
+      'The research is thin so far. Treat it as an experiment, and let your check-ins decide.',
+  },
+  consensus: {
+    fractions: [0, 0, 0],
+    explanation:
+      'This is widely recommended, but has had little testing in trials.',
+  },
 };
 
 function SourceRow({ sourceName, sourceUrl }: PlanItemEvidence): ReactElement {
@@ -47,6 +64,7 @@ function SourceRow({ sourceName, sourceUrl }: PlanItemEvidence): ReactElement {
 export function EvidenceButton({ item }: { item: PlanItem }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { evidence } = item;
+  const { fractions, explanation } = GRADE_DETAILS[evidence.grade];
 
   return (
     <>
@@ -69,7 +87,8 @@ export function EvidenceButton({ item }: { item: PlanItem }): ReactElement {
             title={item.title}
             subtitle={evidence.label}
           />
-          <AppText>{GRADE_EXPLANATIONS[evidence.grade]}</AppText>
+          <SegmentedMeter fractions={fractions} color="info" />
+          <AppText>{explanation}</AppText>
         </Card>
         <ListCard>
           <SourceRow {...evidence} />

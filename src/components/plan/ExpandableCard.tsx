@@ -13,18 +13,22 @@ import { Collapsible } from './Collapsible';
 import { ItemHeading, type ItemHeadingProps } from './ItemHeading';
 
 interface ExpandableCardProps extends ItemHeadingProps {
-  isInitiallyExpanded?: boolean;
+  /** Applies until the user toggles the card. */
+  isExpandedByDefault?: boolean;
+  badge?: ReactNode;
   /** Shown under the heading in both states. */
   pinnedContent?: ReactNode;
 }
 
 export function ExpandableCard({
-  isInitiallyExpanded = false,
+  isExpandedByDefault = false,
+  badge,
   pinnedContent,
   children,
   ...heading
 }: ExpandableCardProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>();
+  const isExpanded = isExpandedByUser ?? isExpandedByDefault;
   const chevronStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -39,13 +43,16 @@ export function ExpandableCard({
     <Card role="group" aria-label={heading.title} style={styles.card}>
       <Touchable
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => setIsExpandedByUser(!isExpanded)}
         style={styles.heading}
       >
         <ItemHeading {...heading}>
-          <Animated.View style={chevronStyle}>
-            <Icon name="chevron-down" size={18} color="textMuted" />
-          </Animated.View>
+          <View style={styles.indicators}>
+            {badge}
+            <Animated.View style={chevronStyle}>
+              <Icon name="chevron-down" size={18} color="textMuted" />
+            </Animated.View>
+          </View>
         </ItemHeading>
       </Touchable>
       {Boolean(pinnedContent) && (
@@ -61,5 +68,6 @@ export function ExpandableCard({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.xs },
   heading: { paddingVertical: SPACE.md },
+  indicators: { alignItems: 'flex-end', gap: 2 },
   content: { gap: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -9,19 +9,20 @@ import { EvidenceButton } from './EvidenceButton';
 import { ExpandableCard } from './ExpandableCard';
 import { ItemGuidance } from './ItemGuidance';
 import { hasSupplementStatus, SupplementStatus } from './SupplementStatus';
+import { WarningLine } from './WarningLine';
 
 interface FocusItemCardProps {
   item: PlanItem;
-  isInitiallyExpanded: boolean;
+  isExpandedByDefault: boolean;
   onReject: () => void;
 }
 
 export function FocusItemCard({
   item,
-  isInitiallyExpanded,
+  isExpandedByDefault,
   onReject,
 }: FocusItemCardProps): ReactElement {
-  const hasSchedule = item.slot !== null || item.endDate !== null;
+  const hasSchedule = item.kind === 'supplement' || item.endDate !== null;
 
   return (
     <ExpandableCard
@@ -29,13 +30,14 @@ export function FocusItemCard({
       title={item.title}
       subtitle={hasSchedule ? describeItemSchedule(item) : item.summary}
       badge={item.isNew && <Badge label="New" />}
-      isInitiallyExpanded={isInitiallyExpanded}
+      isExpandedByDefault={isExpandedByDefault}
       pinnedContent={
         hasSupplementStatus(item) && <SupplementStatus item={item} />
       }
     >
       <Callout title="Why">{item.reason}</Callout>
       <ItemGuidance item={item} />
+      <WarningLine text={item.skipIf} />
       <ActionRow>
         <EvidenceButton item={item} />
         <TextButton

@@ -9,6 +9,10 @@ import { ReplacementSheet } from './ReplacementSheet';
 export function FocusItemList({ items }: { items: PlanItem[] }): ReactElement {
   const [rejection, setRejection] = useState<ItemRejection | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const orderedItems = [
+    ...items.filter(({ isNew }) => isNew),
+    ...items.filter(({ isNew }) => !isNew),
+  ];
 
   function openSheet(item: PlanItem): void {
     setRejection({ item, previousItemIds: items.map(({ id }) => id) });
@@ -18,11 +22,11 @@ export function FocusItemList({ items }: { items: PlanItem[] }): ReactElement {
   return (
     <>
       <SectionHeader title="Focus on this now" />
-      {items.map((item, index) => (
+      {orderedItems.map((item, index) => (
         <FocusItemCard
           key={item.id}
           item={item}
-          isInitiallyExpanded={index === 0}
+          isExpandedByDefault={index === 0}
           onReject={() => openSheet(item)}
         />
       ))}

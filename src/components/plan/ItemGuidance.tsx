@@ -1,85 +1,68 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { createStylesHook } from '../../hooks/useTheme';
 import type { PlanItem } from '../../types/api.generated';
-import { SLOT_ICONS } from '../../constants/supplementSlots';
 import { AppText } from '../common/AppText';
-import { Divider } from '../common/Divider';
-import { Icon, type IconName } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 
-interface GuidanceRowProps {
-  icon: IconName;
-  title: string;
-  text: string;
-  isWarning?: boolean;
-}
+const TABS = [
+  { field: 'instructions', label: 'How to' },
+  { field: 'expectation', label: 'What to expect' },
+  { field: 'stopAdvice', label: 'When to stop' },
+] as const;
 
-function GuidanceRow({
-  icon,
-  title,
-  text,
-  isWarning = false,
-}: GuidanceRowProps): ReactElement {
+type GuidanceField = (typeof TABS)[number]['field'];
+
+export function ItemGuidance({ item }: { item: PlanItem }): ReactElement {
+  const styles = useStyles();
+  const [selectedField, setSelectedField] =
+    useState<GuidanceField>('instructions');
+
   return (
-    <View accessible style={styles.row}>
-      <Icon name={icon} size={18} color={isWarning ? 'caution' : 'primary'} />
-      <View style={styles.texts}>
-        <AppText variant="smallStrong" color={isWarning ? 'caution' : 'text'}>
-          {title}
-        </AppText>
-        <AppText variant="small" color="textMuted">
-          {text}
-        </AppText>
+    <View style={styles.container}>
+      <View role="tablist" style={styles.tabList}>
+        {TABS.map(({ field, label }) => {
+          const isSelected = field === selectedField;
+          return (
+            <Touchable
+              key={field}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => setSelectedField(field)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <AppText
+                variant="smallStrong"
+                color={isSelected ? 'primary' : 'textMuted'}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <View accessible style={styles.panel}>
+        {selectedField === 'instructions' && (
+          <AppText variant="smallStrong">{item.amount}</AppText>
+        )}
+        <AppText variant="small">{item[selectedField]}</AppText>
       </View>
     </View>
   );
 }
 
-export function ItemWarnings({ item }: { item: PlanItem }): ReactElement {
-  return (
-    <>
-      {item.skipIf !== null && (
-        <GuidanceRow
-          isWarning
-          icon="alert-circle-outline"
-          title="Before you start"
-          text={item.skipIf}
-        />
-      )}
-      <GuidanceRow
-        isWarning
-        icon="hand-left-outline"
-        title="When to stop"
-        text={item.stopAdvice}
-      />
-    </>
-  );
-}
-
-export function ItemGuidance({ item }: { item: PlanItem }): ReactElement {
-  return (
-    <>
-      <GuidanceRow
-        icon={
-          item.slot === null
-            ? 'checkmark-circle-outline'
-            : SLOT_ICONS[item.slot]
-        }
-        title={item.amount}
-        text={item.instructions}
-      />
-      <GuidanceRow
-        icon="time-outline"
-        title="What to expect"
-        text={item.expectation}
-      />
-      <Divider />
-      <ItemWarnings item={item} />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md },
-  texts: { flex: 1, gap: 2 },
-});
+const useStyles = createStylesHook(colors => ({
+  // The touch targets overlap the gap above the tabs.
+  container: { gap: SPACE.md, marginTop: -SPACE.sm },
+  tabList: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: colors.border,
+  },
+  selectedTab: { borderColor: colors.primary },
+  panel: { gap: 2 },
+}));

@@ -12,8 +12,7 @@ export interface ItemHeadingProps extends PropsWithChildren {
   subtitle?: string;
   pictureKey?: PictureKey;
   tileColor?: ColorName;
-  /** Follows the title, and wraps under it when the line is full. */
-  badge?: ReactNode;
+  overline?: ReactNode;
 }
 
 /** The picture and titles of a plan card. `children` sit at the trailing edge. */
@@ -22,7 +21,7 @@ export function ItemHeading({
   subtitle,
   pictureKey,
   tileColor,
-  badge,
+  overline,
   children,
 }: ItemHeadingProps): ReactElement {
   const hasLargeText = useHasLargeText();
@@ -33,12 +32,8 @@ export function ItemHeading({
         <PictureTile pictureKey={pictureKey} color={tileColor} />
       )}
       <View style={styles.titles}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" style={styles.title}>
-            {title}
-          </AppText>
-          {badge}
-        </View>
+        {overline}
+        <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="small" color="textMuted">
             {subtitle}
@@ -53,11 +48,4 @@ export function ItemHeading({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   titles: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.sm,
-  },
-  title: { flexShrink: 1 },
 });

@@ -5,23 +5,17 @@ import { useLocalDay } from '../../context/LocalDayContext';
 import { getPlanDay, listProgressFractions } from '../../helpers/planClock';
 import type { Plan } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
-import { ProgressMeter } from '../common/ProgressMeter';
+import { SegmentedMeter } from './SegmentedMeter';
 
 export function PhaseProgress({ plan }: { plan: Plan }): ReactElement {
   const day = getPlanDay(plan, useLocalDay().today);
 
   return (
     <View accessible style={styles.container}>
-      <View style={styles.segments}>
-        {listProgressFractions(plan.phase, day).map((fraction, index) => (
-          <ProgressMeter
-            key={index}
-            fraction={fraction}
-            color={day.isPaused ? 'comparison' : 'progress'}
-            style={styles.segment}
-          />
-        ))}
-      </View>
+      <SegmentedMeter
+        fractions={listProgressFractions(plan.phase, day)}
+        color={day.isPaused ? 'comparison' : 'progress'}
+      />
       <View style={styles.caption}>
         <AppText variant="small" color="textMuted">
           {plan.phase.purpose}
@@ -34,8 +28,6 @@ export function PhaseProgress({ plan }: { plan: Plan }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.sm },
-  segments: { flexDirection: 'row', gap: SPACE.xs },
-  segment: { flex: 1 },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

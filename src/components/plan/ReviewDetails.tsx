@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { formatDate } from '../../helpers/dates';
-import {
-  countChangesByGroup,
-  describeReviewOutcome,
-  listAdjustments,
-} from '../../helpers/planReview';
+import { listAdjustments } from '../../helpers/planReview';
 import { splitSentences } from '../../helpers/planText';
 import { useMarkReviewRead } from '../../hooks/useReviewReadState';
 import type { PlanReview } from '../../types/api.generated';
@@ -17,7 +12,7 @@ import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { PictureTile } from '../common/Tile';
 import { ChangeDetails } from './ChangeDetails';
-import { SummaryHero } from './SummaryHero';
+import { ReviewHero } from './ReviewHero';
 
 interface ReviewProps {
   review: PlanReview;
@@ -88,11 +83,7 @@ export function ReviewDetails({ review }: ReviewProps): ReactElement {
 
   return (
     <>
-      <SummaryHero
-        overline={`${review.title} · ${formatDate(review.date, 'short')}`}
-        title={describeReviewOutcome(review)}
-        counts={countChangesByGroup(review)}
-      />
+      <ReviewHero review={review} />
       <ProgressSummary review={review} />
       <AdjustmentList review={review} />
       <KeptItemList review={review} />

@@ -1,19 +1,17 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
+import { HeroCard } from '../common/HeroCard';
 
-interface SummaryHeroProps {
+interface SummaryHeroProps extends PropsWithChildren {
   overline: string;
   title: string;
-  /** A single count is omitted, since it would repeat `title`. */
-  counts: { label: string; count: number }[];
 }
 
 export function SummaryHero({
   overline,
   title,
-  counts,
+  children,
 }: SummaryHeroProps): ReactElement {
   return (
     <HeroCard>
@@ -25,17 +23,7 @@ export function SummaryHero({
           {title}
         </AppText>
       </View>
-      {counts.length > 1 && (
-        <HeroTileRow>
-          {counts.map(({ label, count }) => (
-            <HeroTile key={label} label={label}>
-              <AppText variant="title" color="heroText">
-                {count}
-              </AppText>
-            </HeroTile>
-          ))}
-        </HeroTileRow>
-      )}
+      {children}
     </HeroCard>
   );
 }

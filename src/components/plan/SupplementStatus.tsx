@@ -9,8 +9,8 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { TextButton } from '../common/TextButton';
 import { ActionRow } from './ActionRow';
 import { ClinicianBadge } from './ClinicianBadge';
-import { ItemWarnings } from './ItemGuidance';
 import { ItemHeading } from './ItemHeading';
+import { WarningLine } from './WarningLine';
 
 export function hasSupplementStatus(item: PlanItem | WorkingItem): boolean {
   return (
@@ -55,7 +55,11 @@ export function SupplementStatus({
   return (
     <>
       <ActionRow>
-        {item.requiresClinician && <ClinicianBadge />}
+        {item.requiresClinician ? (
+          <ClinicianBadge />
+        ) : (
+          <Badge tone="neutral" label="Not tracked" />
+        )}
         {item.isOnToday ? (
           <Badge icon="checkmark" label="On Today" />
         ) : (
@@ -87,7 +91,8 @@ export function SupplementStatus({
               title={item.title}
               subtitle={item.amount}
             />
-            <ItemWarnings item={item} />
+            <WarningLine text={item.skipIf} />
+            <WarningLine text={item.stopAdvice} />
           </Card>
         )}
       </ConfirmationSheet>

@@ -25,8 +25,8 @@ export function VersionCard({
           pictureKey={version.phase.pictureKey}
           title={`Plan ${version.version}`}
           subtitle={`${describePeriod(version)} · ${formatCount(version.planDay, 'day')}`}
-          badge={version.endDate === null && <Badge label="Current" />}
         >
+          {version.endDate === null && <Badge label="Current" />}
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </ItemHeading>
         <ChipGroup>

@@ -3,8 +3,10 @@ import { ITEM_KIND_LABELS, PLAN_PHASES } from '../../constants/plan';
 import { formatDate } from '../../helpers/dates';
 import { describePeriod } from '../../helpers/planText';
 import type { PlanVersion, PlanVersionItem } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Callout } from '../common/Callout';
+import { HeroTile, HeroTileRow } from '../common/HeroCard';
 import { SectionHeader } from '../common/SectionHeader';
 import { ExpandableCard } from './ExpandableCard';
 import { SummaryHero } from './SummaryHero';
@@ -16,7 +18,7 @@ function VersionItemCard({ item }: { item: PlanVersionItem }): ReactElement {
       title={item.title}
       subtitle={`${ITEM_KIND_LABELS[item.kind]} · ${describePeriod(item)}`}
     >
-      <Callout title="Why we chose it" tone="neutral">
+      <Callout title="Why" tone="neutral">
         {item.reason}
       </Callout>
     </ExpandableCard>
@@ -38,11 +40,20 @@ export function VersionDetails({
       <SummaryHero
         overline={`Started ${formatDate(version.startDate, 'withYear')}`}
         title={`${version.endDate === null ? 'Now in' : 'Ended in'} ${version.phase.title}`}
-        counts={[
-          { label: 'Plan days', count: version.planDay },
-          { label: 'Steps', count: version.items.length },
-        ]}
-      />
+      >
+        <HeroTileRow>
+          <HeroTile label="Plan days">
+            <AppText variant="title" color="heroText">
+              {version.planDay}
+            </AppText>
+          </HeroTile>
+          <HeroTile label="Steps">
+            <AppText variant="title" color="heroText">
+              {version.items.length}
+            </AppText>
+          </HeroTile>
+        </HeroTileRow>
+      </SummaryHero>
       {version.endDate !== null && (
         <Banner
           tone="neutral"

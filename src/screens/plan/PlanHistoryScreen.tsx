@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
@@ -21,6 +22,9 @@ export function PlanHistoryScreen({
       >
         {versions => (
           <>
+            <AppText color="textMuted">
+              Open a plan to see every step it has held, and why.
+            </AppText>
             {versions.map(version => (
               <VersionCard
                 key={version.id}
