@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isLoopbackUrl } from './common/loopback.ts';
 import { StartupError } from './common/startup.ts';
 import { KEY_BYTE_COUNT } from './database/encryption.ts';
 
@@ -20,10 +21,16 @@ export const encryptionKeySchema = z
   });
 
 export const coachConfigSchema = z.object({
-  COACH_BASE_URL: z.url({
-    protocol: /^https?$/,
-    error: 'must be an HTTP or HTTPS URL',
-  }),
+  COACH_BASE_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be an HTTP or HTTPS URL',
+      abort: true,
+    })
+    .refine(
+      url => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
+      'must be an HTTPS URL unless its host is loopback',
+    ),
   COACH_API_KEY: requiredTextSchema,
   COACH_MODEL: requiredTextSchema,
 });

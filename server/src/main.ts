@@ -4,6 +4,7 @@ import { systemClock } from './common/clock.ts';
 import { runEntryPoint } from './common/startup.ts';
 import { parseConfig, productionConfigSchema } from './config.ts';
 import { createDatabase } from './database/client.ts';
+import { assertMasterKeyMatches } from './database/masterKey.ts';
 import { migrateDatabase } from './database/migrations.ts';
 import { createSmtpMailer } from './modules/auth/mailer.ts';
 import { createOpenAiCoachModel } from './modules/coach/openAiCoachModel.ts';
@@ -17,6 +18,8 @@ await runEntryPoint(async () => {
   await migrateDatabase(config.DATABASE_URL);
 
   const database = createDatabase(config.DATABASE_URL);
+  await assertMasterKeyMatches(database, config.DATA_ENCRYPTION_KEY);
+
   const app = buildApp({
     config,
     database,

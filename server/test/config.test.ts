@@ -26,6 +26,35 @@ it.each(Object.keys(VALID_ENVIRONMENT))('names a missing %s', variableName => {
   );
 });
 
+it.each([
+  [
+    'http://model.example.com/v1',
+    'must be an HTTPS URL unless its host is loopback',
+  ],
+  [
+    'http://localhost.example.com',
+    'must be an HTTPS URL unless its host is loopback',
+  ],
+  ['model.example.com', 'must be an HTTP or HTTPS URL'],
+])('refuses the model URL %s', (url, expectedMessage) => {
+  const environment = { ...VALID_ENVIRONMENT, COACH_BASE_URL: url };
+
+  expect(() => parseConfig(productionConfigSchema, environment)).toThrow(
+    `COACH_BASE_URL ${expectedMessage}`,
+  );
+});
+
+it.each(['http://localhost:8000/v1', 'http://127.0.0.1/v1', 'http://[::1]/v1'])(
+  'accepts the loopback model URL %s',
+  url => {
+    const environment = { ...VALID_ENVIRONMENT, COACH_BASE_URL: url };
+
+    expect(
+      parseConfig(productionConfigSchema, environment).COACH_BASE_URL,
+    ).toBe(url);
+  },
+);
+
 it('states the length of a short encryption key', () => {
   const environment = {
     ...VALID_ENVIRONMENT,

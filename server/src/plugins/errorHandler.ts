@@ -8,6 +8,7 @@ import type {
 import fastifyPlugin from 'fastify-plugin';
 import { ApiError, createValidationError } from '../common/errors.ts';
 import { isDatabaseUnavailable } from '../database/connectionErrors.ts';
+import { findSession } from '../modules/auth/session.repository.ts';
 
 const MAX_REPORTED_ISSUES = 50;
 
@@ -24,7 +25,7 @@ function collectFieldMessages(
   return fields;
 }
 
-function convertToApiError(error: FastifyError): ApiError {
+function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
@@ -59,7 +60,7 @@ function convertToApiError(error: FastifyError): ApiError {
 }
 
 export function sendErrorResponse(
-  error: FastifyError,
+  error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
@@ -70,8 +71,31 @@ export function sendErrorResponse(
   reply.code(statusCode).send(response);
 }
 
+/** Returns whether the session was deleted after it authenticated `request`. A failed lookup counts as false. */
+function isSessionDeleted({
+  session,
+  userContext,
+}: Partial<FastifyRequest>): Promise<boolean> {
+  if (session === undefined || userContext === undefined) {
+    return Promise.resolve(false);
+  }
+  return findSession(userContext.database, session.tokenHash).then(
+    storedSession => storedSession === null,
+    () => false,
+  );
+}
+
 const registerErrorHandler: FastifyPluginCallback = app => {
-  app.setErrorHandler(sendErrorResponse);
+  app.setErrorHandler<FastifyError>(async (error, request, reply) => {
+    // Deleting an account makes its requests in flight fail in arbitrary ways.
+    const isSignedOut =
+      !isDatabaseUnavailable(error) && (await isSessionDeleted(request));
+    const reportedError = isSignedOut
+      ? new ApiError('unauthenticated', 'Please sign in again.')
+      : error;
+    sendErrorResponse(reportedError, request, reply);
+    return reply;
+  });
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'We could not find that.');
   });

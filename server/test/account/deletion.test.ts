@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 import { createSandboxReceipt } from '../fakes/fakeReceiptVerifier.ts';
+import { createApiClient } from '../support/apiClient.ts';
 import { buildClaim } from '../support/intakeBuilders.ts';
 import { requestCode, signInByEmail } from '../support/signInClient.ts';
 import { createTestServer } from '../support/testServer.ts';
+import { buildCheckInWrite } from '../support/trackingBuilders.ts';
 
 const server = await createTestServer();
 
@@ -56,3 +58,30 @@ it('releases the purchase for another account', async () => {
 
   expect(response.body.active).toBe(true);
 });
+
+it.each([
+  ['get', '/account', undefined],
+  ['get', '/plan', undefined],
+  ['get', '/export', undefined],
+  ['get', '/doctor-summary', undefined],
+  ['post', '/intakes/claim', buildClaim()],
+  ['post', '/checkins', buildCheckInWrite()],
+  ['post', '/chat', { id: crypto.randomUUID(), text: 'Hello' }],
+])(
+  'answers 401 to %s %s in flight during the deletion',
+  async (method, url, body) => {
+    const subscriber = await server.createSubscriber();
+    await subscriber.post('/intakes/claim', buildClaim());
+    const app = server.buildSecondApp();
+    app.addHook('preHandler', async () => {
+      await subscriber.delete('/account');
+    });
+
+    const response = await createApiClient(app, subscriber.token)[method](
+      url,
+      body,
+    );
+
+    expect(response.status).toBe(401);
+  },
+);

@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { Keyring } from '../../src/database/keyring.ts';
+import { signInCodes } from '../../src/database/schema/auth.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { dumpDatabase } from '../support/databaseDump.ts';
 import { createTestServer, generateEmail } from '../support/testServer.ts';
@@ -74,6 +76,31 @@ describe('POST /auth/request-code', () => {
       code: 'resend_too_soon',
       retryAfterSeconds: 15,
     });
+  });
+
+  it('sends one code for 20 concurrent requests', async () => {
+    const email = generateEmail();
+
+    await Promise.all(
+      Array.from({ length: 20 }, () =>
+        server.visitor.post('/auth/request-code', { email }),
+      ),
+    );
+
+    expect(
+      server.smtpSink.messages.filter(message => message.email === email),
+    ).toHaveLength(1);
+  });
+
+  it('stores the code as a keyed hash', async () => {
+    const keyring = new Keyring(server.config.DATA_ENCRYPTION_KEY);
+
+    const { email, code } = await requestCode();
+
+    const rows = await server.database.select().from(signInCodes);
+    expect(rows.map(row => row.codeHash)).toContainEqual(
+      keyring.hashSignInCode(email, code),
+    );
   });
 
   it('refuses the eleventh code of a day', async () => {

@@ -1,3 +1,4 @@
+import { assertMasterKeyMatches } from '../../database/masterKey.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findOrCreateAccount, getAccount } from '../account/account.service.ts';
 import type { SignInRequest, SignInResponse } from './auth.schemas.ts';
@@ -15,6 +16,11 @@ export async function signIn(
       { ...dependencies, database },
       email,
       timezone,
+    );
+    // A process that outlives a key rotation would otherwise commit a duplicate account.
+    await assertMasterKeyMatches(
+      database,
+      dependencies.config.DATA_ENCRYPTION_KEY,
     );
     return {
       account: await getAccount(context),

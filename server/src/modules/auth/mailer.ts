@@ -1,7 +1,7 @@
 import nodemailer from 'nodemailer';
+import { isLoopbackUrl } from '../../common/loopback.ts';
 
 const SMTP_TIMEOUT_MS = 10_000;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 export interface MailMessage {
   to: string;
@@ -21,7 +21,7 @@ export function createSmtpMailer(
 ): Mailer {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
-    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(smtpUrl).hostname),
+    requireTLS: !isLoopbackUrl(smtpUrl),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -23,6 +23,8 @@ export const dataExportSchema = z
     weeklyFindings: recordListSchema,
     chatMessages: recordListSchema,
     memoryNote: recordSchema,
+    foodChecks: recordListSchema,
+    foodMarkings: recordListSchema,
     modelCallCounts: recordListSchema,
     entitlement: recordSchema,
     entitlementPeriods: recordListSchema,

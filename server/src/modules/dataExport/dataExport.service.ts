@@ -8,6 +8,10 @@ import {
   findEntitlement,
   listEntitlementPeriods,
 } from '../entitlements/entitlement.repository.ts';
+import {
+  listAllFoodChecks,
+  loadFoodMarkings,
+} from '../foods/food.repository.ts';
 import { listWeeklyFindings } from '../insights/insights.repository.ts';
 import { listIntakes } from '../intake/intake.service.ts';
 import { listPlans } from '../plan/plan.repository.ts';
@@ -47,6 +51,11 @@ async function exportLogs(
   };
 }
 
+async function exportFoodMarkings(context: UserContext): Promise<object[]> {
+  const markings = await loadFoodMarkings(context);
+  return Array.from(markings, ([foodKey, marking]) => ({ foodKey, marking }));
+}
+
 /** Omits the receipt and its purchase id: whoever holds the receipt can claim the subscription. */
 async function exportEntitlement(context: UserContext): Promise<object | null> {
   const entitlement = await findEntitlement(context);
@@ -73,6 +82,8 @@ export function exportUserData(userContext: UserContext): Promise<DataExport> {
     weeklyFindings: await listWeeklyFindings(context),
     chatMessages: await listChatMessages(context),
     memoryNote: await findMemoryNote(context),
+    foodChecks: (await listAllFoodChecks(context)).reverse(),
+    foodMarkings: await exportFoodMarkings(context),
     modelCallCounts: await listModelCallCounts(context),
     entitlement: await exportEntitlement(context),
     entitlementPeriods: await listEntitlementPeriods(context),
