@@ -68,6 +68,10 @@ const REDUCED_ABSORPTION: SupplementCaution = {
   effect: 'can reduce how much of a medicine you absorb',
   medications: MEDICATIONS,
 };
+const UNCHECKED_BLEEDING: SupplementCaution = {
+  effect: 'is not advised until bleeding has been checked',
+  warningSigns: ['blood_in_stool'],
+};
 const OBSTRUCTION: SupplementCaution = {
   effect:
     'can cause a blockage when swallowing is hard or the gut is slowed or narrowed',
@@ -450,7 +454,7 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
     key: 'guar_gum',
     name: 'guar gum',
     aliases: ['guar', 'phgg', 'sunfiber'],
-    cautions: [OBSTRUCTION, BLOOD_SUGAR],
+    cautions: [OBSTRUCTION, BLOOD_SUGAR, UNCHECKED_BLEEDING],
   },
   {
     key: 'inulin',
@@ -641,10 +645,7 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
         effect: 'needs plenty of water, which matters if you limit fluids',
         conditions: ['kidney_disease', 'heart_disease'],
       },
-      {
-        effect: 'is not advised until bleeding has been checked',
-        warningSigns: ['blood_in_stool'],
-      },
+      UNCHECKED_BLEEDING,
     ],
   },
   {

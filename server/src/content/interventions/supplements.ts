@@ -195,6 +195,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     ],
     contraindications: [
       ...OBSTRUCTION_RISKS,
+      BLEEDING_RISK,
       {
         traits: ['medication:opioid'],
         risk: 'Opioids slow the bowel, so added fiber can back up.',
