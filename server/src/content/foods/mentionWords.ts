@@ -154,6 +154,7 @@ export const NON_FOOD_SUFFIXES = [
 
 /** Phrases that match before the names inside them and yield no mention. */
 export const IGNORED_PHRASES = [
+  'a clove',
   'water',
   'liver',
   'lovage',
