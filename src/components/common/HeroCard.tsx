@@ -49,7 +49,8 @@ const useStyles = createStylesHook(colors => ({
   tileRow: { flexDirection: 'row' },
   tile: {
     gap: SPACE.xs,
-    padding: 10,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 10,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.heroTile,
   },
