@@ -6,6 +6,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@noble|@shopify|@notifee|@dr.pogodin|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|@shopify|@dr.pogodin|standard-navigation))',
   ],
 };

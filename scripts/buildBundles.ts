@@ -51,7 +51,7 @@ function assertOnlyReleaseModules(bundlePath: string): void {
   const { sections } = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),
   ) as {
-    sources: string[];
+    sections: { map: { sources: string[] } }[];
   };
   const modulePaths = sections
     .flatMap(section => section.map.sources)
