@@ -1,9 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
 import type { BillingPackage } from '../platform/billing';
 
-/** Keeps an exact percentage, such as 19.999999999999996, from rounding down. */
-const FLOATING_POINT_TOLERANCE = 1e-9;
-
 export const PERIOD_WORDING = {
   monthly: { title: 'Monthly', unit: 'month' },
   yearly: { title: 'Yearly', unit: 'year' },
@@ -34,7 +31,7 @@ export function describeRenewal(billingPackage: BillingPackage): string {
   return `Renews at ${formatPrice(billingPackage)} a ${unit} until you cancel.`;
 }
 
-/** Returns a yearly package's saving over 12 monthly payments, rounded down, or 0 when there is none. */
+/** Returns a yearly package's saving over 12 monthly payments, or 0 when there is none. */
 export function calculateSavingPercentage(
   billingPackage: BillingPackage,
   packages: BillingPackage[],
@@ -45,10 +42,7 @@ export function calculateSavingPercentage(
   }
   const priceRatio =
     billingPackage.price / (monthlyPackage.price * monthsInYear);
-  return Math.max(
-    Math.floor((1 - priceRatio) * 100 + FLOATING_POINT_TOLERANCE),
-    0,
-  );
+  return Math.max(Math.round((1 - priceRatio) * 100), 0);
 }
 
 /** Returns the package with `selectedId`, by default the yearly one. */

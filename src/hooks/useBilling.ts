@@ -13,6 +13,7 @@ import {
   PURCHASER_ID_KEY,
 } from '../storage/purchaseKeys';
 import {
+  CHECKOUT_MUTATION_KEY,
   useReceiptConfirmation,
   type ConfirmationOutcome,
 } from './useReceiptSync';
@@ -50,11 +51,17 @@ export function useCheckout(): UseMutationResult<
   }
 
   async function purchasePackage(packageId: string): Promise<CheckoutOutcome> {
+    const previousPurchaserId = storage.getValue(PURCHASER_ID_KEY);
     await storage.setValue(PURCHASER_ID_KEY, accountId);
-    return platform.billing.purchase(packageId).then(
-      purchase => (purchase === null ? 'cancelled' : confirmPurchase(purchase)),
-      () => 'purchaseFailed',
+    const result = await platform.billing.purchase(packageId).then(
+      purchase => purchase ?? ('cancelled' as const),
+      () => 'purchaseFailed' as const,
     );
+    if (typeof result === 'string') {
+      await storage.setValue(PURCHASER_ID_KEY, previousPurchaserId);
+      return result;
+    }
+    return confirmPurchase(result);
   }
 
   function restorePurchase(): Promise<CheckoutOutcome> {
@@ -65,6 +72,7 @@ export function useCheckout(): UseMutationResult<
   }
 
   return useMutation({
+    mutationKey: CHECKOUT_MUTATION_KEY,
     mutationFn: request =>
       request.kind === 'purchase'
         ? purchasePackage(request.packageId)

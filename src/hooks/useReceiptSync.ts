@@ -23,8 +23,10 @@ import { useIsOnline } from './useIsOnline';
 import { useStoredValue } from './useStoredValue';
 
 const RETRY_DELAY_MS = 5000;
-const CONFIRMATION_MUTATION_KEY = ['receiptConfirmation'];
 const RECOVERY_QUERY_KEY = ['purchaseRecovery'];
+
+/** Shared by every mutation that obtains or submits a receipt. */
+export const CHECKOUT_MUTATION_KEY = ['checkout'];
 
 export const REJECTED_RECEIPT_MESSAGE =
   'The store could not confirm your purchase. If you were charged, use Restore instead of paying again.';
@@ -67,7 +69,7 @@ export function useReceiptConfirmation(): UseMutationResult<
   }
 
   return useMutation({
-    mutationKey: CONFIRMATION_MUTATION_KEY,
+    mutationKey: CHECKOUT_MUTATION_KEY,
     mutationFn: confirmReceipt,
     async onSuccess(outcome) {
       if (outcome === 'confirmed') {
@@ -82,7 +84,7 @@ export function useReceiptConfirmation(): UseMutationResult<
 }
 
 /** Uses a timer: React Query's mutation retries outlive the session, and would send the next account's token. */
-function usePendingReceiptRetry(): void {
+function usePendingReceiptRetry(isCheckoutRunning: boolean): void {
   const receipt = usePendingReceipt();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -91,16 +93,14 @@ function usePendingReceiptRetry(): void {
     data: outcome,
     submittedAt,
   } = useReceiptConfirmation();
-  const isSubmitting =
-    useIsMutating({ mutationKey: CONFIRMATION_MUTATION_KEY }) > 0;
 
   useEffect(() => {
-    if (receipt === null || !isOnline || isSubmitting) {
+    if (receipt === null || !isOnline || isCheckoutRunning) {
       return;
     }
     const timeoutId = setTimeout(() => confirmReceipt(receipt), RETRY_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [receipt, isOnline, isSubmitting, submittedAt, confirmReceipt]);
+  }, [receipt, isOnline, isCheckoutRunning, submittedAt, confirmReceipt]);
 
   useEffect(() => {
     if (outcome === 'rejected') {
@@ -113,7 +113,7 @@ function usePendingReceiptRetry(): void {
  * Submits a purchase that completed while the app was closed, on launch, resume and reconnect.
  * It runs only for the account that started the purchase, and never transfers.
  */
-function usePurchaseRecovery(): void {
+function usePurchaseRecovery(isCheckoutRunning: boolean): void {
   const queryClient = useQueryClient();
   const { billing } = usePlatform();
   const { accountId } = useSession();
@@ -133,12 +133,15 @@ function usePurchaseRecovery(): void {
       }
       return null;
     },
-    enabled: isPurchaser && isInactive && !hasPendingReceipt,
+    enabled:
+      isPurchaser && isInactive && !hasPendingReceipt && !isCheckoutRunning,
     meta: { isMemoryOnly: true },
   });
 }
 
 export function useReceiptSync(): void {
-  usePendingReceiptRetry();
-  usePurchaseRecovery();
+  const isCheckoutRunning =
+    useIsMutating({ mutationKey: CHECKOUT_MUTATION_KEY }) > 0;
+  usePendingReceiptRetry(isCheckoutRunning);
+  usePurchaseRecovery(isCheckoutRunning);
 }

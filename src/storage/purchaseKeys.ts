@@ -1,6 +1,6 @@
 import type { StorageKey } from './encryptedStorage';
 
-/** The account that last opened the store's payment sheet on this device. */
+/** The account that made, or is making, the latest purchase on this device. */
 export const PURCHASER_ID_KEY: StorageKey<string | null> = {
   name: 'device/purchaserId',
   defaultValue: null,

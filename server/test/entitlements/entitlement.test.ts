@@ -57,6 +57,29 @@ describe('GET /entitlement', () => {
   });
 });
 
+describe('GET /entitlement during a store outage', () => {
+  async function getEntitlementAfter(days: number) {
+    const { token } = await server.createSubscriber();
+    const receiptVerifier = {
+      verifyReceipt: () =>
+        Promise.reject(new Error('The store is unreachable')),
+    };
+    server.clock.advanceTime({ days });
+    return createApiClient(
+      server.buildSecondApp({ receiptVerifier }),
+      token,
+    ).get('/entitlement');
+  }
+
+  it('stays active within the paid period', async () => {
+    expect((await getEntitlementAfter(2)).body.active).toBe(true);
+  });
+
+  it('fails instead of reporting an unverified renewal as expired', async () => {
+    expect((await getEntitlementAfter(31)).body.code).toBe('internal_error');
+  });
+});
+
 describe('POST /entitlement', () => {
   it('activates the entitlement for a verified receipt', async () => {
     const member = await server.createMember();

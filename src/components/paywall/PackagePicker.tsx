@@ -103,7 +103,7 @@ export function PackagePicker({
         tone="caution"
         icon="storefront-outline"
         title={isError ? 'Prices did not load' : 'Purchases are unavailable'}
-        message="We cannot reach the store from this phone right now. Your result stays saved."
+        message="We cannot reach the store right now. Your result stays saved."
         action={{
           label: 'Retry',
           isBusy: isFetching,

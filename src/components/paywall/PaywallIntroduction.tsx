@@ -9,8 +9,8 @@ import { RowText } from '../common/RowText';
 import { PictureTile } from '../common/Tile';
 import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
-/** Below this window height the illustration would push the prices off the screen. */
-const MIN_ILLUSTRATED_HEIGHT = 740;
+/** Below this window height the full introduction would push the prices off the screen. */
+const COMPACT_HEIGHT_LIMIT = 740;
 
 const GROWTH_TILES = [
   { pictureKey: 'seedling', size: 52 },
@@ -43,7 +43,7 @@ interface PaywallIntroductionProps {
 export function PaywallIntroduction({
   result: { paywallHeadline, notice },
 }: PaywallIntroductionProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT_LIMIT;
 
   return (
     <>
@@ -58,21 +58,22 @@ export function PaywallIntroduction({
         role="heading"
         variant={isCompact ? 'title' : 'display'}
         align="center"
-        style={styles.headline}
       >
-        {paywallHeadline}
+        {paywallHeadline.replace('. ', '.\n')}
       </AppText>
       <DoctorFirstBanner notice={notice}>
         <ShareDoctorSummaryButton />
       </DoctorFirstBanner>
-      <View style={[styles.benefits, isCompact && styles.compactBenefits]}>
-        {BENEFITS.map(({ icon, title, subtitle }) => (
-          <View key={title} style={styles.benefit}>
-            <Icon name={icon} size={24} color="primary" />
-            <RowText title={title} subtitle={isCompact ? null : subtitle} />
-          </View>
-        ))}
-      </View>
+      {(notice === null || !isCompact) && (
+        <View style={[styles.benefits, isCompact && styles.compactBenefits]}>
+          {BENEFITS.map(({ icon, title, subtitle }) => (
+            <View key={title} style={styles.benefit}>
+              <Icon name={icon} size={24} color="primary" />
+              <RowText title={title} subtitle={isCompact ? null : subtitle} />
+            </View>
+          ))}
+        </View>
+      )}
     </>
   );
 }
@@ -84,8 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.md,
   },
-  headline: { alignSelf: 'center', maxWidth: 330 },
   benefits: { gap: SPACE.md, padding: SPACE.sm },
-  compactBenefits: { gap: SPACE.xs, paddingVertical: 0 },
+  compactBenefits: { gap: SPACE.sm, paddingVertical: SPACE.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 });

@@ -1,30 +1,31 @@
 import type { ReactElement } from 'react';
 import type { SavedIntake } from '../../types/api.generated';
-import { Callout } from '../common/Callout';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { PictureTile } from '../common/Tile';
 
-export function TodayPreview({ result }: SavedIntake): ReactElement {
-  const { focusAreas, nextStep } = result;
+const MAX_LABEL_COUNT = 2;
 
+export function TodayPreview({ result }: SavedIntake): ReactElement {
   return (
     <>
       <SectionHeader title="What your days focus on" />
       <ListCard>
-        {focusAreas.map(({ key, title, answerLabels, pictureKey }) => (
+        {result.focusAreas.map(({ key, title, answerLabels, pictureKey }) => (
           <ListRow
             key={key}
             title={title}
-            subtitle={answerLabels.join(' · ')}
+            subtitle={answerLabels.slice(0, MAX_LABEL_COUNT).join(' · ')}
             leading={<PictureTile pictureKey={pictureKey} />}
           />
         ))}
+        <ListRow
+          title="A daily check-in"
+          subtitle="Bloating, gas, pain and energy"
+          leading={<PictureTile pictureKey="memo" />}
+        />
       </ListCard>
-      {nextStep.kind === 'try_today' && (
-        <Callout title="Free to try today">{nextStep.text}</Callout>
-      )}
     </>
   );
 }

@@ -12,7 +12,7 @@ const ICONS = {
 
 export const ACCOUNT_DATA_LABELS = [
   'Your answers, result and plans',
-  'Check-ins, notes and supplements',
+  'Check-ins and supplements',
   'Chat, memory and food checks',
 ];
 

@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { APP_STORE } from '../../constants/appStore';
+import { SPACE } from '../../constants/layout';
 import { useSubscriptionStatus } from '../../hooks/useEntitlement';
 import { useDeleteAccount } from '../../hooks/useSessionEnd';
+import { Banner } from '../common/Banner';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { ACCOUNT_DATA_LABELS, DataList } from './DataList';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
@@ -31,8 +34,8 @@ export function DeleteAccountRow(): ReactElement {
       />
       <ConfirmationSheet
         isOpen={isOpen}
-        title="Delete your account?"
-        message={`Deleting does not stop a subscription. Cancel that separately in ${APP_STORE.name}. These are erased right away, and cannot be brought back:`}
+        title="Delete account?"
+        message="This is immediate and cannot be undone."
         confirmLabel="Delete everything"
         cancelLabel="Keep my account"
         isDestructive
@@ -42,8 +45,23 @@ export function DeleteAccountRow(): ReactElement {
         onClose={closeSheet}
       >
         <DataList kind="removed" labels={ACCOUNT_DATA_LABELS} />
-        {hasPurchased && <ManageSubscriptionButton color="primary" />}
+        <Banner
+          tone="caution"
+          icon="card-outline"
+          title="This does not stop billing"
+          message={`Cancel any subscription separately in ${APP_STORE.name}.`}
+        >
+          {hasPurchased && (
+            <ManageSubscriptionButton
+              color="caution"
+              isSmall
+              style={styles.link}
+            />
+          )}
+        </Banner>
       </ConfirmationSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginBottom: -SPACE.sm } });

@@ -1,17 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { APP_STORE } from '../../constants/appStore';
-import type { ColorName } from '../../constants/colors';
 import { useToast } from '../../context/ToastContext';
 import { TextButton } from '../common/TextButton';
 
-interface ManageSubscriptionButtonProps {
-  color: ColorName;
-}
+type ManageSubscriptionButtonProps = Pick<
+  ComponentProps<typeof TextButton>,
+  'color' | 'isSmall' | 'style'
+>;
 
-export function ManageSubscriptionButton({
-  color,
-}: ManageSubscriptionButtonProps): ReactElement {
+export function ManageSubscriptionButton(
+  buttonProps: ManageSubscriptionButtonProps,
+): ReactElement {
   const showToast = useToast();
 
   function openStore(): void {
@@ -24,8 +24,8 @@ export function ManageSubscriptionButton({
     <TextButton
       label="Manage subscription"
       icon="open-outline"
-      color={color}
       onPress={openStore}
+      {...buttonProps}
     />
   );
 }

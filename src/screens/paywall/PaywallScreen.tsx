@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
+import { InlineError } from '../../components/common/InlineError';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -21,6 +22,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useCurrentIntake } from '../../hooks/useIntake';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MainScreenProps } from '../../navigation/routes';
+import { getErrorMessage } from '../../services/apiError';
 
 export function PaywallScreen({
   navigation,
@@ -77,6 +79,9 @@ export function PaywallScreen({
       footer={
         <>
           <CheckoutNotice outcome={checkout.data} />
+          <InlineError
+            message={checkout.error && getErrorMessage(checkout.error)}
+          />
           <Button
             label={status === 'expired' ? 'Continue my plan' : 'Start my plan'}
             isBusy={pendingKind === 'purchase'}

@@ -28,7 +28,7 @@ export const LOCKED_TABS: Record<ProTabName, LockedTab> = {
     actionLabel: 'Unlock day 1',
     offer: {
       title: 'Day 1 starts when you are ready',
-      message: 'A few small steps to tick off, and one short check-in a day.',
+      message: 'A few small steps each day, chosen from what you told us.',
     },
     expiredOffer: {
       title: 'Your routine is still here',

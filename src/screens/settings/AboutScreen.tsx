@@ -17,7 +17,7 @@ import type { MainScreenProps } from '../../navigation/routes';
 const CREDITS = [
   {
     title: 'Literata typeface',
-    subtitle: 'The Literata Project Authors, SIL Open Font License 1.1',
+    subtitle: 'The Literata Project Authors, SIL OFL 1.1',
   },
   { title: 'Fluent Emoji pictures', subtitle: 'Microsoft, MIT License' },
   { title: 'Ionicons', subtitle: 'Ionic, MIT License' },

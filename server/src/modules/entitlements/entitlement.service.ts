@@ -90,7 +90,16 @@ export async function getEntitlement(
   if (!stored?.receipt || !requiresVerification(stored, context.now)) {
     return buildEntitlement(stored, context.now);
   }
-  const purchase = await receiptVerifier.verifyReceipt(stored.receipt);
+  let purchase: VerifiedPurchase | null;
+  try {
+    purchase = await receiptVerifier.verifyReceipt(stored.receipt);
+  } catch (error) {
+    // A store outage must neither end a paid period nor report a possible renewal as expired.
+    if (stored.expiresAt <= context.now) {
+      throw error;
+    }
+    return buildEntitlement(stored, context.now);
+  }
   if (purchase === null) {
     await revokeEntitlement(context.database, context.userId, context.now);
   } else {
