@@ -20,7 +20,6 @@ import {
 
 const resolvePurchase = async () => ({ receipt: 'store-receipt' });
 const rejectRequest = () => Promise.reject(new Error('Request failed'));
-const createPendingPromise = () => new Promise(() => undefined);
 
 function SyncedPaywall(props) {
   useReceiptSync();
@@ -80,12 +79,17 @@ it('offers nothing when the result, which can hold a red flag, did not load', as
 });
 
 it('ignores a second press while the store sheet is open', async () => {
-  const purchase = jest.fn(createPendingPromise);
+  let closeStoreSheet;
+  const purchase = jest.fn(
+    () => new Promise(resolve => (closeStoreSheet = resolve)),
+  );
   await renderPaywall({ billing: { purchase } });
 
   await pressOfferButton('Start my plan');
   await pressOfferButton('Start my plan');
+  closeStoreSheet(null);
 
+  await screen.findByRole('alert');
   expect(purchase).toHaveBeenCalledTimes(1);
 });
 

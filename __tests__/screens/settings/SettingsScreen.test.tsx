@@ -60,7 +60,7 @@ describe('export', () => {
   it('shares the JSON as UTF-8', async () => {
     const { fileSharing } = await renderSettings({ handlers });
 
-    await pressButtons(/^Export data/, 'Create export');
+    await pressButtons(/Export data/, 'Create export');
 
     await screen.findByText('Export created');
     expect(fileSharing.shareFile).toHaveBeenCalledWith({
@@ -78,7 +78,7 @@ describe('export', () => {
       pendingWrites: [UNSENT_WRITE],
     });
 
-    await pressButtons(/^Export data/, 'Create export');
+    await pressButtons(/Export data/, 'Create export');
 
     await screen.findByText('1 entry is only on this phone');
     expect(fileSharing.shareFile).not.toHaveBeenCalled();
@@ -90,7 +90,7 @@ describe('export', () => {
       pendingWrites: [UNSENT_WRITE],
     });
 
-    await pressButtons(/^Export data/, 'Create export', 'Export the rest');
+    await pressButtons(/Export data/, 'Create export', 'Export the rest');
 
     await waitFor(() => expect(fileSharing.shareFile).toHaveBeenCalledTimes(1));
   });
@@ -100,7 +100,7 @@ describe('sign-out', () => {
   it('revokes the token', async () => {
     const { requests, sessionStore } = await renderSettings();
 
-    await pressButtons('Sign out', 'Sign out now');
+    await pressButtons(/Sign out/, 'Sign out now');
 
     await waitFor(() => expect(sessionStore.endReason).toBe('signedOut'));
     const request = requests.find(
@@ -112,7 +112,7 @@ describe('sign-out', () => {
   it('warns about unsent entries', async () => {
     await renderSettings({ pendingWrites: [UNSENT_WRITE] });
 
-    await pressButtons('Sign out');
+    await pressButtons(/Sign out/);
 
     expect(
       await screen.findByText('1 entry is only on this phone'),
@@ -122,7 +122,7 @@ describe('sign-out', () => {
   it('erases the queue without a connection', async () => {
     const { storage } = await renderSettings({ pendingWrites: [UNSENT_WRITE] });
 
-    await pressButtons('Sign out', 'Sign out anyway');
+    await pressButtons(/Sign out/, 'Sign out anyway');
 
     await waitFor(() =>
       expect(storage.getValue(QUEUE_KEY).pendingWrites).toEqual([]),
@@ -136,7 +136,7 @@ describe('deletion', () => {
       handlers: { 'DELETE /account': null },
     });
 
-    await pressButtons('Delete account', 'Delete everything');
+    await pressButtons(/Delete account/, 'Delete everything');
 
     await waitFor(() => expect(sessionStore.endReason).toBe('accountDeleted'));
   });
@@ -144,7 +144,7 @@ describe('deletion', () => {
   it('keeps the session when the request fails', async () => {
     const { sessionStore } = await renderSettings();
 
-    await pressButtons('Delete account', 'Delete everything');
+    await pressButtons(/Delete account/, 'Delete everything');
 
     await screen.findByText(/^We could not reach Lovage/);
     expect(sessionStore.getSession()).toEqual(TEST_SESSION);

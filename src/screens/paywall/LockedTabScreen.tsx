@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/common/TabHeader';
 import { ConfirmationState } from '../../components/paywall/ConfirmationState';
 import { SummaryHero } from '../../components/paywall/SummaryHero';
 import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorSummaryButton';
+import { RejectedWriteList } from '../../components/today/RejectedWriteList';
 import {
   isAwaitingServer,
   type SubscriptionStatus,
@@ -56,6 +57,7 @@ export function LockedTabScreen({
       <DoctorFirstBanner notice={intakeQuery.data?.result.notice}>
         <ShareDoctorSummaryButton />
       </DoctorFirstBanner>
+      {tabName === 'Today' && <RejectedWriteList />}
       {isAwaitingServer(status) ? (
         <ConfirmationState status={status} />
       ) : (

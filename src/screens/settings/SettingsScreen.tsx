@@ -3,6 +3,8 @@ import { ListCard } from '../../components/common/ListCard';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { TabHeader } from '../../components/common/TabHeader';
+import { PauseRow } from '../../components/plan/PauseRow';
+import { RemindersRow } from '../../components/reminders/RemindersRow';
 import { AccountCard } from '../../components/settings/AccountCard';
 import { DeleteAccountRow } from '../../components/settings/DeleteAccountRow';
 import { DoctorSummaryRow } from '../../components/settings/DoctorSummaryRow';
@@ -23,6 +25,8 @@ export function SettingsScreen({
       <AccountCard />
       <SectionHeader title="Your plan" />
       <ListCard>
+        <RemindersRow />
+        {status !== 'free' && <PauseRow />}
         <SettingsRow
           icon="document-text-outline"
           title="Saved result"
