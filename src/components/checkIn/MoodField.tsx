@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MOODS, MOOD_LABELS } from '../../constants/checkIn';
 import type { CheckInFieldProps } from '../../hooks/useCheckInForm';
 import { Chip, ChipGroup } from '../common/Chip';
@@ -17,7 +17,7 @@ export function MoodField({ control }: CheckInFieldProps): ReactElement {
   return (
     <View>
       <FieldHeader label="Mood">
-        <ChipGroup role="radiogroup" aria-label="Mood">
+        <ChipGroup role="radiogroup" aria-label="Mood" style={styles.options}>
           {MOODS.map(mood => (
             <Chip
               key={mood}
@@ -33,3 +33,5 @@ export function MoodField({ control }: CheckInFieldProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ options: { maxWidth: '100%' } });

@@ -10,28 +10,31 @@ import { useLocalDay } from '../../context/LocalDayContext';
 import { formatDate } from '../../helpers/dates';
 import { getGreeting } from '../../helpers/todayText';
 import { useStreak } from '../../hooks/useCheckIns';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTodayData } from '../../hooks/useTodayData';
 
 export function TodayScreen(): ReactElement {
   const { today, hour } = useLocalDay();
   const todayQuery = useTodayData();
   const streakDayCount = useStreak();
+  // At large text sizes, a fixed header would cover half of a small screen.
+  const isHeaderFixed = !useHasLargeText();
+  const header = (
+    <TabHeader
+      overline={formatDate(today, 'full')}
+      title={getGreeting(hour)}
+      titleVariant="title"
+    >
+      {streakDayCount !== undefined && <StreakPill dayCount={streakDayCount} />}
+    </TabHeader>
+  );
 
   return (
     <Screen
-      header={
-        <TabHeader
-          overline={formatDate(today, 'full')}
-          title={getGreeting(hour)}
-          titleVariant="title"
-        >
-          {streakDayCount !== undefined && (
-            <StreakPill dayCount={streakDayCount} />
-          )}
-        </TabHeader>
-      }
+      header={isHeaderFixed ? header : undefined}
       onRefresh={todayQuery.refetch}
     >
+      {!isHeaderFixed && header}
       <RejectedWriteList />
       <QueryContent
         query={todayQuery}
