@@ -1,5 +1,6 @@
+import type { DateRange } from '../helpers/dateRanges';
 import type { IsoDate } from '../helpers/dates';
-import type { Trends, WeekPage } from '../types/api.generated';
+import type { CheckInList, Trends, WeekPage } from '../types/api.generated';
 import { apiClient } from './apiClient';
 
 export async function fetchTrends(signal: AbortSignal): Promise<Trends> {
@@ -13,6 +14,17 @@ export async function fetchWeekPage(
 ): Promise<WeekPage> {
   const response = await apiClient.get<WeekPage>('/trends/weeks', {
     params: { beforeDate },
+    signal,
+  });
+  return response.data;
+}
+
+export async function fetchCheckInRange(
+  range: DateRange,
+  signal: AbortSignal,
+): Promise<CheckInList> {
+  const response = await apiClient.get<CheckInList>('/checkins', {
+    params: range,
     signal,
   });
   return response.data;

@@ -1,7 +1,77 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
+import { CheckInRow } from '../../components/track/CheckInRow';
+import { TrackContent } from '../../components/track/TrackContent';
+import { TREND_PERIODS, type TrendPeriod } from '../../constants/trends';
+import { useLocalDay } from '../../context/LocalDayContext';
+import { getDefaultPeriod } from '../../helpers/consistency';
+import { useCheckIns } from '../../hooks/useCheckIns';
+import { useTrends } from '../../hooks/useTrends';
+import type { TabScreenProps } from '../../navigation/routes';
 
-export function TrackScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Track" />} />;
+const CHECK_IN_ROW_HEIGHT = 54;
+const CONTENT_SHAPES = [164, 340, 'heading', 'row'] as const;
+
+export function TrackScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Track'>): ReactElement {
+  const { today } = useLocalDay();
+  const historyQuery = useCheckIns();
+  const trendsQuery = useTrends();
+  const [selectedPeriod, setSelectedPeriod] = useState<TrendPeriod>();
+  const period =
+    selectedPeriod ??
+    getDefaultPeriod(trendsQuery.data?.firstCheckInDate ?? today, today);
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Track">
+          <SegmentedControl
+            accessibilityLabel="Period"
+            segments={Object.values(TREND_PERIODS)}
+            selectedValue={period}
+            onChange={setSelectedPeriod}
+          />
+        </TabHeader>
+      }
+      onRefresh={() =>
+        Promise.all([historyQuery.refetch(), trendsQuery.refetch()])
+      }
+    >
+      <QueryContent
+        query={historyQuery}
+        skeleton={
+          <Skeleton shapes={[CHECK_IN_ROW_HEIGHT, ...CONTENT_SHAPES]} />
+        }
+      >
+        {history => (
+          <>
+            <CheckInRow history={history} />
+            <QueryContent
+              query={trendsQuery}
+              skeleton={<Skeleton shapes={CONTENT_SHAPES} />}
+            >
+              {trends => (
+                <TrackContent
+                  trends={trends}
+                  history={history}
+                  period={period}
+                  selection={{
+                    metric: route.params?.metric ?? trends.mainMetric,
+                    onChange: metric => navigation.setParams({ metric }),
+                  }}
+                />
+              )}
+            </QueryContent>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

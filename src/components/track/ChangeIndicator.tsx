@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TONE_COLORS } from '../../constants/colors';
+import { TREND_LABELS } from '../../constants/trends';
+import { formatMean } from '../../helpers/trendText';
+import type { MetricChange } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { measureChange } from './TrendBadge';
+
+interface ChangeIndicatorProps {
+  change: MetricChange;
+  formatSize?: (size: number) => string;
+}
+
+/** An arrow with the size of the change, or "Steady". */
+export function ChangeIndicator({
+  change,
+  formatSize = formatMean,
+}: ChangeIndicatorProps): ReactElement | null {
+  const measurement = measureChange(change);
+  if (measurement === null) {
+    return null;
+  }
+  const { text, tone } = TREND_LABELS[change.label];
+  const color = TONE_COLORS[tone].foreground;
+  const isSteady = change.label === 'steady';
+
+  return (
+    <View style={styles.row}>
+      {!isSteady && <Icon name={measurement.icon} size={14} color={color} />}
+      <AppText variant="label" color={color}>
+        {isSteady ? text : formatSize(measurement.size)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { countCheckInDays } from '../../helpers/consistency';
+import {
+  formatDateRange,
+  getCalendarRange,
+  type DateRange,
+} from '../../helpers/dateRanges';
+import type { CheckInHistory } from '../../helpers/trackingRecords';
+import { formatDayShare } from '../../helpers/trendText';
+import { useCheckInRange } from '../../hooks/useCheckInRange';
+import type { StartMarker } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { QueryContent } from '../common/QueryContent';
+import { Skeleton } from '../common/Skeleton';
+import { CalendarGrid } from './CalendarGrid';
+import { DaySheet } from './DaySheet';
+import { Stepper } from './Stepper';
+
+const GRID_HEIGHT = 196;
+
+function describeConsistency(
+  { checkIns }: CheckInHistory,
+  range: DateRange,
+  trackedRange: DateRange,
+): string {
+  const { checkInCount, dayCount } = countCheckInDays(
+    checkIns,
+    range,
+    trackedRange,
+  );
+  return dayCount === 0
+    ? 'Check in to fill today'
+    : `Checked in ${formatDayShare(checkInCount, dayCount)}`;
+}
+
+interface ConsistencyCalendarProps {
+  /** From the first check-in to today. */
+  trackedRange: DateRange;
+  markers: StartMarker[];
+}
+
+export function ConsistencyCalendar({
+  trackedRange,
+  markers,
+}: ConsistencyCalendarProps): ReactElement {
+  const { startDate: firstDate, endDate: today } = trackedRange;
+  const [pageIndex, setPageIndex] = useState(0);
+  const [selection, setSelection] = useState({ date: today, isOpen: false });
+  const range = getCalendarRange(firstDate, today, pageIndex);
+  const historyQuery = useCheckInRange(range);
+
+  return (
+    <Card>
+      <Stepper
+        unit="4 weeks"
+        hasPrevious={firstDate < range.startDate}
+        hasNext={pageIndex > 0}
+        onStep={direction => setPageIndex(pageIndex - direction)}
+      >
+        <AppText variant="bodyStrong" align="center">
+          {formatDateRange(range)}
+        </AppText>
+        {historyQuery.data && (
+          <AppText variant="small" color="textMuted" align="center">
+            {describeConsistency(historyQuery.data, range, trackedRange)}
+          </AppText>
+        )}
+      </Stepper>
+      <QueryContent
+        query={historyQuery}
+        skeleton={<Skeleton shapes={[GRID_HEIGHT]} />}
+      >
+        {history => (
+          <>
+            <CalendarGrid
+              range={range}
+              history={history}
+              trackedRange={trackedRange}
+              onSelect={date => setSelection({ date, isOpen: true })}
+            />
+            <DaySheet
+              selection={selection}
+              range={range}
+              history={history}
+              markers={markers}
+              onChange={setSelection}
+            />
+          </>
+        )}
+      </QueryContent>
+    </Card>
+  );
+}

@@ -1,0 +1,188 @@
+import type { ReactElement } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/layout';
+import {
+  MAX_SCORE,
+  METRIC_LABELS,
+  METRICS,
+  type Metric,
+} from '../../constants/metrics';
+import { describeMetricChange, formatMean } from '../../helpers/trendText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { createStylesHook, useColors } from '../../hooks/useTheme';
+import type { MetricChange, PeriodSummary } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+import { ChangeIndicator } from './ChangeIndicator';
+import { BAR_OPACITY } from './DayBar';
+import { RegularStoolRow } from './RegularStoolRow';
+
+const DOT_SIZE = 12;
+
+function getOffset(score: number): DimensionValue {
+  return `${(100 * score) / MAX_SCORE}%`;
+}
+
+interface ChangeRowProps {
+  metric: Metric;
+  change: MetricChange;
+}
+
+/** A scale from 0 to 10 with a ring at the intake rating and a dot at the recent mean. */
+function ChangeTrack({
+  metric,
+  change: { mean, previousMean },
+}: ChangeRowProps): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useColors()[metric];
+
+  return (
+    <View style={styles.track}>
+      <View style={styles.axis} />
+      {mean !== null && previousMean !== null && (
+        <View
+          style={[
+            styles.span,
+            {
+              backgroundColor,
+              left: getOffset(Math.min(mean, previousMean)),
+              width: getOffset(Math.abs(mean - previousMean)),
+            },
+          ]}
+        />
+      )}
+      {previousMean !== null && (
+        <View
+          style={[
+            styles.dot,
+            styles.ring,
+            styles.positioned,
+            { left: getOffset(previousMean) },
+          ]}
+        />
+      )}
+      {mean !== null && (
+        <View
+          style={[
+            styles.dot,
+            styles.positioned,
+            { backgroundColor, left: getOffset(mean) },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+function ChangeRow({ metric, change }: ChangeRowProps): ReactElement {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const { mean, previousMean } = change;
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={describeMetricChange(metric, change, 'at your intake')}
+      style={styles.row}
+    >
+      <AppText
+        variant="smallStrong"
+        style={hasLargeText ? styles.fullWidth : styles.name}
+      >
+        {METRIC_LABELS[metric]}
+      </AppText>
+      {!hasLargeText && <ChangeTrack metric={metric} change={change} />}
+      <AppText
+        variant="small"
+        color="textMuted"
+        align="right"
+        style={styles.values}
+      >
+        {previousMean}
+        {mean === null ? ` of ${MAX_SCORE}` : ' to '}
+        {mean !== null && (
+          <AppText variant="smallStrong">{formatMean(mean)}</AppText>
+        )}
+      </AppText>
+      {change.label !== 'not_enough_check_ins' && (
+        <View style={styles.indicator}>
+          <ChangeIndicator change={change} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function IntakeChangeCard({
+  summary,
+}: {
+  summary: PeriodSummary;
+}): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Card>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.row}>
+          <View style={[styles.dot, styles.ring]} />
+          <AppText variant="small" color="textMuted" style={styles.legendLabel}>
+            At your intake
+          </AppText>
+        </View>
+        {summary.checkInCount > 0 && (
+          <View style={styles.row}>
+            <View style={styles.dot} />
+            <AppText variant="small" color="textMuted">
+              Last 7 days
+            </AppText>
+          </View>
+        )}
+      </View>
+      {METRICS.map(metric => (
+        <ChangeRow
+          key={metric}
+          metric={metric}
+          change={summary.metrics[metric]}
+        />
+      ))}
+      {summary.stoolAnswerCount > 0 && <Divider />}
+      <RegularStoolRow summary={summary} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  legendLabel: { marginRight: SPACE.sm },
+  name: { width: 58 },
+  fullWidth: { width: '100%' },
+  values: { minWidth: 54 },
+  indicator: { minWidth: 42, alignItems: 'flex-end' },
+  track: {
+    flex: 1,
+    height: DOT_SIZE,
+    justifyContent: 'center',
+    marginHorizontal: DOT_SIZE / 2,
+  },
+  axis: { height: 2, backgroundColor: colors.border },
+  span: { position: 'absolute', height: 6, opacity: BAR_OPACITY },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.textMuted,
+  },
+  ring: {
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  positioned: { position: 'absolute', marginLeft: -DOT_SIZE / 2 },
+}));

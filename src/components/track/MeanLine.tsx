@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Line, Path } from 'react-native-svg';
+import type { Metric } from '../../constants/metrics';
+import {
+  buildMeanPath,
+  listMeanSpans,
+  type ChartScale,
+} from '../../helpers/chartLayout';
+import { useColors } from '../../hooks/useTheme';
+import type { PeriodSummary } from '../../types/api.generated';
+
+const STROKE_WIDTH = 2.5;
+const POINT_RADIUS = 4;
+/** With more weeks than this, the points would touch. */
+const MAX_POINT_COUNT = 16;
+
+interface MeanLineProps {
+  /** Oldest first. */
+  weeks: PeriodSummary[];
+  metric: Metric;
+  scale: ChartScale;
+}
+
+/** The weekly means: level lines across a single week's days, or else connected points. */
+export function MeanLine({
+  weeks,
+  metric,
+  scale,
+}: MeanLineProps): ReactElement {
+  const colors = useColors();
+  const spans = listMeanSpans(weeks, metric, scale);
+  const overhang = scale.dayWidth / 2 - STROKE_WIDTH;
+
+  if (scale.isSingleWeek) {
+    return (
+      <G stroke={colors[metric]} strokeWidth={2} strokeLinecap="round">
+        {spans.map(({ startX, endX, meanY }) => (
+          <Line
+            key={startX}
+            x1={startX - overhang}
+            x2={endX + overhang}
+            y1={meanY}
+            y2={meanY}
+          />
+        ))}
+      </G>
+    );
+  }
+  return (
+    <G
+      stroke={colors[metric]}
+      strokeWidth={STROKE_WIDTH}
+      strokeLinejoin="round"
+    >
+      <Path d={buildMeanPath(spans)} fill="none" />
+      {spans.map(({ centerX, meanY }) => (
+        <Circle
+          key={centerX}
+          cx={centerX}
+          cy={meanY}
+          r={spans.length > MAX_POINT_COUNT ? 0.5 : POINT_RADIUS}
+          fill={colors.surface}
+        />
+      ))}
+    </G>
+  );
+}

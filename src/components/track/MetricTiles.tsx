@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { METRIC_LABELS, METRICS, type Metric } from '../../constants/metrics';
+import { describeMetricChange, formatMean } from '../../helpers/trendText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { createStylesHook, useColors } from '../../hooks/useTheme';
+import type { MetricChange, PeriodSummary } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { ChangeIndicator } from './ChangeIndicator';
+
+export interface MetricSelection {
+  metric: Metric;
+  onChange: (metric: Metric) => void;
+}
+
+interface MetricTileProps {
+  metric: Metric;
+  change: MetricChange;
+  selection?: MetricSelection;
+}
+
+function MetricTile({
+  metric,
+  change,
+  selection,
+}: MetricTileProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const tileStyle = [styles.tile, useHasLargeText() && styles.halfWidth];
+  const label = describeMetricChange(metric, change);
+  const isSelected = selection?.metric === metric;
+  const content = (
+    <>
+      <AppText variant="label" color={isSelected ? 'text' : 'textMuted'}>
+        {METRIC_LABELS[metric]}
+      </AppText>
+      <AppText variant="heading">{formatMean(change.mean)}</AppText>
+      <ChangeIndicator change={change} />
+    </>
+  );
+
+  if (selection === undefined) {
+    return (
+      <View accessible role="group" aria-label={label} style={tileStyle}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => selection.onChange(metric)}
+      style={[
+        tileStyle,
+        styles.selectable,
+        isSelected && [styles.selected, { borderColor: colors[metric] }],
+      ]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface MetricTilesProps {
+  week: PeriodSummary;
+  /** Makes the tiles a radio group. */
+  selection?: MetricSelection;
+}
+
+/** Every metric's mean in `week`, with its change from the week before. */
+export function MetricTiles({
+  week,
+  selection,
+}: MetricTilesProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role={selection && 'radiogroup'}
+      aria-label={selection && 'Score to chart'}
+      style={styles.row}
+    >
+      {METRICS.map(metric => (
+        <MetricTile
+          key={metric}
+          metric={metric}
+          change={week.metrics[metric]}
+          selection={selection}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.background,
+    paddingVertical: SPACE.sm,
+  },
+  halfWidth: { flexBasis: '40%' },
+  selectable: {
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderColor: colors.background,
+  },
+  selected: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { formatCount } from '../../helpers/text';
+import { formatPercentage } from '../../helpers/trendText';
+import { useStreak } from '../../hooks/useCheckIns';
+import type { AdherenceReport, Trends } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
+import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
+import { Icon } from '../common/Icon';
+
+interface OverviewHeroProps {
+  trends: Trends;
+  adherence: AdherenceReport;
+  checkInCount: number;
+  dayCount: number;
+}
+
+export function OverviewHero({
+  trends: { overview, patterns },
+  adherence,
+  checkInCount,
+  dayCount,
+}: OverviewHeroProps): ReactElement {
+  const streakDayCount = useStreak() ?? 0;
+  const helpfulFinding = patterns.findings.find(
+    ({ confidence, direction }) =>
+      confidence === 'high' && direction === 'decrease',
+  );
+  const tiles = [
+    adherence.supplements.length > 0
+      ? {
+          label: 'Adherence',
+          value: formatPercentage(adherence.overall.percentage),
+        }
+      : {
+          label: 'Habits',
+          value: formatPercentage(adherence.habits.percentage),
+        },
+    { label: 'Streak', value: formatCount(streakDayCount, 'day') },
+    {
+      label: 'Check-ins',
+      value: dayCount === 0 ? '0' : `${checkInCount} of ${dayCount}`,
+    },
+  ];
+
+  return (
+    <HeroCard style={styles.card}>
+      <View style={styles.summary}>
+        <AppText role="heading" variant="heading" color="heroText">
+          {overview.title}
+        </AppText>
+        <AppText variant="small" color="heroMuted">
+          {overview.message}
+        </AppText>
+        {helpfulFinding && (
+          <View style={styles.finding}>
+            <Icon name="sparkles" size={15} color="heroAccent" />
+            <AppText
+              variant="smallStrong"
+              color="heroAccent"
+              style={styles.findingText}
+            >
+              {helpfulFinding.title}: {helpfulFinding.summary.toLowerCase()}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <HeroTileRow>
+        {tiles.map(({ label, value }) => (
+          <HeroTile key={label} label={label}>
+            <AppText variant="bodyStrong" color="heroText">
+              {value}
+            </AppText>
+          </HeroTile>
+        ))}
+      </HeroTileRow>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.sm },
+  summary: { gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
+  finding: { flexDirection: 'row', gap: 6, marginTop: SPACE.xs },
+  findingText: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { TREND_PERIODS, type TrendPeriod } from '../../constants/trends';
+import { useLocalDay } from '../../context/LocalDayContext';
+import {
+  countCheckInDays,
+  getTrackingStartDate,
+} from '../../helpers/consistency';
+import { getTrailingRange } from '../../helpers/dateRanges';
+import type { CheckInHistory } from '../../helpers/trackingRecords';
+import type { Trends } from '../../types/api.generated';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { IconTile } from '../common/Tile';
+import { AdherenceSection } from './AdherenceSection';
+import { ConsistencyCalendar } from './ConsistencyCalendar';
+import { DailyChart } from './DailyChart';
+import { HelpingSection } from './HelpingSection';
+import type { MetricSelection } from './MetricTiles';
+import { OverviewHero } from './OverviewHero';
+import { TrendCard } from './TrendCard';
+
+interface TrackContentProps {
+  trends: Trends;
+  history: CheckInHistory;
+  period: TrendPeriod;
+  selection: MetricSelection;
+}
+
+export function TrackContent({
+  trends,
+  history,
+  period,
+  selection,
+}: TrackContentProps): ReactElement {
+  const navigation = useNavigation();
+  const { today } = useLocalDay();
+  const { dayCount, label } = TREND_PERIODS[period];
+  const range = getTrailingRange(today, dayCount);
+  const trackedRange = {
+    startDate: getTrackingStartDate(
+      trends.firstCheckInDate,
+      history.checkIns,
+      today,
+    ),
+    endDate: today,
+  };
+
+  return (
+    <>
+      <OverviewHero
+        trends={trends}
+        adherence={trends.adherence[period]}
+        {...countCheckInDays(history.checkIns, range, trackedRange)}
+      />
+      <TrendCard week={trends.featuredWeek} selection={selection}>
+        <DailyChart
+          metric={selection.metric}
+          range={range}
+          history={history}
+          trends={trends}
+        />
+      </TrendCard>
+      <HelpingSection trends={trends} />
+      <AdherenceSection report={trends.adherence[period]} periodLabel={label} />
+      <SectionHeader title="Consistency" />
+      <ConsistencyCalendar
+        trackedRange={trackedRange}
+        markers={trends.startMarkers}
+      />
+      <ListCard>
+        <ListRow
+          title="Earlier weeks"
+          subtitle="Your averages, week by week"
+          leading={<IconTile icon="time-outline" />}
+          onPress={() => navigation.navigate('WeeklyHistory')}
+        />
+      </ListCard>
+    </>
+  );
+}

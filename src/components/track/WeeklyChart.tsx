@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { METRIC_LABELS, METRICS, type Metric } from '../../constants/metrics';
+import { formatDateRange, type DateRange } from '../../helpers/dateRanges';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTrends } from '../../hooks/useTrends';
+import type { PeriodSummary } from '../../types/api.generated';
+import { Card } from '../common/Card';
+import { Chip, ChipGroup } from '../common/Chip';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { ChartFrame, useChartScale } from './ChartFrame';
+import { MeanLine } from './MeanLine';
+import type { MetricSelection } from './MetricTiles';
+import { TitleBlock } from './TitleBlock';
+
+const SEGMENTS = METRICS.map(value => ({ value, label: METRIC_LABELS[value] }));
+
+function MetricPicker({ metric, onChange }: MetricSelection): ReactElement {
+  const hasLargeText = useHasLargeText();
+  if (!hasLargeText) {
+    return (
+      <SegmentedControl
+        accessibilityLabel="Score to chart"
+        segments={SEGMENTS}
+        selectedValue={metric}
+        onChange={onChange}
+      />
+    );
+  }
+  return (
+    <ChipGroup role="radiogroup" aria-label="Score to chart">
+      {SEGMENTS.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={label}
+          isSelected={value === metric}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+interface WeeklyChartProps {
+  /** Oldest first. */
+  weeks: PeriodSummary[];
+  range: DateRange;
+}
+
+export function WeeklyChart({ weeks, range }: WeeklyChartProps): ReactElement {
+  const mainMetric = useTrends().data?.mainMetric ?? 'bloating';
+  const [metric, setMetric] = useState<Metric>(mainMetric);
+  const { scale, handleLayout } = useChartScale(range);
+  const means = weeks.map(week => week.metrics[metric].mean);
+
+  return (
+    <>
+      <MetricPicker metric={metric} onChange={setMetric} />
+      <Card>
+        <TitleBlock
+          title={`${METRIC_LABELS[metric]}, weekly average`}
+          subtitle={`${formatDateRange(range)}. ${metric === 'energy' ? 'Higher' : 'Lower'} is better.`}
+        />
+        <View
+          accessible
+          role="img"
+          aria-label={`${METRIC_LABELS[metric]} weekly averages from ${formatDateRange(range)}: ${means.join(', ')}.`}
+          onLayout={handleLayout}
+        >
+          <ChartFrame scale={scale} seriesKey={metric}>
+            <MeanLine weeks={weeks} metric={metric} scale={scale} />
+          </ChartFrame>
+        </View>
+      </Card>
+    </>
+  );
+}
