@@ -43,7 +43,9 @@ function buildSummary(figures: ItemFigures, answerCount: number): string {
   const formatValue = ({ value }: ItemMeasurement): string =>
     metric === 'stool' ? `${value}%` : value.toFixed(1);
   if (before === null) {
-    return `${subject} ${formatValue(since)} since starting`;
+    return metric === 'stool'
+      ? `${subject} on ${formatValue(since)} of days`
+      : `${subject} ${formatValue(since)} since starting`;
   }
   const period = before.source === 'intake' ? 'at intake' : 'before';
   return `${subject} ${formatValue(before)} ${period}, ${formatValue(since)} since`;

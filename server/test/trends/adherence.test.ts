@@ -1,0 +1,47 @@
+import { describe, expect, it } from 'vitest';
+import { createTestServer } from '../support/testServer.ts';
+import { createSupplement } from '../support/trackingBuilders.ts';
+import { createDiaryWriter, fetchTrends } from './trendClient.ts';
+
+const server = await createTestServer();
+const { logDose, setDate } = createDiaryWriter(server);
+
+describe('GET /trends adherence', () => {
+  it('reports each period separately', async () => {
+    const user = await server.createSubscriber();
+    const entryId = await createSupplement(user);
+    await logDose(user, '2027-01-01', entryId);
+    await logDose(user, '2027-01-10', entryId);
+
+    expect((await fetchTrends(user)).adherence).toMatchObject({
+      sevenDays: { overall: { completedCount: 1, expectedCount: 7 } },
+      fourWeeks: { overall: { completedCount: 2, expectedCount: 10 } },
+    });
+  });
+
+  it.each(['2027-01-20', '2027-09-01'])(
+    'counts a dose on %s of an entry that ended before the period',
+    async date => {
+      const user = await server.createSubscriber();
+      const entryId = await createSupplement(user);
+      await user.delete(`/supplements/${entryId}`);
+      await logDose(user, date, entryId);
+
+      expect(
+        (await fetchTrends(user)).adherence.sevenDays.supplements,
+      ).toMatchObject([
+        { title: 'Psyllium', isActive: false, adherence: { percentage: 100 } },
+      ]);
+    },
+  );
+
+  it('leaves out a supplement that was deleted on the day it was added', async () => {
+    const user = await server.createSubscriber();
+    await user.delete(`/supplements/${await createSupplement(user)}`);
+
+    expect(await fetchTrends(user)).toMatchObject({
+      startMarkers: [],
+      adherence: { sevenDays: { supplements: [] } },
+    });
+  });
+});

@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { createTestServer } from '../support/testServer.ts';
+import { createDiaryWriter } from './trendClient.ts';
+
+const server = await createTestServer();
+const { saveCheckIn } = createDiaryWriter(server);
+
+async function createUser(dates) {
+  const user = await server.createSubscriber();
+  for (const date of dates) {
+    await saveCheckIn(user, date);
+  }
+  return user;
+}
+
+describe('GET /trends/weeks', () => {
+  it("returns an empty page despite another user's check-ins", async () => {
+    await createUser(['2027-01-01']);
+    const user = await createUser([]);
+
+    expect((await user.get('/trends/weeks')).body).toEqual({
+      weeks: [],
+      startMarkers: [],
+      nextBeforeDate: null,
+    });
+  });
+
+  it('pages across a long break without an empty page', async () => {
+    const user = await createUser(['2027-01-01', '2027-11-03', '2027-12-01']);
+
+    const { body: first } = await user.get('/trends/weeks');
+    const { body: second } = await user.get(
+      `/trends/weeks?beforeDate=${first.nextBeforeDate}`,
+    );
+
+    expect([first, second]).toMatchObject([
+      { weeks: [{ startDate: '2027-11-29' }, { startDate: '2027-11-01' }] },
+      { weeks: [{ startDate: '2026-12-28' }], nextBeforeDate: null },
+    ]);
+  });
+
+  it("compares a page's oldest week with the next page's newest", async () => {
+    const user = await createUser(['2027-01-03', '2027-01-04', '2027-03-22']);
+
+    const { body } = await user.get('/trends/weeks');
+
+    expect(body.weeks.at(-1)).toMatchObject({
+      startDate: '2027-01-04',
+      metrics: { bloating: { previousMean: 5 } },
+    });
+  });
+
+  it('refuses a malformed beforeDate', async () => {
+    const user = await createUser([]);
+
+    expect((await user.get('/trends/weeks?beforeDate=2027-02-30')).status).toBe(
+      422,
+    );
+  });
+});
