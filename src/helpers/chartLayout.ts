@@ -11,9 +11,12 @@ import {
 
 const SCORE_AXIS_WIDTH = 22;
 const TOP_PADDING = 6;
-const SCORE_LABEL_HEIGHT = 16;
+const SCORE_LABEL_HEIGHT = 20;
 const PLOT_HEIGHT = 104;
 const TICK_LABEL_WIDTH = 48;
+const BAR_WIDTH_RATIO = 0.66;
+const MAX_CORNER_RADIUS = 6;
+const MIN_BAR_HEIGHT = 4;
 
 /** Maps dates and scores to points from the chart's top left corner. */
 export class ChartScale {
@@ -64,6 +67,23 @@ export class ChartScale {
   }
 }
 
+/** Returns the SVG attributes of a bar. A `score` of 0 keeps a visible height. */
+export function getBarRect(
+  scale: ChartScale,
+  date: IsoDate,
+  score: number,
+): Record<'x' | 'y' | 'width' | 'height' | 'rx', number> {
+  const width = scale.dayWidth * BAR_WIDTH_RATIO;
+  const height = Math.max(scale.bottom - scale.getY(score), MIN_BAR_HEIGHT);
+  return {
+    x: scale.getX(date) - width / 2,
+    y: scale.bottom - height,
+    width,
+    height,
+    rx: Math.min(width / 2, height / 2, MAX_CORNER_RADIUS),
+  };
+}
+
 interface AxisTick {
   date: IsoDate;
   label: string;
@@ -97,11 +117,12 @@ interface MeanSpan {
   isConnected: boolean;
 }
 
-/** `weeks` are ordered oldest first. */
+/** `weeks` are ordered oldest first. No span starts before `firstDate`. */
 export function listMeanSpans(
   weeks: PeriodSummary[],
   metric: Metric,
   scale: ChartScale,
+  firstDate = scale.range.startDate,
 ): MeanSpan[] {
   return weeks
     .filter(({ endDate }) => endDate >= scale.range.startDate)
@@ -110,7 +131,7 @@ export function listMeanSpans(
       if (mean === null) {
         return [];
       }
-      const startX = scale.getX(startDate);
+      const startX = scale.getX(startDate < firstDate ? firstDate : startDate);
       const endX = scale.getX(endDate);
       return {
         startX,

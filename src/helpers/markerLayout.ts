@@ -1,7 +1,7 @@
 import type { StartMarker } from '../types/api.generated';
 import type { ChartScale } from './chartLayout';
 
-const MIN_LABEL_WIDTH = 70;
+const MIN_LABEL_WIDTH = 92;
 
 interface MarkerLabel {
   /** The marker line that the label touches. */
@@ -43,7 +43,7 @@ export function layOutMarkerLabels(
     return nextLabel === undefined
       ? labels
       : [
-          { ...nextLabel, titles: [...titles, ...nextLabel.titles] },
+          { ...nextLabel, titles: [...nextLabel.titles, ...titles] },
           ...laterLabels,
         ];
   }, []);

@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
 import type { UserContext } from '../../src/common/userContext.ts';
-import { users } from '../../src/database/schema/users.ts';
 import {
+  deleteAccount,
   findOrCreateAccount,
   getAccount,
 } from '../../src/modules/account/account.service.ts';
@@ -50,7 +49,7 @@ async function prepareAccount(
     if (await isReusable(existing, account)) {
       return existing;
     }
-    await transaction.delete(users).where(eq(users.id, existing.userId));
+    await deleteAccount(existing);
     return createDemoHistory(scopedDependencies, account, timezone);
   });
   return { ...context, database };

@@ -4,7 +4,7 @@ import { createSupplement } from '../support/trackingBuilders.ts';
 import { createDiaryWriter, fetchTrends } from './trendClient.ts';
 
 const server = await createTestServer();
-const { logDose, setDate } = createDiaryWriter(server);
+const { logDose } = createDiaryWriter(server);
 
 describe('GET /trends adherence', () => {
   it('reports each period separately', async () => {
@@ -19,21 +19,20 @@ describe('GET /trends adherence', () => {
     });
   });
 
-  it.each(['2027-01-20', '2027-09-01'])(
-    'counts a dose on %s of an entry that ended before the period',
-    async date => {
-      const user = await server.createSubscriber();
-      const entryId = await createSupplement(user);
-      await user.delete(`/supplements/${entryId}`);
+  it('counts a dose of an entry that ended more than 26 weeks ago', async () => {
+    const user = await server.createSubscriber();
+    const entryId = await createSupplement(user);
+    await user.delete(`/supplements/${entryId}`);
+    for (const date of ['2027-03-15', '2027-06-01', '2027-08-15']) {
       await logDose(user, date, entryId);
+    }
 
-      expect(
-        (await fetchTrends(user)).adherence.sevenDays.supplements,
-      ).toMatchObject([
-        { title: 'Psyllium', isActive: false, adherence: { percentage: 100 } },
-      ]);
-    },
-  );
+    expect(
+      (await fetchTrends(user)).adherence.sevenDays.supplements,
+    ).toMatchObject([
+      { title: 'Psyllium', isActive: false, adherence: { percentage: 100 } },
+    ]);
+  });
 
   it('leaves out a supplement that was deleted on the day it was added', async () => {
     const user = await server.createSubscriber();

@@ -20,7 +20,7 @@ describe('GET /trends items', () => {
 
     expect(await fetchItem(user, 'Zinc')).toMatchObject({
       since: null,
-      summary: 'First look after 1 more day',
+      summary: 'Watching bloating, 1 day to go',
     });
   });
 
@@ -40,12 +40,23 @@ describe('GET /trends items', () => {
     await user.logDays(2, { bloating: 1 });
     await user.logDays(14, { bloating: 8 });
     await createSupplement(user, { name: 'Zinc' });
-    setDate('2027-10-01');
+    setDate('2027-04-01');
     await user.logDays(3, { bloating: 3 });
 
     expect(await fetchItem(user, 'Zinc')).toMatchObject({
       before: { source: 'check_ins', value: 8, dayCount: 14 },
       since: { source: 'check_ins', value: 3, dayCount: 3 },
+    });
+  });
+
+  it('labels the change between the two values that it shows', async () => {
+    const user = await createZincUser();
+    await user.logDays(7, { bloating: 6 });
+    await user.logDays(7, { bloating: 5 });
+
+    expect(await fetchItem(user, 'Zinc')).toMatchObject({
+      label: 'steady',
+      summary: 'Bloating 6.0 at intake, 5.5 since',
     });
   });
 

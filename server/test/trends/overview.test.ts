@@ -38,18 +38,18 @@ describe('GET /trends overview', () => {
   it.each([
     [
       { bloating: 4, energy: 8 },
-      'Bloating is down 2 since your intake',
-      'From 6 then to 4 in the last 7 days. Energy is better.',
+      'Bloating is down 2 points',
+      'From 6 at your intake to 4 in the last 7 days. Energy is better.',
     ],
     [
       { gas: 5, energy: 3 },
-      'Bloating is steady since your intake',
-      'From 6 then to 6 in the last 7 days. Gas and energy are worse.',
+      'Bloating is holding steady',
+      'From 6 at your intake to 6 in the last 7 days. Gas and energy are worse.',
     ],
     [
       { bloating: 8 },
-      'Bloating is up 2 since your intake',
-      'From 6 then to 8 in the last 7 days. If this keeps up, talk to a doctor.',
+      'Bloating is up 2 points',
+      'From 6 at your intake to 8 in the last 7 days. If this keeps up, talk to a doctor.',
     ],
   ])(
     'compares 3 days of %o with the intake',

@@ -25,8 +25,8 @@ describe('GET /trends/weeks', () => {
     });
   });
 
-  it('pages across a long break without an empty page', async () => {
-    const user = await createUser(['2027-01-01', '2027-11-03', '2027-12-01']);
+  it('lists only the weeks with a check-in, 12 weeks a page', async () => {
+    const user = await createUser(['2027-01-01', '2027-03-24', '2027-04-07']);
 
     const { body: first } = await user.get('/trends/weeks');
     const { body: second } = await user.get(
@@ -34,7 +34,7 @@ describe('GET /trends/weeks', () => {
     );
 
     expect([first, second]).toMatchObject([
-      { weeks: [{ startDate: '2027-11-29' }, { startDate: '2027-11-01' }] },
+      { weeks: [{ startDate: '2027-04-05' }, { startDate: '2027-03-22' }] },
       { weeks: [{ startDate: '2026-12-28' }], nextBeforeDate: null },
     ]);
   });

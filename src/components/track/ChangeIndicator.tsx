@@ -25,12 +25,17 @@ export function ChangeIndicator({
   const { text, tone } = TREND_LABELS[change.label];
   const color = TONE_COLORS[tone].foreground;
   const isSteady = change.label === 'steady';
+  const size = formatSize(measurement.size);
 
   return (
-    <View style={styles.row}>
+    <View
+      role="img"
+      aria-label={isSteady ? text : `${text} by ${size}`}
+      style={styles.row}
+    >
       {!isSteady && <Icon name={measurement.icon} size={14} color={color} />}
       <AppText variant="label" color={color}>
-        {isSteady ? text : formatSize(measurement.size)}
+        {isSteady ? text : size}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { SPACE } from '../../constants/layout';
 import type { Metric } from '../../constants/metrics';
 import { useColors } from '../../hooks/useTheme';
@@ -29,12 +29,14 @@ function LegendEntry({
 interface ChartLegendProps {
   metric: Metric;
   hasGaps: boolean;
+  hasZeroScore: boolean;
   hasMarkers: boolean;
 }
 
 export function ChartLegend({
   metric,
   hasGaps,
+  hasZeroScore,
   hasMarkers,
 }: ChartLegendProps): ReactElement {
   const colors = useColors();
@@ -58,6 +60,11 @@ export function ChartLegend({
             stroke={colors.controlBorder}
             strokeDasharray="3 2.5"
           />
+        </LegendEntry>
+      )}
+      {hasZeroScore && (
+        <LegendEntry label="Score of 0">
+          <Rect x={3} y={5} width={8} height={4} rx={2} fill={colors[metric]} />
         </LegendEntry>
       )}
       {hasGaps && (

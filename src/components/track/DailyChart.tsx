@@ -1,6 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
-import { SPACE } from '../../constants/layout';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Metric } from '../../constants/metrics';
 import {
   filterByRange,
@@ -13,13 +12,13 @@ import {
   type CheckInHistory,
 } from '../../helpers/trackingRecords';
 import { describeChart } from '../../helpers/trendText';
-import { createStylesHook } from '../../hooks/useTheme';
 import type { Trends } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Touchable } from '../common/Touchable';
 import { ChartFrame, useChartScale } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
 import { DayBar } from './DayBar';
+import { DayColumns } from './DayColumns';
 import { DaySheet } from './DaySheet';
 import { MeanLine } from './MeanLine';
 import { MARKER_LABEL_HEIGHT, StartMarkers } from './StartMarkers';
@@ -27,6 +26,8 @@ import { MARKER_LABEL_HEIGHT, StartMarkers } from './StartMarkers';
 interface DailyChartProps {
   metric: Metric;
   range: DateRange;
+  /** The first tracked date. Earlier days are not gaps. */
+  firstDate: IsoDate;
   history: CheckInHistory;
   trends: Trends;
 }
@@ -35,15 +36,16 @@ interface DailyChartProps {
 export function DailyChart({
   metric,
   range,
+  firstDate,
   history,
   trends,
 }: DailyChartProps): ReactElement {
-  const styles = useStyles();
   const [selection, setSelection] = useState({
     date: range.endDate,
     isOpen: false,
   });
-  const touchedDateRef = useRef<IsoDate | null>(null);
+  const [isPressed, setIsPressed] = useState(false);
+  const dates = listDates(range).filter(date => date >= firstDate);
   const scores = filterByRange(history.checkIns, range).map(
     checkIn => checkIn[metric],
   );
@@ -54,72 +56,79 @@ export function DailyChart({
     hasMarkers ? MARKER_LABEL_HEIGHT : 0,
   );
 
-  function handlePressIn({ nativeEvent }: GestureResponderEvent): void {
+  function handlePressIn({
+    nativeEvent: { locationX },
+  }: GestureResponderEvent): void {
     // A key press has no location.
-    touchedDateRef.current = Number.isFinite(nativeEvent.locationX)
-      ? scale.getNearestDate(nativeEvent.locationX)
-      : null;
+    const date = Number.isFinite(locationX)
+      ? scale.getNearestDate(locationX)
+      : range.endDate;
+    setSelection({ date, isOpen: false });
+    setIsPressed(true);
   }
 
-  function openDay(): void {
-    setSelection({
-      date: touchedDateRef.current ?? range.endDate,
-      isOpen: true,
-    });
-    touchedDateRef.current = null;
-  }
+  const annotations = (
+    <>
+      <DayColumns
+        scale={scale}
+        highlightedDate={isPressed || selection.isOpen ? selection.date : null}
+      />
+      <StartMarkers markers={markers} scale={scale} />
+    </>
+  );
 
   return (
-    <View>
-      <Touchable
-        aria-label={describeChart(metric, scale.dayCount, scores, markers)}
-        accessibilityHint="Opens the details of each day"
-        onLayout={handleLayout}
-        onPressIn={handlePressIn}
-        onPress={openDay}
+    <View onLayout={handleLayout}>
+      <ChartFrame
+        scale={scale}
+        seriesKey={`${metric}:${scale.dayCount}`}
+        annotations={annotations}
       >
-        <ChartFrame
+        {dates.map(date => (
+          <DayBar
+            key={date}
+            date={date}
+            score={findCheckIn(history, date)?.[metric]}
+            metric={metric}
+            scale={scale}
+          />
+        ))}
+        <MeanLine
+          weeks={trends.weeks}
+          metric={metric}
           scale={scale}
-          seriesKey={`${metric}:${scale.dayCount}`}
-          annotations={<StartMarkers markers={markers} scale={scale} />}
+          firstDate={firstDate}
+        />
+      </ChartFrame>
+      {scores.length === 0 ? (
+        <View
+          style={[
+            styles.emptyOverlay,
+            {
+              top: scale.top,
+              left: scale.left,
+              height: scale.bottom - scale.top,
+            },
+          ]}
         >
-          {scale.isSingleWeek && (
-            <MeanLine weeks={trends.weeks} metric={metric} scale={scale} />
-          )}
-          {listDates(range).map(date => (
-            <DayBar
-              key={date}
-              date={date}
-              score={findCheckIn(history, date)?.[metric]}
-              metric={metric}
-              scale={scale}
-              isHighlighted={selection.isOpen && selection.date === date}
-            />
-          ))}
-          {!scale.isSingleWeek && (
-            <MeanLine weeks={trends.weeks} metric={metric} scale={scale} />
-          )}
-        </ChartFrame>
-        {scores.length === 0 && (
-          <View style={styles.emptyOverlay}>
-            <AppText
-              variant="small"
-              color="textMuted"
-              align="center"
-              style={styles.emptyText}
-            >
-              Each check-in adds a bar here.
-            </AppText>
-          </View>
-        )}
-      </Touchable>
-      {scores.length > 0 && (
+          <Badge icon="bar-chart" label="Each check-in adds a bar" />
+        </View>
+      ) : (
         <ChartLegend
           metric={metric}
-          hasGaps={scores.length < scale.dayCount}
+          hasGaps={scores.length < dates.length}
+          hasZeroScore={scores.includes(0)}
           hasMarkers={hasMarkers}
         />
       )}
+      <Touchable
+        aria-label={describeChart(metric, scale.dayCount, scores, markers)}
+        accessibilityHint="Opens the details of each day"
+        onPressIn={handlePressIn}
+        onPressOut={() => setIsPressed(false)}
+        onPress={() => setSelection(({ date }) => ({ date, isOpen: true }))}
+        style={StyleSheet.absoluteFill}
+      />
       <DaySheet
         selection={selection}
         range={range}
@@ -131,17 +140,11 @@ export function DailyChart({
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   emptyOverlay: {
     position: 'absolute',
-    inset: 0,
+    right: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
-  emptyText: {
-    marginHorizontal: SPACE.xxl,
-    padding: SPACE.sm,
-    backgroundColor: colors.surface,
-  },
-}));
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { ColorName } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
@@ -13,9 +13,10 @@ import {
   formatPercentage,
 } from '../../helpers/trendText';
 import type { ItemMeasurement, ItemTrend } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Callout } from '../common/Callout';
 import { ChipGroup } from '../common/Chip';
+import { Icon } from '../common/Icon';
 import { ComparisonBars, type ComparisonRow } from './ComparisonBars';
 
 interface ValueScale {
@@ -76,15 +77,20 @@ export function ItemTrendDetails({ item }: { item: ItemTrend }): ReactElement {
           />
         )}
       </ChipGroup>
-      {item.notes.length > 0 && (
-        <Callout title="Keep in mind" tone="neutral">
-          {item.notes.join(' ')}
-        </Callout>
-      )}
+      {item.notes.map(note => (
+        <View key={note} style={styles.note}>
+          <Icon name="information-circle-outline" size={16} color="textMuted" />
+          <AppText variant="small" color="textMuted" style={styles.noteText}>
+            {note}
+          </AppText>
+        </View>
+      ))}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   details: { gap: SPACE.md, paddingBottom: SPACE.md },
+  note: { flexDirection: 'row', gap: 6 },
+  noteText: { flex: 1 },
 });

@@ -20,7 +20,6 @@ export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
   return (
     <View>
       <Touchable
-        aria-label={`${item.title}. ${item.summary}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}

@@ -6,11 +6,13 @@ import {
   listMeanSpans,
   type ChartScale,
 } from '../../helpers/chartLayout';
+import type { IsoDate } from '../../helpers/dates';
 import { useColors } from '../../hooks/useTheme';
 import type { PeriodSummary } from '../../types/api.generated';
 
 const STROKE_WIDTH = 2.5;
 const POINT_RADIUS = 4;
+const DENSE_POINT_RADIUS = 0.5;
 /** With more weeks than this, the points would touch. */
 const MAX_POINT_COUNT = 16;
 
@@ -19,6 +21,7 @@ interface MeanLineProps {
   weeks: PeriodSummary[];
   metric: Metric;
   scale: ChartScale;
+  firstDate?: IsoDate;
 }
 
 /** The weekly means: level lines across a single week's days, or else connected points. */
@@ -26,9 +29,10 @@ export function MeanLine({
   weeks,
   metric,
   scale,
+  firstDate,
 }: MeanLineProps): ReactElement {
   const colors = useColors();
-  const spans = listMeanSpans(weeks, metric, scale);
+  const spans = listMeanSpans(weeks, metric, scale, firstDate);
   const overhang = scale.dayWidth / 2 - STROKE_WIDTH;
 
   if (scale.isSingleWeek) {
@@ -58,7 +62,7 @@ export function MeanLine({
           key={centerX}
           cx={centerX}
           cy={meanY}
-          r={spans.length > MAX_POINT_COUNT ? 0.5 : POINT_RADIUS}
+          r={spans.length > MAX_POINT_COUNT ? DENSE_POINT_RADIUS : POINT_RADIUS}
           fill={colors.surface}
         />
       ))}

@@ -43,8 +43,8 @@ export function MethodSheet({
   return (
     <BottomSheet isOpen={isOpen} title="How we work it out" onClose={onClose}>
       <Callout title="Clues from your own diary">
-        A pattern shows what goes together, not why. And something with no
-        pattern may still be helping you.
+        A pattern shows what goes together, not why. Something with no pattern
+        may still be helping.
       </Callout>
       <ListCard>
         {TOPICS.map(({ pictureKey, title, text }) => (

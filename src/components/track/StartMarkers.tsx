@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Line } from 'react-native-svg';
 import { SPACE } from '../../constants/layout';
 import type { ChartScale } from '../../helpers/chartLayout';
@@ -10,6 +10,12 @@ import { AppText } from '../common/AppText';
 import { CHART_FONT_SIZE, ChartLayer } from './ChartFrame';
 
 export const MARKER_LABEL_HEIGHT = 26;
+
+function listLabelLines(titles: string[]): string[] {
+  return titles.length === 1
+    ? titles
+    : [...titles.slice(0, 1), `and ${titles.length - 1} more`];
+}
 
 interface StartMarkersProps {
   markers: StartMarker[];
@@ -43,16 +49,20 @@ export function StartMarkers({
         })}
       </ChartLayer>
       {labels.map(({ anchorX, left, width, align, titles }) => (
-        <AppText
-          key={anchorX}
-          color="textMuted"
-          align={align}
-          numberOfLines={2}
-          allowFontScaling={false}
-          style={[styles.label, { left, width }]}
-        >
-          {titles.length === 1 ? titles[0] : `${titles.length} items started`}
-        </AppText>
+        <View key={anchorX} style={[styles.label, { left, width }]}>
+          {listLabelLines(titles).map(line => (
+            <AppText
+              key={line}
+              color="textMuted"
+              align={align}
+              numberOfLines={titles.length === 1 ? 2 : 1}
+              allowFontScaling={false}
+              style={styles.text}
+            >
+              {line}
+            </AppText>
+          ))}
+        </View>
       ))}
     </>
   );
@@ -62,7 +72,6 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     paddingHorizontal: SPACE.xs,
-    fontSize: CHART_FONT_SIZE,
-    lineHeight: MARKER_LABEL_HEIGHT / 2,
   },
+  text: { fontSize: CHART_FONT_SIZE, lineHeight: MARKER_LABEL_HEIGHT / 2 },
 });

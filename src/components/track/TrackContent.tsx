@@ -58,6 +58,7 @@ export function TrackContent({
         <DailyChart
           metric={selection.metric}
           range={range}
+          firstDate={trackedRange.startDate}
           history={history}
           trends={trends}
         />

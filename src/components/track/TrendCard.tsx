@@ -55,7 +55,7 @@ export function TrendCard({
       <MetricTiles week={week} selection={selection} />
       {change.label === 'not_enough_check_ins' && (
         <AppText variant="small" color="textMuted" align="center">
-          Weeks are compared once two in a row have 3 check-ins each.
+          Comparing weeks takes 3 check-ins in each.
         </AppText>
       )}
     </Card>

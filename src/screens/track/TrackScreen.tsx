@@ -1,4 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -6,6 +13,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
 import { CheckInRow } from '../../components/track/CheckInRow';
 import { TrackContent } from '../../components/track/TrackContent';
+import type { Metric } from '../../constants/metrics';
 import { TREND_PERIODS, type TrendPeriod } from '../../constants/trends';
 import { useLocalDay } from '../../context/LocalDayContext';
 import { getDefaultPeriod } from '../../helpers/consistency';
@@ -16,6 +24,28 @@ import type { TabScreenProps } from '../../navigation/routes';
 const CHECK_IN_ROW_HEIGHT = 54;
 const CONTENT_SHAPES = [164, 340, 'heading', 'row'] as const;
 
+/** Keeps the selected metric in the route, and scrolls back to the chart when another screen sets it. */
+function useMetricParam({ navigation, route }: TabScreenProps<'Track'>): {
+  scrollRef: Ref<KeyboardAwareScrollViewRef>;
+  selectMetric: (metric: Metric) => void;
+} {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isLocalChangeRef = useRef(false);
+
+  useEffect(() => {
+    if (!isLocalChangeRef.current) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+    isLocalChangeRef.current = false;
+  }, [route.params]);
+
+  function selectMetric(metric: Metric): void {
+    isLocalChangeRef.current = true;
+    navigation.setParams({ metric });
+  }
+  return { scrollRef, selectMetric };
+}
+
 export function TrackScreen({
   navigation,
   route,
@@ -23,6 +53,7 @@ export function TrackScreen({
   const { today } = useLocalDay();
   const historyQuery = useCheckIns();
   const trendsQuery = useTrends();
+  const { scrollRef, selectMetric } = useMetricParam({ navigation, route });
   const [selectedPeriod, setSelectedPeriod] = useState<TrendPeriod>();
   const period =
     selectedPeriod ??
@@ -30,6 +61,7 @@ export function TrackScreen({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <TabHeader title="Track">
           <SegmentedControl
@@ -64,7 +96,7 @@ export function TrackScreen({
                   period={period}
                   selection={{
                     metric: route.params?.metric ?? trends.mainMetric,
-                    onChange: metric => navigation.setParams({ metric }),
+                    onChange: selectMetric,
                   }}
                 />
               )}

@@ -135,7 +135,7 @@ function buildItemTrend(
     startDate,
     metric,
     adherence,
-    label: labelChange(baseline, checkIns),
+    label: labelChange(baseline, current),
     before: baseline && buildMeasurement(baseline, baseline.dayCount),
     since: current && buildMeasurement(current, answerCount),
     concurrentTitles: listConcurrentTitles(remedy, records.remedies),
@@ -154,6 +154,7 @@ export function listItemTrends(records: TrendRecords): ItemTrend[] {
     .sort(
       (first, second) =>
         Number(first.since === null) - Number(second.since === null) ||
-        second.startDate.localeCompare(first.startDate),
+        second.startDate.localeCompare(first.startDate) ||
+        first.title.localeCompare(second.title),
     );
 }

@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { countDaysBetween, type IsoDate } from '../../common/dates.ts';
-import { capitalizeText, formatList } from '../../common/text.ts';
+import { capitalizeText } from '../../common/text.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import { formatRemainingCheckIns } from '../insights/patternWording.ts';
 import { MIN_CHECK_IN_COUNT } from '../plan/measurements.ts';
@@ -27,7 +27,7 @@ function describePendingItem(
 ): string {
   const remainingDayCount = MIN_ACTIVE_DAY_COUNT - adherence.expectedCount;
   if (remainingDayCount > 0) {
-    return `First look after ${remainingDayCount} more ${remainingDayCount === 1 ? 'day' : 'days'}`;
+    return `Watching ${metric === 'stool' ? 'stools' : metric}, ${remainingDayCount} ${remainingDayCount === 1 ? 'day' : 'days'} to go`;
   }
   const remaining = formatRemainingCheckIns(MIN_CHECK_IN_COUNT - answerCount);
   return `Needs ${remaining}${metric === 'stool' ? ' with a stool type' : ''}`;
@@ -56,7 +56,7 @@ function describeBaseline({ before }: ItemFigures): string | null {
     return 'There are too few check-ins from before you started to compare with.';
   }
   return before.source === 'intake'
-    ? 'There are too few earlier check-ins, so "before" is your intake rating.'
+    ? 'With too few earlier check-ins, we compare with your intake rating.'
     : null;
 }
 
@@ -65,7 +65,7 @@ function describeConcurrentItems({
 }: ItemFigures): string | null {
   return concurrentTitles.length === 0
     ? null
-    : `${formatList(concurrentTitles)} began around the same time, so we cannot tell them apart.`;
+    : `Other things began around then, so a change could go with any of them: ${concurrentTitles.join(', ')}.`;
 }
 
 function describeAdherence({ since, adherence }: ItemFigures): string | null {

@@ -90,17 +90,21 @@ export function buildOverview(
   if (mean === null || sinceIntake.checkInCount < MIN_CHECK_IN_COUNT) {
     return buildPendingOverview(metric, sinceIntake);
   }
-  const title = describeIntakeChange(metric, sinceIntake);
-  if (title === null || previousMean === null) {
+  const change = describeChange(sinceIntake.metrics[metric]);
+  if (change === null || previousMean === null) {
     return {
       title: `${capitalizeText(metric)} averages ${mean} out of 10`,
       message: 'That covers your last 7 days.',
     };
   }
   const sentences = [
-    `From ${previousMean} then to ${mean} in the last 7 days.`,
+    `From ${previousMean} at your intake to ${mean} in the last 7 days.`,
     ...describeOtherMetrics(metric, sinceIntake),
     label === 'worse' && 'If this keeps up, talk to a doctor.',
   ];
-  return { title, message: sentences.filter(Boolean).join(' ') };
+  const unit = Math.abs(mean - previousMean) === 1 ? 'point' : 'points';
+  return {
+    title: `${capitalizeText(metric)} is ${label === 'steady' ? 'holding steady' : `${change} ${unit}`}`,
+    message: sentences.filter(Boolean).join(' '),
+  };
 }

@@ -15,25 +15,23 @@ import {
 } from '../checkIns/weeklyMeans.ts';
 import { DIARY_SYMPTOMS, type DiarySymptom } from '../insights/diary.ts';
 import {
-  compareWithBaseline,
   countStoolDays,
+  getSeverity,
+  measureCheckIns,
   measureIntake,
   MIN_CHECK_IN_COUNT,
-  type CheckInScores,
   type Measurement,
 } from '../plan/measurements.ts';
 import { filterCheckIns } from '../plan/observations.ts';
 import type { MetricChange, PeriodSummary } from './trend.schemas.ts';
 import { getTrailingRange } from './trendRecords.ts';
 
-const LABEL_BY_TREND = {
-  improved: 'improving',
-  steady: 'steady',
-  worsened: 'worse',
-} as const;
+const MIN_SCORE_CHANGE = 1;
+/** A quarter of the days. */
+const MIN_STOOL_CHANGE = 2.5;
 
-function roundMean(mean: number | null): number | null {
-  return mean === null ? null : Math.round(mean * 10) / 10;
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
 }
 
 function buildMetrics(
@@ -42,8 +40,8 @@ function buildMetrics(
   function getRoundedChange(metric: Metric): MetricChange {
     const { mean, previousMean, label } = getChange(metric);
     return {
-      mean: roundMean(mean),
-      previousMean: roundMean(previousMean),
+      mean: mean && roundToTenth(mean),
+      previousMean: previousMean && roundToTenth(previousMean),
       label,
     };
   }
@@ -94,13 +92,20 @@ export function summarizeFeaturedWeek(
   return thisWeek.checkInCount < requiredCount ? lastWeek : thisWeek;
 }
 
-/** Uses the thresholds of the weekly review, so that Track and the plan agree. */
 export function labelChange(
   baseline: Measurement | null,
-  checkIns: CheckInScores[],
+  current: Measurement | null,
 ): TrendLabel {
-  const comparison = baseline && compareWithBaseline(baseline, checkIns);
-  return comparison ? LABEL_BY_TREND[comparison.trend] : 'not_enough_check_ins';
+  if (baseline === null || current === null) {
+    return 'not_enough_check_ins';
+  }
+  const increase = roundToTenth(getSeverity(current) - getSeverity(baseline));
+  const minChange =
+    current.metric === 'stool' ? MIN_STOOL_CHANGE : MIN_SCORE_CHANGE;
+  if (Math.abs(increase) < minChange) {
+    return 'steady';
+  }
+  return increase < 0 ? 'improving' : 'worse';
 }
 
 export function summarizeSinceIntake(
@@ -121,7 +126,7 @@ export function summarizeSinceIntake(
       return {
         mean: calculateMean(recentCheckIns, metric),
         previousMean: baseline?.value ?? null,
-        label: labelChange(baseline, recentCheckIns),
+        label: labelChange(baseline, measureCheckIns(recentCheckIns, metric)),
       };
     }),
   };
