@@ -1,0 +1,95 @@
+import { openTab, pressButton } from './support/actions';
+import { completeCheckIn } from './support/checkIn';
+import { createDemoUser } from './support/demoAccounts';
+import { expect, test } from './support/fixtures';
+import { openTrack } from './support/track';
+
+function getChart(page) {
+  return page.getByRole('button', { name: /^Bloating chart/ });
+}
+
+test('a tap on the chart opens the nearest day', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await openTrack(
+    page,
+    device,
+    await createDemoUser(backend, 'day-60-patterns'),
+  );
+
+  await getChart(page).click({ position: { x: 38, y: 100 } });
+  await expect(
+    page.getByRole('heading', { name: 'Wednesday, December 9' }),
+  ).toBeVisible();
+
+  await pressButton(page, 'Next day');
+  await expect(
+    page.getByRole('heading', { name: 'Thursday, December 10' }),
+  ).toBeVisible();
+});
+
+test('a check-in made offline appears in the cached chart', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await openTrack(page, device, await createDemoUser(backend, 'day-3'));
+  await device.waitForCacheWrite();
+  await device.setAirplaneMode(true);
+  await device.restartApp();
+  await openTab(page, 'Track');
+
+  await completeCheckIn(page, { Bloating: 1 });
+
+  await expect(getChart(page)).toHaveAccessibleName(
+    /3 check-ins.*latest 1 out of 10/,
+  );
+});
+
+test('older history loads a page at a time', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await openTrack(
+    page,
+    device,
+    await createDemoUser(backend, 'day-60-patterns', { planDay: 99 }),
+  );
+
+  await pressButton(page, 'Previous 4 weeks');
+  await expect(
+    page.getByRole('button', { name: 'Monday, November 16, checked in' }),
+  ).toBeVisible();
+
+  await pressButton(page, /Earlier weeks/);
+  await pressButton(page, 'Show more weeks');
+  await expect(
+    page.getByRole('heading', { name: 'Sep 28 to Oct 4' }),
+  ).toBeVisible();
+});
+
+test('the dev panel switches between demo accounts', async ({
+  page,
+  device,
+}) => {
+  await page.setViewportSize({ width: 1200, height: 950 });
+  await device.launchApp();
+  const phone = page.getByTitle('Lovage').contentFrame();
+
+  await pressButton(page, 'Day 3');
+  await phone.getByRole('tab', { name: 'Track' }).click();
+  const overview = phone.getByRole('heading', {
+    name: '1 more check-in to see your trend',
+  });
+  await expect(overview).toBeVisible();
+
+  await pressButton(page, 'Day 60, patterns');
+  await expect(overview).toBeHidden();
+  await phone.getByRole('tab', { name: 'Track' }).click();
+  await expect(
+    phone.getByRole('heading', { name: 'Bloating is down 4 points' }),
+  ).toBeVisible();
+});
