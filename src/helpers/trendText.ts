@@ -6,14 +6,14 @@ import { getWeekStartDate, type DateRange } from './dateRanges';
 import { countDaysBetween, formatDate, type IsoDate } from './dates';
 import { formatCount } from './text';
 
-export const MISSING_VALUE = '–';
+const MISSING_VALUE = '–';
 
 export function formatMean(mean: number | null): string {
   return mean?.toFixed(1) ?? MISSING_VALUE;
 }
 
-export function formatPercentage(percentage: number | null): string {
-  return percentage === null ? MISSING_VALUE : `${percentage}%`;
+export function formatPercentage(percentage: number): string {
+  return `${percentage}%`;
 }
 
 /** Returns "5 of 7 days". */

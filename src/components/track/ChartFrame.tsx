@@ -23,6 +23,8 @@ export const CHART_FONT_SIZE = 11;
 
 const GRID_SCORES = [0, MAX_SCORE / 2, MAX_SCORE];
 const DATE_AXIS_HEIGHT = 24;
+/** A point on the last day is wider than its column. */
+const POINT_OVERHANG = 4;
 const LABEL_GAP = 6;
 const TEXT_BASELINE_OFFSET = 4;
 
@@ -45,7 +47,7 @@ interface LayerProps extends PropsWithChildren {
 export function ChartLayer({ scale, children }: LayerProps): ReactElement {
   return (
     <Svg
-      width={scale.right}
+      width={scale.right + POINT_OVERHANG}
       height={scale.bottom + DATE_AXIS_HEIGHT}
       style={StyleSheet.absoluteFill}
     >
@@ -56,6 +58,7 @@ export function ChartLayer({ scale, children }: LayerProps): ReactElement {
 
 function Axes({ scale }: LayerProps): ReactElement {
   const colors = useColors();
+  const dateLabelY = scale.bottom + DATE_AXIS_HEIGHT - TEXT_BASELINE_OFFSET;
   const textProps = {
     fill: colors.textMuted,
     fontFamily: FONTS.regular,
@@ -69,8 +72,7 @@ function Axes({ scale }: LayerProps): ReactElement {
           <Line x1={scale.left} x2={scale.right} stroke={colors.border} />
           <Text
             {...textProps}
-            x={scale.left - LABEL_GAP}
-            y={TEXT_BASELINE_OFFSET}
+            transform={`translate(${scale.left - LABEL_GAP} ${TEXT_BASELINE_OFFSET})`}
             textAnchor="end"
           >
             {String(score)}
@@ -81,8 +83,7 @@ function Axes({ scale }: LayerProps): ReactElement {
         <Text
           {...textProps}
           key={date}
-          x={scale.getX(date)}
-          y={scale.bottom + DATE_AXIS_HEIGHT - TEXT_BASELINE_OFFSET}
+          transform={`translate(${scale.getX(date)} ${dateLabelY})`}
           textAnchor="middle"
         >
           {label}

@@ -64,7 +64,13 @@ export function ChartLegend({
       )}
       {hasZeroScore && (
         <LegendEntry label="Score of 0">
-          <Rect x={3} y={5} width={8} height={4} rx={2} fill={colors[metric]} />
+          <Rect
+            transform="translate(3 5)"
+            width={8}
+            height={4}
+            rx={2}
+            fill={colors[metric]}
+          />
         </LegendEntry>
       )}
       {hasGaps && (

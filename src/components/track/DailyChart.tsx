@@ -50,6 +50,10 @@ export function DailyChart({
     checkIn => checkIn[metric],
   );
   const markers = filterByRange(trends.startMarkers, range);
+  // A week after the featured one has too few check-ins for its mean to show a trend.
+  const weeks = trends.weeks.filter(
+    ({ startDate }) => startDate <= trends.featuredWeek.startDate,
+  );
   const hasMarkers = markers.length > 0;
   const { scale, handleLayout } = useChartScale(
     range,
@@ -94,7 +98,7 @@ export function DailyChart({
           />
         ))}
         <MeanLine
-          weeks={trends.weeks}
+          weeks={weeks}
           metric={metric}
           scale={scale}
           firstDate={firstDate}

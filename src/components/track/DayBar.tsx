@@ -49,8 +49,7 @@ export function DayBar({
       />
       {scale.isSingleWeek && (
         <Text
-          x={centerX}
-          y={scale.top - SCORE_LABEL_GAP}
+          transform={`translate(${centerX} ${scale.top - SCORE_LABEL_GAP})`}
           fill={colors.text}
           fontFamily={TEXT_VARIANTS.label.fontFamily}
           fontSize={TEXT_VARIANTS.label.fontSize}

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import type { ItemTrend } from '../../types/api.generated';
 import { Icon } from '../common/Icon';
+import { RowText } from '../common/RowText';
 import { PictureTile } from '../common/Tile';
 import { Touchable } from '../common/Touchable';
 import { ChangeIndicator } from './ChangeIndicator';
 import { getValueScale, ItemTrendDetails } from './ItemTrendDetails';
-import { TitleBlock } from './TitleBlock';
+
+const PICTURE_SIZE = 36;
 
 export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -24,18 +26,23 @@ export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}
       >
-        <PictureTile pictureKey={item.pictureKey} color="neutralTint" />
-        <TitleBlock title={item.title} subtitle={item.summary}>
+        <PictureTile
+          pictureKey={item.pictureKey}
+          size={PICTURE_SIZE}
+          color="neutralTint"
+        />
+        <RowText title={item.title} subtitle={item.summary} />
+        <View style={styles.trailing}>
           <ChangeIndicator
             change={change}
             formatSize={getValueScale(item).formatValue}
           />
-        </TitleBlock>
-        <Icon
-          name={isExpanded ? 'chevron-up' : 'chevron-down'}
-          size={18}
-          color="textMuted"
-        />
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color="textMuted"
+          />
+        </View>
       </Touchable>
       {isExpanded && <ItemTrendDetails item={item} />}
     </View>
@@ -43,6 +50,7 @@ export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: SPACE.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

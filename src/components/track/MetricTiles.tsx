@@ -33,7 +33,12 @@ function MetricTile({
   const isSelected = selection?.metric === metric;
   const content = (
     <>
-      <AppText variant="label" color={isSelected ? 'text' : 'textMuted'}>
+      <AppText
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        variant="label"
+        color={isSelected ? 'text' : 'textMuted'}
+      >
         {METRIC_LABELS[metric]}
       </AppText>
       <AppText variant="heading">{formatMean(change.mean)}</AppText>

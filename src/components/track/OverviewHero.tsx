@@ -27,16 +27,13 @@ export function OverviewHero({
     ({ confidence, direction }) =>
       confidence === 'high' && direction === 'decrease',
   );
+  const hasSupplements = adherence.supplements.length > 0;
+  const { percentage } = hasSupplements ? adherence.overall : adherence.habits;
   const tiles = [
-    adherence.supplements.length > 0
-      ? {
-          label: 'Adherence',
-          value: formatPercentage(adherence.overall.percentage),
-        }
-      : {
-          label: 'Habits',
-          value: formatPercentage(adherence.habits.percentage),
-        },
+    {
+      label: hasSupplements ? 'Adherence' : 'Habits',
+      value: percentage === null ? 'Not yet' : formatPercentage(percentage),
+    },
     { label: 'Streak', value: formatCount(streakDayCount, 'day') },
     {
       label: 'Check-ins',

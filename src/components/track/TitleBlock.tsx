@@ -8,7 +8,7 @@ interface TitleBlockProps extends PropsWithChildren {
   subtitle: string;
 }
 
-/** A title with `children` at the end of its line, over a subtitle that keeps the full width. */
+/** A title with `children` at the end of its line, or above it when narrow, over a full-width subtitle. */
 export function TitleBlock({
   title,
   subtitle,
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   block: { flexGrow: 1, flexShrink: 1 },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
