@@ -3,33 +3,19 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { TabParamList } from '../../../src/navigation/routes';
 import { TrackScreen } from '../../../src/screens/track/TrackScreen';
 import { createProviders } from '../../support/render';
+import { buildCheckIn, buildCheckInList } from '../../support/trackingBuilders';
 import { buildTrends, buildWeek } from '../../support/trendBuilders';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-
-const CHECK_IN = {
-  gas: 2,
-  pain: 1,
-  energy: 6,
-  stoolType: 4,
-  mood: 'ok',
-  tags: [],
-  note: '',
-};
 
 async function renderTrack({ trends = {}, params = undefined } = {}) {
   const { wrapper } = await createProviders({
     handlers: {
       'GET /trends': buildTrends(trends),
-      'GET /checkins': {
-        startDate: '2026-12-05',
-        endDate: '2027-01-16',
-        precedingStreakStartDate: null,
-        checkIns: [
-          { ...CHECK_IN, date: '2027-01-11', bloating: 7 },
-          { ...CHECK_IN, date: '2027-01-14', bloating: 0 },
-        ],
-      },
+      'GET /checkins': buildCheckInList([
+        buildCheckIn({ date: '2027-01-11', bloating: 7, note: 'Long drive' }),
+        buildCheckIn({ date: '2027-01-14', bloating: 0 }),
+      ]),
     },
   });
   await render(
@@ -89,6 +75,7 @@ describe('TrackScreen', () => {
   );
 
   it.each([
+    ['Monday, January 11, checked in', 'Long drive'],
     ['Thursday, January 14, checked in', 'Edit check-in'],
     ['Friday, January 15, no check-in', 'Add check-in'],
     [

@@ -43,7 +43,7 @@ describe('GET /trends overview', () => {
     ],
     [
       { gas: 5, energy: 3 },
-      'Bloating is holding steady',
+      'Bloating is about the same',
       'From 6 at your intake to 6 in the last 7 days. Gas and energy are worse.',
     ],
     [

@@ -104,7 +104,7 @@ export function buildOverview(
   ];
   const unit = Math.abs(mean - previousMean) === 1 ? 'point' : 'points';
   return {
-    title: `${capitalizeText(metric)} is ${label === 'steady' ? 'holding steady' : `${change} ${unit}`}`,
+    title: `${capitalizeText(metric)} is ${label === 'steady' ? 'about the same' : `${change} ${unit}`}`,
     message: sentences.filter(Boolean).join(' '),
   };
 }
