@@ -61,7 +61,7 @@ describe('with every field at its limit', async () => {
 
 it('does not report the absence of anything without an intake', async () => {
   expect(await renderText({ intake: null })).not.toMatch(
-    /reported no|None reported/,
+    /No warning signs|None reported/,
   );
 });
 

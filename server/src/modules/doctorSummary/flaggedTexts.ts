@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import pluralize from 'pluralize';
 import type { IsoDate } from '../../common/dates.ts';
 import { capitalizeText, formatList } from '../../common/text.ts';
@@ -51,28 +52,31 @@ export function describeWarnings(text: string): string {
   return joinItems(findWarningConcepts(text).map(formatConceptLabel));
 }
 
-function createFlaggedText(
-  source: FlaggedText['source'],
-  { date, text }: DatedText,
-): FlaggedText {
-  return { source, date, text, concepts: findWarningConcepts(text) };
-}
-
 /** Returns the flagged notes and messages, newest first. */
-export function listFlaggedTexts({
+export async function listFlaggedTexts({
   checkIns,
   flaggedMessages,
-}: SummaryRecords): FlaggedText[] {
-  return sortNewestFirst([
-    ...checkIns
+}: SummaryRecords): Promise<FlaggedText[]> {
+  const textsBySource = {
+    'check-in note': checkIns
       .filter(({ doctorNotice }) => doctorNotice !== null)
-      .map(({ date, note }) =>
-        createFlaggedText('check-in note', { date, text: note }),
-      ),
-    ...flaggedMessages.map(message =>
-      createFlaggedText('chat message', message),
-    ),
-  ]);
+      .map(({ date, note }) => ({ date, text: note })),
+    'chat message': flaggedMessages,
+  };
+  const flaggedTexts: FlaggedText[] = [];
+  for (const source of SOURCES) {
+    for (const { date, text } of textsBySource[source]) {
+      flaggedTexts.push({
+        source,
+        date,
+        text,
+        concepts: findWarningConcepts(text),
+      });
+      // Matching a long text takes milliseconds, so hundreds in a row would block the event loop.
+      await setImmediate();
+    }
+  }
+  return sortNewestFirst(flaggedTexts);
 }
 
 /** Names each warning in `flaggedTexts` once with its latest date, most urgent first. */

@@ -23,7 +23,7 @@ import type {
 
 const TITLE = 'Red flags';
 const NO_WARNING_SIGN_TEXT =
-  'I reported no blood in stool, unexplained weight loss, pain at night or difficulty swallowing.';
+  'No warning signs (blood in stool, weight loss, pain at night, difficulty swallowing).';
 const NO_INTAKE_TEXT =
   'Not asked yet. I have not completed the intake questions.';
 

@@ -100,7 +100,7 @@ export function buildSupplementSection(
       text: convertToPrintableText(name),
       detail: joinItems([
         dose ? convertToPrintableText(dose) : 'No dose entered',
-        `added ${formatShortDate(startDate, today)}`,
+        `added\u00A0${formatShortDate(startDate, today)}`,
       ]),
       isEmphasized: true,
     }));

@@ -110,19 +110,25 @@ function createHeadingBlock(
   });
 }
 
+export function createRuleBlock({ document, width }: LayoutContext): Block {
+  return {
+    height: 0,
+    drawAt: (left, top) => drawRule(document, { left, top, width }),
+  };
+}
+
 export function createTitledBlock(
   context: LayoutContext,
   title: string,
   children: Block[],
 ): Block {
-  const { document, fontSize, width } = context;
-  const rule: Block = {
-    height: 0,
-    drawAt: (left, top) => drawRule(document, { left, top, width }),
-  };
   return stackBlocks(
-    [createHeadingBlock(context, title, COLORS.primary), rule, ...children],
-    fontSize * ROW_GAP_SCALE,
+    [
+      createHeadingBlock(context, title, COLORS.primary),
+      createRuleBlock(context),
+      ...children,
+    ],
+    context.fontSize * ROW_GAP_SCALE,
   );
 }
 

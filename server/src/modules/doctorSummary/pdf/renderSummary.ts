@@ -11,6 +11,8 @@ import type { ContentLimits, SummaryRecords } from '../summaryTypes.ts';
 import {
   createColumnsBlock,
   createPanelBlock,
+  createRuleBlock,
+  createTitledBlock,
   stackBlocks,
   type Block,
 } from './blocks.ts';
@@ -35,6 +37,8 @@ interface Density extends ContentLimits {
 const CONTENT_HEIGHT = CONTENT_BOTTOM - CONTENT_TOP;
 const MAX_CHART_HEIGHT = 230;
 const SECTION_GAP_SCALE = 1.5;
+const WRITING_LINE_HEIGHT = 24;
+const MIN_WRITING_LINE_COUNT = 2;
 const FONT_REDUCTION_FACTOR = 0.96;
 
 const INITIAL_DENSITY: Density = {
@@ -90,8 +94,11 @@ function createBody(
 }
 
 /** Returns the body at the first density that fits. The chart takes the remaining height. */
-function fitBody(document: PdfDocument, records: SummaryRecords): Block {
-  const flaggedTexts = listFlaggedTexts(records);
+function fitBody(
+  document: PdfDocument,
+  records: SummaryRecords,
+  flaggedTexts: FlaggedText[],
+): Block {
   let density = INITIAL_DENSITY;
   let body = createBody(document, records, flaggedTexts, density);
   for (let stepIndex = 0; body.height > CONTENT_HEIGHT; stepIndex++) {
@@ -111,8 +118,30 @@ function fitBody(document: PdfDocument, records: SummaryRecords): Block {
   });
 }
 
+/** Fills the space below `bodyBottom` with lines to write on, when enough remains. */
+function drawVisitNotes(document: PdfDocument, bodyBottom: number): void {
+  const { fontSize } = INITIAL_DENSITY;
+  const context = { document, fontSize, width: CONTENT_WIDTH };
+  const top = bodyBottom + fontSize * SECTION_GAP_SCALE;
+  const heading = createTitledBlock(context, 'Notes from the visit', []);
+  const lineCount = Math.floor(
+    (CONTENT_BOTTOM - top - heading.height) / WRITING_LINE_HEIGHT,
+  );
+  if (lineCount >= MIN_WRITING_LINE_COUNT) {
+    // The footer's rule is the last line.
+    const rules = Array.from({ length: lineCount - 1 }, () =>
+      createRuleBlock(context),
+    );
+    stackBlocks([heading, ...rules], WRITING_LINE_HEIGHT).drawAt(
+      PAGE_MARGIN,
+      top,
+    );
+  }
+}
+
 /** Renders `records` as a PDF of exactly one page. */
-export function renderSummary(records: SummaryRecords): Promise<Buffer> {
+export async function renderSummary(records: SummaryRecords): Promise<Buffer> {
+  const flaggedTexts = await listFlaggedTexts(records);
   const document = new PDFDocument({
     size: [PAGE_WIDTH, PAGE_HEIGHT],
     margin: PAGE_MARGIN,
@@ -121,7 +150,9 @@ export function renderSummary(records: SummaryRecords): Promise<Buffer> {
     info: { Title: SUMMARY_TITLE, Creator: 'Lovage' },
   });
   drawHeader(document, records);
-  fitBody(document, records).drawAt(PAGE_MARGIN, CONTENT_TOP);
+  const body = fitBody(document, records, flaggedTexts);
+  body.drawAt(PAGE_MARGIN, CONTENT_TOP);
+  drawVisitNotes(document, CONTENT_TOP + body.height);
   drawFooter(document);
   document.end();
   return buffer(document);
