@@ -1,7 +1,80 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { MemoryNoteCard } from '../../components/coach/MemoryNoteCard';
+import { Button } from '../../components/common/Button';
+import { ConfirmationSheet } from '../../components/common/ConfirmationSheet';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { Skeleton } from '../../components/common/Skeleton';
 import { StackHeader } from '../../components/common/StackHeader';
+import { IconTile } from '../../components/common/Tile';
+import { useToast } from '../../context/ToastContext';
+import { useClearCoachMemory, useCoachMemory } from '../../hooks/useCoachMemory';
+
+const OTHER_SOURCES = [
+  { icon: 'map-outline', title: 'Your answers and plan', subtitle: 'With your supplements and marked foods' },
+  { icon: 'stats-chart-outline', title: 'Your recent check-ins', subtitle: 'Average scores, never your notes' },
+  { icon: 'chatbubbles-outline', title: 'The last 20 messages', subtitle: 'Never your email address' },
+] as const;
 
 export function CoachMemoryScreen(): ReactElement {
-  return <Screen header={<StackHeader title="CoachMemory" />} />;
+  const memoryQuery = useCoachMemory();
+  const clearMutation = useClearCoachMemory();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openConfirmation(): void {
+    clearMutation.reset();
+    setIsConfirming(true);
+  }
+
+  function handleCleared(): void {
+    setIsConfirming(false);
+    showToast('Memory cleared');
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title="Coach memory" />}
+      footer={
+        memoryQuery.data?.note && (
+          <Button label="Clear memory" icon="trash-outline" variant="secondary" onPress={openConfirmation} />
+        )
+      }
+    >
+      <QueryContent query={memoryQuery} skeleton={<Skeleton shapes={[240]} />}>
+        {({ note }) =>
+          note === null ? (
+            <EmptyState
+              icon="bookmark-outline"
+              title="Nothing noted yet"
+              message="As you chat, your coach keeps a short note so you do not have to repeat yourself."
+            />
+          ) : (
+            <MemoryNoteCard note={note} />
+          )
+        }
+      </QueryContent>
+      <SectionHeader title="What else your coach sees" />
+      <ListCard>
+        {OTHER_SOURCES.map(({ icon, ...rowText }) => (
+          <ListRow key={icon} leading={<IconTile icon={icon} />} {...rowText} />
+        ))}
+      </ListCard>
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title="Clear this note?"
+        message="It will be erased for good. Your messages stay in the chat, and your coach still sees the last 20."
+        confirmLabel="Clear note"
+        isDestructive
+        isBusy={clearMutation.isPending}
+        error={clearMutation.error}
+        onConfirm={() => clearMutation.mutate(undefined, { onSuccess: handleCleared })}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
 }

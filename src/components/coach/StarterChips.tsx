@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
+import { useLocalDay } from '../../context/LocalDayContext';
+import { getLocalTime } from '../../helpers/dates';
+import { useStarterQuestions } from '../../hooks/useChatThread';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ChatMessage } from '../../types/api.generated';
+import { Chip } from '../common/Chip';
+
+const RECENT_MESSAGE_COUNT = 6;
+
+interface StarterChipsProps {
+  messages: ChatMessage[];
+  onAsk: (text: string) => void;
+}
+
+/** Offers the starter questions that were not just asked, until the first message of the day. */
+export function StarterChips({ messages, onAsk }: StarterChipsProps): ReactElement | null {
+  const { today, timezone } = useLocalDay();
+  const isOnline = useIsOnline();
+  const { data: questions = [] } = useStarterQuestions();
+  const recentMessages = messages.slice(-RECENT_MESSAGE_COUNT);
+  const hasMessageToday = recentMessages.some(
+    ({ createdAt }) => getLocalTime(new Date(createdAt), timezone).date >= today,
+  );
+
+  if (hasMessageToday || !isOnline) {
+    return null;
+  }
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {questions
+        .filter(question => !recentMessages.some(({ text }) => text === question.text))
+        .map(({ text, pictureKey }) => (
+          <Chip key={text} label={text} pictureKey={pictureKey} onPress={() => onAsk(text)} />
+        ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACE.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACE.sm },
+});
