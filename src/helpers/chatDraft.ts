@@ -23,7 +23,10 @@ function removeMessageText(draftText: string, messageText: string): string {
     : draftText;
 }
 
-export function markPending(draft: ChatDraft, request: ChatRequestInput): ChatDraft {
+export function markPending(
+  draft: ChatDraft,
+  request: ChatRequestInput,
+): ChatDraft {
   return {
     text: removeMessageText(draft.text, request.text),
     outgoing: { ...request, status: 'pending' },
@@ -45,7 +48,10 @@ export function markFailed(draft: ChatDraft): ChatDraft {
 /** The server can answer a message after its request has failed on the device. */
 export function markAnswered({ text, outgoing }: ChatDraft): ChatDraft {
   return {
-    text: outgoing?.status === 'failed' ? removeMessageText(text, outgoing.text) : text,
+    text:
+      outgoing?.status === 'failed'
+        ? removeMessageText(text, outgoing.text)
+        : text,
     outgoing: null,
   };
 }

@@ -29,13 +29,20 @@ interface Exchange extends Pick<CoachRow, 'notice' | 'reply'> {
 }
 
 /** Joins two pages, preferring `newer` where they overlap. Drops `older` when exchanges are missing between them. */
-export function mergeMessages(older: ChatMessage[], newer: ChatMessage[]): ChatMessage[] {
+export function mergeMessages(
+  older: ChatMessage[],
+  newer: ChatMessage[],
+): ChatMessage[] {
   const firstNumber = newer[0]?.exchangeNumber;
   if (firstNumber === undefined) {
     return older;
   }
-  const retained = older.filter(message => message.exchangeNumber < firstNumber);
-  return retained.at(-1)?.exchangeNumber === firstNumber - 1 ? [...retained, ...newer] : newer;
+  const retained = older.filter(
+    message => message.exchangeNumber < firstNumber,
+  );
+  return retained.at(-1)?.exchangeNumber === firstNumber - 1
+    ? [...retained, ...newer]
+    : newer;
 }
 
 function groupExchanges(messages: ChatMessage[]): Exchange[] {
@@ -54,12 +61,20 @@ function groupExchanges(messages: ChatMessage[]): Exchange[] {
   return exchanges;
 }
 
-export function findExchange(messages: ChatMessage[], messageId: string | undefined): Exchange | undefined {
-  return messageId === undefined ? undefined : groupExchanges(messages).find(({ id }) => id === messageId);
+export function findExchange(
+  messages: ChatMessage[],
+  messageId: string | undefined,
+): Exchange | undefined {
+  return messageId === undefined
+    ? undefined
+    : groupExchanges(messages).find(({ id }) => id === messageId);
 }
 
 /** Builds the rows of the inverted list, newest first. */
-export function buildChatRows(messages: ChatMessage[], outgoing: OutgoingMessage | null): ChatRow[] {
+export function buildChatRows(
+  messages: ChatMessage[],
+  outgoing: OutgoingMessage | null,
+): ChatRow[] {
   const pending = outgoing?.status === 'pending' ? outgoing : null;
   const exchanges = groupExchanges(messages);
   if (pending !== null && !exchanges.some(({ id }) => id === pending.id)) {

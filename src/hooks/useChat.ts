@@ -4,7 +4,12 @@ import uuid from 'react-native-uuid';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { usePlatform } from '../context/RuntimeContext';
 import { markAnswered, markFailed, markPending } from '../helpers/chatDraft';
-import { buildChatRows, findExchange, mergeMessages, type ChatRow } from '../helpers/chatThread';
+import {
+  buildChatRows,
+  findExchange,
+  mergeMessages,
+  type ChatRow,
+} from '../helpers/chatThread';
 import { getErrorMessage, hasErrorCode } from '../services/apiError';
 import { sendChatMessage } from '../services/coach.service';
 import type { ChatMessage } from '../types/api.generated';
@@ -33,10 +38,15 @@ function describeFailure(error: Error | null): string {
   if (error === null) {
     return 'No answer yet';
   }
-  return hasErrorCode(error, 'timeout') ? 'Coach is busy, try again' : getErrorMessage(error);
+  return hasErrorCode(error, 'timeout')
+    ? 'Coach is busy, try again'
+    : getErrorMessage(error);
 }
 
-function useReplyAnnouncement(messages: ChatMessage[], sentMessageId: string | undefined): void {
+function useReplyAnnouncement(
+  messages: ChatMessage[],
+  sentMessageId: string | undefined,
+): void {
   const { notice, reply } = findExchange(messages, sentMessageId) ?? {};
   const noticeText = notice ? `${notice.title}. ${notice.message} ` : '';
   // One announcement holds both, since the reply would otherwise cut the notice short.
@@ -50,15 +60,24 @@ export function useChat(): Chat {
   const isSending = outgoing?.status === 'pending';
   const thread = useChatThread(isSending ? outgoing.id : null);
   const latestPage = thread.latestPageQuery.data ?? [];
-  const rows = useMemo(() => buildChatRows(thread.messages, outgoing), [thread.messages, outgoing]);
+  const rows = useMemo(
+    () => buildChatRows(thread.messages, outgoing),
+    [thread.messages, outgoing],
+  );
 
   const { mutate, error, variables } = useMutation({
     mutationFn: sendChatMessage,
     onSuccess: messages =>
-      queryClient.setQueryData<ChatMessage[]>(QUERY_KEYS.chat, (page = []) => mergeMessages(page, messages)),
-    onError: (_error, { id }) => setDraft(draft => (draft.outgoing?.id === id ? markFailed(draft) : draft)),
+      queryClient.setQueryData<ChatMessage[]>(QUERY_KEYS.chat, (page = []) =>
+        mergeMessages(page, messages),
+      ),
+    onError: (_error, { id }) =>
+      setDraft(draft =>
+        draft.outgoing?.id === id ? markFailed(draft) : draft,
+      ),
     // After a failure too, the thread can hold a new doctor-first reply.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.chat }),
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.chat }),
   });
   useReplyAnnouncement(latestPage, variables?.id);
 
@@ -68,8 +87,11 @@ export function useChat(): Chat {
 
   function sendMessage(typedText: string): void {
     const text = typedText.trim();
-    const request = { id: outgoing?.text === text ? outgoing.id : uuid.v4(), text };
-    haptics.playFeedback();
+    const request = {
+      id: outgoing?.text === text ? outgoing.id : uuid.v4(),
+      text,
+    };
+    haptics.playFeedback('selection');
     setDraft(draft => markPending(draft, request));
     mutate(request);
   }

@@ -1,8 +1,15 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { mergeMessages } from '../helpers/chatThread';
-import { fetchChatPage, fetchStarterQuestions } from '../services/coach.service';
+import {
+  fetchChatPage,
+  fetchStarterQuestions,
+} from '../services/coach.service';
 import type { ChatMessage, StarterQuestion } from '../types/api.generated';
 
 const POLL_INTERVAL_MS = 400;
@@ -26,7 +33,9 @@ export function useChatThread(pendingMessageId: string | null): ChatThread {
     queryKey: QUERY_KEYS.chat,
     queryFn: ({ signal }) => fetchChatPage({}, signal),
     refetchInterval: ({ state }) =>
-      pendingMessageId !== null && !state.data?.some(({ id }) => id === pendingMessageId) && POLL_INTERVAL_MS,
+      pendingMessageId !== null &&
+      !state.data?.some(({ id }) => id === pendingMessageId) &&
+      POLL_INTERVAL_MS,
   });
   const latestPage = latestPageQuery.data;
   const [messages, setMessages] = useState<ChatMessage[]>([]);
@@ -36,7 +45,11 @@ export function useChatThread(pendingMessageId: string | null): ChatThread {
     setMessages(mergeMessages(messages, latestPage));
   }
 
-  const { mutate: loadPage, isPending, isError } = useMutation({
+  const {
+    mutate: loadPage,
+    isPending,
+    isError,
+  } = useMutation({
     mutationFn: (before: number) => fetchChatPage({ before }),
     onSuccess: page => setMessages(current => mergeMessages(page, current)),
   });

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { clearCoachMemory, fetchCoachMemory } from '../services/coach.service';
 import type { CoachMemory } from '../types/api.generated';
@@ -18,7 +24,9 @@ export function useClearCoachMemory(): UseMutationResult<void, Error, void> {
     mutationFn: clearCoachMemory,
     onSuccess: async () => {
       await queryClient.cancelQueries({ queryKey: QUERY_KEYS.coachMemory });
-      queryClient.setQueryData<CoachMemory>(QUERY_KEYS.coachMemory, { note: null });
+      queryClient.setQueryData<CoachMemory>(QUERY_KEYS.coachMemory, {
+        note: null,
+      });
     },
   });
 }

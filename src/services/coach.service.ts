@@ -1,4 +1,11 @@
-import type { ChatMessage, ChatMessageList, ChatRequestInput, CoachMemory, StarterQuestion, StarterQuestionList } from '../types/api.generated';
+import type {
+  ChatMessage,
+  ChatMessageList,
+  ChatRequestInput,
+  CoachMemory,
+  StarterQuestion,
+  StarterQuestionList,
+} from '../types/api.generated';
 import { apiClient } from './apiClient';
 
 /** Just over the server's 30-second model timeout. */
@@ -8,21 +15,34 @@ export async function fetchChatPage(
   params: { before?: number },
   signal?: AbortSignal,
 ): Promise<ChatMessage[]> {
-  const response = await apiClient.get<ChatMessageList>('/chat', { params, signal });
+  const response = await apiClient.get<ChatMessageList>('/chat', {
+    params,
+    signal,
+  });
   return response.data.messages;
 }
 
-export async function sendChatMessage(request: ChatRequestInput): Promise<ChatMessage[]> {
-  const response = await apiClient.post<ChatMessageList>('/chat', request, { timeout: SEND_TIMEOUT_MS });
+export async function sendChatMessage(
+  request: ChatRequestInput,
+): Promise<ChatMessage[]> {
+  const response = await apiClient.post<ChatMessageList>('/chat', request, {
+    timeout: SEND_TIMEOUT_MS,
+  });
   return response.data.messages;
 }
 
-export async function fetchStarterQuestions(signal: AbortSignal): Promise<StarterQuestion[]> {
-  const response = await apiClient.get<StarterQuestionList>('/chat/starters', { signal });
+export async function fetchStarterQuestions(
+  signal: AbortSignal,
+): Promise<StarterQuestion[]> {
+  const response = await apiClient.get<StarterQuestionList>('/chat/starters', {
+    signal,
+  });
   return response.data.questions;
 }
 
-export async function fetchCoachMemory(signal: AbortSignal): Promise<CoachMemory> {
+export async function fetchCoachMemory(
+  signal: AbortSignal,
+): Promise<CoachMemory> {
   const response = await apiClient.get<CoachMemory>('/chat/memory', { signal });
   return response.data;
 }

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACE } from '../../constants/layout';
+import {
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACE,
+} from '../../constants/layout';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography';
 import { MAX_MESSAGE_LENGTH } from '../../helpers/chatDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -34,7 +39,13 @@ function CharacterCount({ length }: { length: number }): ReactElement {
   );
 }
 
-export function ChatComposer({ text, isSending, hasDisclaimer, onChangeText, onSend }: ChatComposerProps): ReactElement {
+export function ChatComposer({
+  text,
+  isSending,
+  hasDisclaimer,
+  onChangeText,
+  onSend,
+}: ChatComposerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const isOnline = useIsOnline();
@@ -51,7 +62,13 @@ export function ChatComposer({ text, isSending, hasDisclaimer, onChangeText, onS
           {OFFLINE_LABEL}
         </AppText>
       )}
-      <View style={[styles.frame, isTooLong && styles.invalidFrame, !isOnline && styles.disabled]}>
+      <View
+        style={[
+          styles.frame,
+          isTooLong && styles.invalidFrame,
+          !isOnline && styles.disabled,
+        ]}
+      >
         <View style={styles.field}>
           {/* An invisible copy of the text sets the height, so the field also shrinks when it is cleared from code. */}
           <AppText aria-hidden style={[styles.text, styles.sizer]}>
@@ -77,11 +94,20 @@ export function ChatComposer({ text, isSending, hasDisclaimer, onChangeText, onS
           onPress={() => onSend(text)}
           style={[styles.sendButton, !canSend && styles.disabled]}
         >
-          <Icon name={isOnline ? 'arrow-up' : 'cloud-offline-outline'} size={22} color={canSend ? 'onPrimary' : 'textMuted'} />
+          <Icon
+            name={isOnline ? 'arrow-up' : 'cloud-offline-outline'}
+            size={22}
+            color={canSend ? 'onPrimary' : 'textMuted'}
+          />
         </Touchable>
       </View>
       {hasDisclaimer && (
-        <AppText variant="small" color="textMuted" align="center" style={styles.disclaimer}>
+        <AppText
+          variant="small"
+          color="textMuted"
+          align="center"
+          style={styles.disclaimer}
+        >
           Education only. Lovage does not diagnose or treat.
         </AppText>
       )}
@@ -90,19 +116,48 @@ export function ChatComposer({ text, isSending, hasDisclaimer, onChangeText, onS
 }
 
 const useStyles = createStylesHook(colors => ({
-  composer: { gap: SPACE.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACE.sm },
-  frame: { ...createSurfaceStyle(colors), flexDirection: 'row', alignItems: 'flex-end', padding: SPACE.xs },
+  composer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACE.sm,
+  },
+  frame: {
+    ...createSurfaceStyle(colors),
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: SPACE.xs,
+  },
   invalidFrame: { borderColor: colors.danger },
   disabled: { backgroundColor: colors.neutralTint },
-  field: { flex: 1, minHeight: MIN_TOUCH_SIZE, maxHeight: MAX_INPUT_HEIGHT, overflow: 'hidden' },
+  field: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: MAX_INPUT_HEIGHT,
+    overflow: 'hidden',
+  },
   text: {
     ...TEXT_VARIANTS.body,
     paddingHorizontal: SPACE.md,
     paddingVertical: (MIN_TOUCH_SIZE - TEXT_VARIANTS.body.lineHeight) / 2,
   },
   sizer: { opacity: 0 },
-  input: { position: 'absolute', width: '100%', height: '100%', textAlignVertical: 'top', color: colors.text },
-  sendButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile, backgroundColor: colors.primary },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    textAlignVertical: 'top',
+    color: colors.text,
+  },
+  sendButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.primary,
+  },
   // The bottom margin clears the raised tab.
-  disclaimer: { marginHorizontal: -SPACE.sm, marginBottom: SPACE.md, fontSize: 12 },
+  disclaimer: {
+    marginHorizontal: -SPACE.sm,
+    marginBottom: SPACE.md,
+    fontSize: 12,
+  },
 }));

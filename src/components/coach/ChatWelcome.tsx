@@ -17,7 +17,10 @@ interface ChatWelcomeProps {
 }
 
 /** The empty thread: a greeting and the starter questions. */
-export function ChatWelcome({ hasLogo, onAsk }: ChatWelcomeProps): ReactElement {
+export function ChatWelcome({
+  hasLogo,
+  onAsk,
+}: ChatWelcomeProps): ReactElement {
   const colors = useColors();
   const isOnline = useIsOnline();
   const { data: questions, isLoading } = useStarterQuestions();
@@ -52,6 +55,11 @@ export function ChatWelcome({ hasLogo, onAsk }: ChatWelcomeProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  greeting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  greeting: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+  },
   message: { maxWidth: 280 },
 });

@@ -21,10 +21,23 @@ function NoticeBubble({ notice }: { notice: DoctorNotice }): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
-    <View accessible style={[styles.bubble, { borderColor: colors[foreground], backgroundColor: colors[background] }]}>
+    <View
+      accessible
+      style={[
+        styles.bubble,
+        {
+          borderColor: colors[foreground],
+          backgroundColor: colors[background],
+        },
+      ]}
+    >
       <View style={styles.noticeHeader}>
         <Icon name={icon} color={foreground} />
-        <AppText variant="bodyStrong" color={foreground} style={styles.noticeTitle}>
+        <AppText
+          variant="bodyStrong"
+          color={foreground}
+          style={styles.noticeTitle}
+        >
           {notice.title}
         </AppText>
       </View>
@@ -67,7 +80,9 @@ export function CoachMessage({ row }: { row: CoachRow }): ReactElement {
           <MarkdownText text={reply.text} />
         </View>
       )}
-      {reply && reply.foodMentions.length > 0 && <FoodChips mentions={reply.foodMentions} />}
+      {reply && reply.foodMentions.length > 0 && (
+        <FoodChips mentions={reply.foodMentions} />
+      )}
     </View>
   );
 }

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Markdown, { type ASTNode, type RenderRules } from 'react-native-markdown-display';
+import Markdown, {
+  type ASTNode,
+  type RenderRules,
+} from 'react-native-markdown-display';
 import { SPACE } from '../../constants/layout';
 import { FONTS } from '../../constants/typography';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 
 function formatListMarker(item: ASTNode, list: ASTNode | undefined): string {
-  return list?.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + item.index}.` : '•';
+  return list?.type === 'ordered_list'
+    ? `${Number(list.attributes.start ?? 1) + item.index}.`
+    : '•';
 }
 
 function renderCode(node: ASTNode): ReactElement {
@@ -67,9 +72,17 @@ const useNodeStyles = createStylesHook(colors => ({
   heading6: BOLD_TEXT,
   bullet_list: { gap: SPACE.xs },
   ordered_list: { gap: SPACE.xs },
-  blockquote: { paddingLeft: SPACE.md, borderLeftWidth: 3, borderColor: colors.border },
+  blockquote: {
+    paddingLeft: SPACE.md,
+    borderLeftWidth: 3,
+    borderColor: colors.border,
+  },
   hr: { height: 1, backgroundColor: colors.border },
   table: {},
   thead: BOLD_TEXT,
-  tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  tr: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
 }));

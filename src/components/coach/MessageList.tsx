@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACE } from '../../constants/layout';
@@ -26,19 +33,35 @@ interface MessageListProps extends HistoryProps {
 }
 
 function renderRow({ item }: { item: ChatRow }): ReactElement {
-  return item.type === 'user' ? <UserMessage row={item} /> : <CoachMessage row={item} />;
+  return item.type === 'user' ? (
+    <UserMessage row={item} />
+  ) : (
+    <CoachMessage row={item} />
+  );
 }
 
-function HistoryLoader({ historyStatus, onLoadOlder }: HistoryProps): ReactElement | null {
+function HistoryLoader({
+  historyStatus,
+  onLoadOlder,
+}: HistoryProps): ReactElement | null {
   const colors = useColors();
 
   if (historyStatus === 'complete') {
     return null;
   }
   return historyStatus === 'failed' ? (
-    <TextButton label="Load earlier messages" icon="refresh" isSmall onPress={onLoadOlder} />
+    <TextButton
+      label="Load earlier messages"
+      icon="refresh"
+      isSmall
+      onPress={onLoadOlder}
+    />
   ) : (
-    <ActivityIndicator aria-label="Loading earlier messages" color={colors.primary} style={styles.spinner} />
+    <ActivityIndicator
+      aria-label="Loading earlier messages"
+      color={colors.primary}
+      style={styles.spinner}
+    />
   );
 }
 
@@ -53,13 +76,20 @@ function useScrollToNewest(
   useEffect(() => {
     // The row has its measured height in the next frame.
     const frameId = requestAnimationFrame(() => {
-      void listRef.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: !isMotionReduced });
+      void listRef.current?.scrollToIndex({
+        index: 0,
+        viewPosition: 1,
+        animated: !isMotionReduced,
+      });
     });
     return () => cancelAnimationFrame(frameId);
   }, [listRef, rowVersion, isMotionReduced]);
 }
 
-export const MessageList = memo(function MessageList({ rows, ...history }: MessageListProps): ReactElement {
+export const MessageList = memo(function MessageList({
+  rows,
+  ...history
+}: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [isFarFromLatest, setIsFarFromLatest] = useState(false);
   useScrollToNewest(listRef, rows[0]);
@@ -76,7 +106,11 @@ export const MessageList = memo(function MessageList({ rows, ...history }: Messa
         maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
         onEndReached={history.onLoadOlder}
         onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsFarFromLatest(nativeEvent.contentOffset.y > LATEST_BUTTON_MIN_OFFSET)}
+        onScroll={({ nativeEvent }) =>
+          setIsFarFromLatest(
+            nativeEvent.contentOffset.y > LATEST_BUTTON_MIN_OFFSET,
+          )
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
@@ -88,7 +122,9 @@ export const MessageList = memo(function MessageList({ rows, ...history }: Messa
           <IconButton
             icon="arrow-down"
             accessibilityLabel="Go to the latest message"
-            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+            onPress={() =>
+              listRef.current?.scrollToOffset({ offset: 0, animated: false })
+            }
           />
         </View>
       )}
@@ -100,5 +136,9 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACE.sm },
   spinner: { height: MIN_TOUCH_SIZE },
-  latestButton: { position: 'absolute', right: SCREEN_MARGIN, bottom: SPACE.sm },
+  latestButton: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: SPACE.sm,
+  },
 });

@@ -18,7 +18,12 @@ interface PinnedNoticeProps extends PropsWithChildren {
 }
 
 /** The red-flag banner above a thread. It expands to its whole message and `children`. */
-export function PinnedNotice({ notice, isCompact, isKeyboardOpen, children }: PinnedNoticeProps): ReactElement {
+export function PinnedNotice({
+  notice,
+  isCompact,
+  isKeyboardOpen,
+  children,
+}: PinnedNoticeProps): ReactElement {
   const colors = useColors();
   const [isToggledOn, setIsToggledOn] = useState(false);
   const isExpanded = isToggledOn && !isKeyboardOpen;
@@ -33,10 +38,18 @@ export function PinnedNotice({ notice, isCompact, isKeyboardOpen, children }: Pi
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Touchable aria-expanded={isExpanded} onPress={toggleExpansion} style={styles.header}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={toggleExpansion}
+        style={styles.header}
+      >
         <Icon name={icon} size={isCompact ? 20 : 24} color={foreground} />
         <View style={styles.titles}>
-          <AppText variant={isCompact ? 'smallStrong' : 'bodyStrong'} color={foreground} numberOfLines={isKeyboardOpen ? 1 : undefined}>
+          <AppText
+            variant={isCompact ? 'smallStrong' : 'bodyStrong'}
+            color={foreground}
+            numberOfLines={isKeyboardOpen ? 1 : undefined}
+          >
             {notice.title}
           </AppText>
           {hasPreview && (
@@ -45,10 +58,17 @@ export function PinnedNotice({ notice, isCompact, isKeyboardOpen, children }: Pi
             </AppText>
           )}
         </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color={foreground} />
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color={foreground}
+        />
       </Touchable>
       {isExpanded && (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.details}
+        >
           <AppText variant="small">{notice.message}</AppText>
           {children}
         </ScrollView>
@@ -73,5 +93,9 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   titles: { flex: 1 },
-  details: { alignItems: 'flex-start', paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  details: {
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
 });

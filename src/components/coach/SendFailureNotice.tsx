@@ -11,7 +11,10 @@ interface SendFailureNoticeProps {
   onRetry: (text: string) => void;
 }
 
-export function SendFailureNotice({ failure, onRetry }: SendFailureNoticeProps): ReactElement {
+export function SendFailureNotice({
+  failure,
+  onRetry,
+}: SendFailureNoticeProps): ReactElement {
   const isOnline = useIsOnline();
 
   return (
@@ -20,7 +23,13 @@ export function SendFailureNotice({ failure, onRetry }: SendFailureNoticeProps):
         <InlineError message={failure.reason} />
       </View>
       {failure.canRetry && (
-        <TextButton label="Retry" icon="refresh" isSmall isDisabled={!isOnline} onPress={() => onRetry(failure.text)} />
+        <TextButton
+          label="Retry"
+          icon="refresh"
+          isSmall
+          isDisabled={!isOnline}
+          onPress={() => onRetry(failure.text)}
+        />
       )}
     </View>
   );

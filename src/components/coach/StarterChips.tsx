@@ -16,13 +16,17 @@ interface StarterChipsProps {
 }
 
 /** Offers the starter questions that were not just asked, until the first message of the day. */
-export function StarterChips({ messages, onAsk }: StarterChipsProps): ReactElement | null {
+export function StarterChips({
+  messages,
+  onAsk,
+}: StarterChipsProps): ReactElement | null {
   const { today, timezone } = useLocalDay();
   const isOnline = useIsOnline();
   const { data: questions = [] } = useStarterQuestions();
   const recentMessages = messages.slice(-RECENT_MESSAGE_COUNT);
   const hasMessageToday = recentMessages.some(
-    ({ createdAt }) => getLocalTime(new Date(createdAt), timezone).date >= today,
+    ({ createdAt }) =>
+      getLocalTime(new Date(createdAt), timezone).date >= today,
   );
 
   if (hasMessageToday || !isOnline) {
@@ -37,9 +41,17 @@ export function StarterChips({ messages, onAsk }: StarterChipsProps): ReactEleme
       contentContainerStyle={styles.content}
     >
       {questions
-        .filter(question => !recentMessages.some(({ text }) => text === question.text))
+        .filter(
+          question =>
+            !recentMessages.some(({ text }) => text === question.text),
+        )
         .map(({ text, pictureKey }) => (
-          <Chip key={text} label={text} pictureKey={pictureKey} onPress={() => onAsk(text)} />
+          <Chip
+            key={text}
+            label={text}
+            pictureKey={pictureKey}
+            onPress={() => onAsk(text)}
+          />
         ))}
     </ScrollView>
   );
@@ -47,5 +59,9 @@ export function StarterChips({ messages, onAsk }: StarterChipsProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACE.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACE.sm },
+  content: {
+    gap: SPACE.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACE.sm,
+  },
 });

@@ -1,6 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -15,7 +21,9 @@ function Dot({ index }: { index: number }): ReactElement {
 
   useEffect(() => {
     const pulse = withTiming(1, { duration: PULSE_DURATION_MS });
-    opacity.set(withDelay(index * DURATION_MS.short, withRepeat(pulse, -1, true)));
+    opacity.set(
+      withDelay(index * DURATION_MS.short, withRepeat(pulse, -1, true)),
+    );
   }, [index, opacity]);
 
   return <Animated.View style={[styles.dot, pulseStyle]} />;
@@ -24,7 +32,12 @@ function Dot({ index }: { index: number }): ReactElement {
 export function TypingIndicator(): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label="Coach is typing" style={styles.dots}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Coach is typing"
+      style={styles.dots}
+    >
       {DOT_INDEXES.map(index => (
         <Dot key={index} index={index} />
       ))}
@@ -34,5 +47,10 @@ export function TypingIndicator(): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   dots: { flexDirection: 'row', gap: 6, paddingVertical: 6 },
-  dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  dot: {
+    width: SPACE.sm,
+    height: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
+  },
 }));

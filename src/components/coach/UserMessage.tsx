@@ -10,7 +10,8 @@ import { AppText } from '../common/AppText';
 /** Returns the day separator's text when `row` is the first of its local date, or null. */
 function useDayLabel({ createdAt, previousCreatedAt }: UserRow): string | null {
   const { today, yesterday, timezone } = useLocalDay();
-  const getDate = (time: string): string => getLocalTime(new Date(time), timezone).date;
+  const getDate = (time: string): string =>
+    getLocalTime(new Date(time), timezone).date;
   const date = createdAt === null ? today : getDate(createdAt);
 
   if (previousCreatedAt !== null && getDate(previousCreatedAt) === date) {
@@ -37,7 +38,12 @@ export function UserMessage({ row }: { row: UserRow }): ReactElement {
           {dayLabel}
         </AppText>
       )}
-      <View accessible role="group" aria-label={`You: ${row.text}`} style={styles.bubble}>
+      <View
+        accessible
+        role="group"
+        aria-label={`You: ${row.text}`}
+        style={styles.bubble}
+      >
         <AppText color="onPrimary">{row.text}</AppText>
       </View>
     </View>

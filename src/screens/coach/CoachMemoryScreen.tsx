@@ -12,12 +12,27 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { StackHeader } from '../../components/common/StackHeader';
 import { IconTile } from '../../components/common/Tile';
 import { useToast } from '../../context/ToastContext';
-import { useClearCoachMemory, useCoachMemory } from '../../hooks/useCoachMemory';
+import {
+  useClearCoachMemory,
+  useCoachMemory,
+} from '../../hooks/useCoachMemory';
 
 const OTHER_SOURCES = [
-  { icon: 'map-outline', title: 'Your answers and plan', subtitle: 'With your supplements and marked foods' },
-  { icon: 'stats-chart-outline', title: 'Your recent check-ins', subtitle: 'Average scores, never your notes' },
-  { icon: 'chatbubbles-outline', title: 'The last 20 messages', subtitle: 'Never your email address' },
+  {
+    icon: 'map-outline',
+    title: 'Your answers and plan',
+    subtitle: 'With your supplements and marked foods',
+  },
+  {
+    icon: 'stats-chart-outline',
+    title: 'Your recent check-ins',
+    subtitle: 'Average scores, never your notes',
+  },
+  {
+    icon: 'chatbubbles-outline',
+    title: 'The last 20 messages',
+    subtitle: 'Never your email address',
+  },
 ] as const;
 
 export function CoachMemoryScreen(): ReactElement {
@@ -41,7 +56,12 @@ export function CoachMemoryScreen(): ReactElement {
       header={<StackHeader title="Coach memory" />}
       footer={
         memoryQuery.data?.note && (
-          <Button label="Clear memory" icon="trash-outline" variant="secondary" onPress={openConfirmation} />
+          <Button
+            label="Clear memory"
+            icon="trash-outline"
+            variant="secondary"
+            onPress={openConfirmation}
+          />
         )
       }
     >
@@ -72,7 +92,9 @@ export function CoachMemoryScreen(): ReactElement {
         isDestructive
         isBusy={clearMutation.isPending}
         error={clearMutation.error}
-        onConfirm={() => clearMutation.mutate(undefined, { onSuccess: handleCleared })}
+        onConfirm={() =>
+          clearMutation.mutate(undefined, { onSuccess: handleCleared })
+        }
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { ChatComposer } from '../../components/coach/ChatComposer';
 import { ChatWelcome } from '../../components/coach/ChatWelcome';
 import { MessageList } from '../../components/coach/MessageList';
@@ -26,7 +29,11 @@ function CoachHeader(): ReactElement {
   const navigation = useNavigation();
   return (
     <TabHeader title="Coach">
-      <Chip label="Food checker" icon="nutrition-outline" onPress={() => navigation.navigate('FoodChecker')} />
+      <Chip
+        label="Food checker"
+        icon="nutrition-outline"
+        onPress={() => navigation.navigate('FoodChecker')}
+      />
     </TabHeader>
   );
 }
@@ -41,30 +48,57 @@ export function CoachScreen(): ReactElement {
   return (
     // As the outermost view it ends at the tab bar, so its padding excludes the tab bar's height.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScreenFrame header={isCompact && isKeyboardOpen ? undefined : <CoachHeader />}>
+      <ScreenFrame
+        header={isCompact && isKeyboardOpen ? undefined : <CoachHeader />}
+      >
         {chat.rows.length === 0 ? (
-          <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyThread}>
+          <ScrollView
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.emptyThread}
+          >
             <DoctorFirstBanner notice={notice}>
               <ShareDoctorSummaryButton />
             </DoctorFirstBanner>
-            <QueryContent query={chat.latestPageQuery} skeleton={<Skeleton shapes={[44, 132, 44, 96]} />}>
-              {() => <ChatWelcome hasLogo={!isCompact && !notice} onAsk={chat.sendMessage} />}
+            <QueryContent
+              query={chat.latestPageQuery}
+              skeleton={<Skeleton shapes={[44, 132, 44, 96]} />}
+            >
+              {() => (
+                <ChatWelcome
+                  hasLogo={!isCompact && !notice}
+                  onAsk={chat.sendMessage}
+                />
+              )}
             </QueryContent>
           </ScrollView>
         ) : (
           <>
             {notice && (
-              <PinnedNotice notice={notice} isCompact={isCompact} isKeyboardOpen={isKeyboardOpen}>
+              <PinnedNotice
+                notice={notice}
+                isCompact={isCompact}
+                isKeyboardOpen={isKeyboardOpen}
+              >
                 <ShareDoctorSummaryButton />
               </PinnedNotice>
             )}
-            <MessageList rows={chat.rows} historyStatus={chat.historyStatus} onLoadOlder={chat.loadOlderMessages} />
+            <MessageList
+              rows={chat.rows}
+              historyStatus={chat.historyStatus}
+              onLoadOlder={chat.loadOlderMessages}
+            />
             {!chat.isSending && !isKeyboardOpen && chat.draftText === '' && (
               <StarterChips messages={chat.messages} onAsk={chat.sendMessage} />
             )}
           </>
         )}
-        {chat.failure && <SendFailureNotice failure={chat.failure} onRetry={chat.sendMessage} />}
+        {chat.failure && (
+          <SendFailureNotice
+            failure={chat.failure}
+            onRetry={chat.sendMessage}
+          />
+        )}
         <ChatComposer
           text={chat.draftText}
           isSending={chat.isSending}
@@ -79,5 +113,10 @@ export function CoachScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  emptyThread: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACE.xs },
+  emptyThread: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACE.xs,
+  },
 });
