@@ -1,5 +1,11 @@
 import { openTab, pressButton } from './support/actions';
-import { getMessageInput, getUserMessage, openCoach, seedMessages, sendMessage } from './support/coach';
+import {
+  getMessageInput,
+  getUserMessage,
+  openCoach,
+  seedMessages,
+  sendMessage,
+} from './support/coach';
 import { expect, test } from './support/fixtures';
 
 const SEVERE_TEXT = 'There was blood in my stool today';
@@ -7,30 +13,55 @@ const SEVERE_TEXT = 'There was blood in my stool today';
 const BUSY_TIMEOUT_MS = 45_000;
 
 function listQuestions(firstNumber: number, count: number) {
-  return Array.from({ length: count }, (_, index) => `Question ${firstNumber + index}`);
+  return Array.from(
+    { length: count },
+    (_, index) => `Question ${firstNumber + index}`,
+  );
 }
 
-test('a starter question gets a personal answer', async ({ page, device, backend }) => {
-  await openCoach(page, device, await backend.createSubscriber({ suspectedFoods: ['onion_garlic'] }));
+test('a starter question gets a personal answer', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await openCoach(
+    page,
+    device,
+    await backend.createSubscriber({ suspectedFoods: ['onion_garlic'] }),
+  );
 
   await pressButton(page, 'Is garlic OK for me?');
 
-  await expect(page.getByRole('button', { name: 'Check garlic', exact: true })).toBeInViewport();
+  await expect(
+    page.getByRole('button', { name: 'Check garlic', exact: true }),
+  ).toBeInViewport();
 });
 
-test('a hanging model shows the doctor-first reply, then times out with the draft kept', async ({ page, device, backend }) => {
+test('a hanging model shows the doctor-first reply, then times out with the draft kept', async ({
+  page,
+  device,
+  backend,
+}) => {
   await backend.updateDevState({ coachMode: 'slow' });
   await openCoach(page, device, await backend.createSubscriber());
 
   await sendMessage(page, SEVERE_TEXT);
 
   await expect(page.getByText('Speak with a doctor first')).toBeInViewport();
-  await expect(page.getByRole('progressbar', { name: 'Coach is typing' })).toBeVisible();
-  await expect(page.getByText('Coach is busy, try again')).toBeVisible({ timeout: BUSY_TIMEOUT_MS });
+  await expect(
+    page.getByRole('progressbar', { name: 'Coach is typing' }),
+  ).toBeVisible();
+  await expect(page.getByText('Coach is busy, try again')).toBeVisible({
+    timeout: BUSY_TIMEOUT_MS,
+  });
   await expect(getMessageInput(page)).toHaveValue(SEVERE_TEXT);
 });
 
-test('a severe message gets the doctor-first reply while the model is down', async ({ page, device, backend }) => {
+test('a severe message gets the doctor-first reply while the model is down', async ({
+  page,
+  device,
+  backend,
+}) => {
   await backend.updateDevState({ coachMode: 'failing' });
   await openCoach(page, device, await backend.createSubscriber());
 
@@ -40,7 +71,11 @@ test('a severe message gets the doctor-first reply while the model is down', asy
   await expect(page.getByText('Speak with a doctor first')).toBeInViewport();
 });
 
-test('a failed message is sent once when retried after a restart', async ({ page, device, backend }) => {
+test('a failed message is sent once when retried after a restart', async ({
+  page,
+  device,
+  backend,
+}) => {
   await backend.updateDevState({ coachMode: 'failing' });
   await openCoach(page, device, await backend.createSubscriber());
   await sendMessage(page, 'Is rice ok?');
@@ -56,7 +91,11 @@ test('a failed message is sent once when retried after a restart', async ({ page
   await expect(getMessageInput(page)).toBeEmpty();
 });
 
-test('offline, the thread stays readable and the input needs a connection', async ({ page, device, backend }) => {
+test('offline, the thread stays readable and the input needs a connection', async ({
+  page,
+  device,
+  backend,
+}) => {
   const user = await backend.createSubscriber();
   await seedMessages(user, ['Is rice ok?']);
   await openCoach(page, device, user);
@@ -71,7 +110,11 @@ test('offline, the thread stays readable and the input needs a connection', asyn
   await expect(page.getByPlaceholder('Needs connection')).toBeDisabled();
 });
 
-test('a long thread pages back to its first message', async ({ page, device, backend }) => {
+test('a long thread pages back to its first message', async ({
+  page,
+  device,
+  backend,
+}) => {
   const user = await backend.createSubscriber();
   await seedMessages(user, listQuestions(1, 50));
   await backend.advanceDays(1);
@@ -81,8 +124,12 @@ test('a long thread pages back to its first message', async ({ page, device, bac
 
   await expect(async () => {
     await page.mouse.wheel(0, -2000);
-    await expect(page.getByText('Yesterday', { exact: true })).toBeInViewport({ timeout: 200 });
-    await expect(getUserMessage(page, 'Question 1')).toBeInViewport({ timeout: 200 });
+    await expect(page.getByText('Yesterday', { exact: true })).toBeInViewport({
+      timeout: 200,
+    });
+    await expect(getUserMessage(page, 'Question 1')).toBeInViewport({
+      timeout: 200,
+    });
   }).toPass({ intervals: [0], timeout: 60_000 });
   await pressButton(page, 'Go to the latest message');
 

@@ -1,5 +1,11 @@
 import { openTab, pressButton } from '../support/actions';
-import { getMessageInput, getUserMessage, openCoach, seedMessages, sendMessage } from '../support/coach';
+import {
+  getMessageInput,
+  getUserMessage,
+  openCoach,
+  seedMessages,
+  sendMessage,
+} from '../support/coach';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -33,7 +39,9 @@ test('coach thread', async ({ page, device, backend }) => {
   await expect(getUserMessage(page, HISTORY.at(-1))).toBeVisible();
   await captureScreen(page, 'coach-next-day');
 
-  await getMessageInput(page).fill('It all began on a trip last spring. '.repeat(60));
+  await getMessageInput(page).fill(
+    'It all began on a trip last spring. '.repeat(60),
+  );
   await captureScreen(page, 'coach-too-long');
 
   await getMessageInput(page).clear();
@@ -42,7 +50,10 @@ test('coach thread', async ({ page, device, backend }) => {
 });
 
 test('coach doctor first', async ({ page, device, backend }) => {
-  const user = await backend.createSubscriber({ ...ANSWERS, prescriptionMedications: ['thyroid'] });
+  const user = await backend.createSubscriber({
+    ...ANSWERS,
+    prescriptionMedications: ['thyroid'],
+  });
   await backend.updateDevState({ coachMode: 'failing' });
   await openCoach(page, device, user);
   await expect(page.getByText('Is garlic OK for me?')).toBeVisible();
@@ -56,7 +67,7 @@ test('coach doctor first', async ({ page, device, backend }) => {
   await pressButton(page, 'Retry');
   await captureScreen(page, 'coach-typing');
 
-  await pressButton(page, /^Check before/);
+  await pressButton(page, /^Check with your doctor/);
   await captureScreen(page, 'coach-banner-expanded');
 });
 
@@ -65,7 +76,7 @@ test('coach memory', async ({ page, device, backend }) => {
   await seedMessages(user, HISTORY);
   await device.launchApp(user);
   await openTab(page, 'Settings');
-  await pressButton(page, /Coach memory/);
+  await pressButton(page, /Coach’s memory/);
   await expect(page.getByText('Noted from your chats')).toBeVisible();
   await captureScreen(page, 'coach-memory');
 

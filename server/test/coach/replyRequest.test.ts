@@ -70,6 +70,15 @@ describe('request', () => {
     expect(foods).toMatchObject([{ verdict: 'trigger', basis: 'allergy' }]);
   });
 
+  it("follows the user's marking of a food", async () => {
+    const user = await createChatUser(server);
+    await user.put('/foods/marking', { foodKey: 'garlic', marking: 'agrees' });
+
+    const { foods } = await captureRequest(user, 'is garlic ok?');
+
+    expect(foods).toMatchObject([{ verdict: 'fine', basis: 'marking' }]);
+  });
+
   it('checks a named supplement for this user', async () => {
     const user = await createChatUser(server, {
       prescriptionMedications: ['anticoagulant'],

@@ -31,7 +31,7 @@ it("asks about the user's own symptom, food and supplement", async () => {
     'What can ease constipation around my period?',
     'Is garlic OK for me?',
     'Why is the psyllium husk in my plan?',
-    'What should I focus on this week?',
+    'What should I focus on?',
   ]);
 });
 

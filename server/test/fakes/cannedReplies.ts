@@ -1,4 +1,4 @@
-import { capitalizeText, formatList } from '../../src/common/text.ts';
+import { capitalizeText } from '../../src/common/text.ts';
 import type {
   CoachReply,
   FoodFacts,
@@ -13,12 +13,6 @@ import {
 
 const MAX_LIST_LENGTH = 3;
 const ASK_CLINICIAN = '**Ask your clinician first.**';
-const VERDICT_PHRASES = {
-  fine: 'likely fine for you',
-  caution: 'one to go slow with',
-  trigger: 'a likely trigger for you',
-};
-
 interface SymptomTopic {
   pattern: RegExp;
   metric?: Metric;
@@ -99,19 +93,26 @@ export function formatBullets(lines: (string | null | false)[]) {
     .join('\n');
 }
 
-function describeVerdict({ name, verdict }: FoodFacts) {
-  return `**${capitalizeText(name)}: ${VERDICT_PHRASES[verdict]}.**`;
+function describeVerdict({ name, verdict, basis }: FoodFacts) {
+  if (verdict === 'trigger' && (basis === 'allergy' || basis === 'hazard')) {
+    return `Please **leave out ${name}**.`;
+  }
+  return {
+    fine: `You are **likely fine** with ${name}.`,
+    caution: `It is worth **going slow** with ${name}.`,
+    trigger: `I would count ${name} as a **likely trigger** for you.`,
+  }[verdict];
 }
 
 function describeFood(food: FoodFacts) {
   return joinParagraphs([
-    `${describeVerdict(food)} ${food.reason}`,
-    food.personalReason,
+    `${describeVerdict(food)} ${food.personalReason}`,
+    food.reason,
     formatBullets([
-      food.portion && `**A gentler portion:** ${food.portion}`,
-      food.swaps.length > 0 &&
-        `**Try instead:** ${formatList(food.swaps.slice(0, 2)).toLowerCase()}`,
+      food.portion && `A gentler portion: ${food.portion.toLowerCase()}`,
+      ...food.swaps.slice(0, 2).map(swap => `Try **${swap.toLowerCase()}**`),
     ]),
+    food.dietNote,
     food.clinicianNote,
   ]);
 }
@@ -140,7 +141,7 @@ function describeSupplement({
     return `**We left ${name} out of your plan.** ${exclusionReason}`;
   }
   return joinParagraphs([
-    `**${capitalizeText(name)} is not one of your plan's steps right now.**`,
+    `**${capitalizeText(name)} is not in your plan right now.**`,
     cautionCheck.status === 'caution'
       ? cautionCheck.message
       : 'One change at a time makes it easier to see what helps. A pharmacist can tell you whether it suits you.',

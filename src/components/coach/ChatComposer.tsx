@@ -157,7 +157,7 @@ const useStyles = createStylesHook(colors => ({
   // The bottom margin clears the raised tab.
   disclaimer: {
     marginHorizontal: -SPACE.sm,
-    marginBottom: SPACE.md,
+    marginBottom: SPACE.lg,
     fontSize: 12,
   },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONE_COLORS } from '../../constants/colors';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { SPACE } from '../../constants/layout';
 import type { CoachRow } from '../../helpers/chatThread';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 import type { DoctorNotice, FoodMention } from '../../types/api.generated';

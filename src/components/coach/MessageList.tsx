@@ -65,7 +65,17 @@ function HistoryLoader({
   );
 }
 
-/** Scrolls to the newest row when it changes. A row that is taller than the list is shown from its first line. */
+/** Returns the offset that shows the first line of the newest row. It is 0 unless the row is taller than the list. */
+function getNewestRowOffset(list: FlashListRef<ChatRow>): number {
+  const rowLayout = list.getLayout(0);
+  // A list in a hidden tab has no layout or no height.
+  if (rowLayout === undefined || list.getWindowSize().height === 0) {
+    return 0;
+  }
+  const rowEnd = list.getFirstItemOffset() + rowLayout.height;
+  return Math.max(0, rowEnd - list.getWindowSize().height);
+}
+
 function useScrollToNewest(
   listRef: RefObject<FlashListRef<ChatRow> | null>,
   newestRow: ChatRow | undefined,
@@ -75,13 +85,12 @@ function useScrollToNewest(
 
   useEffect(() => {
     // The row has its measured height in the next frame.
-    const frameId = requestAnimationFrame(() => {
-      void listRef.current?.scrollToIndex({
-        index: 0,
-        viewPosition: 1,
+    const frameId = requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({
+        offset: getNewestRowOffset(listRef.current),
         animated: !isMotionReduced,
-      });
-    });
+      }),
+    );
     return () => cancelAnimationFrame(frameId);
   }, [listRef, rowVersion, isMotionReduced]);
 }

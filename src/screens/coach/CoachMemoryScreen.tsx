@@ -53,7 +53,7 @@ export function CoachMemoryScreen(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title="Coach memory" />}
+      header={<StackHeader title="Coach’s memory" />}
       footer={
         memoryQuery.data?.note && (
           <Button

@@ -63,22 +63,24 @@ function escalateNotice(
   };
 }
 
-/** Selects from the foods in `replyText`, starting with those that `userText` names too. */
+/** Selects from the foods in `replyText`: those that `userText` names, then their swaps, then others. */
 function selectFoodMentions(
   userText: string,
   replyText: string,
 ): StoredFoodMention[] {
-  const askedFoods = new Set(
-    findFoodMentions(userText).map(({ food }) => food),
-  );
-  return findFoodMentions(replyText)
-    .sort(
-      (first, second) =>
-        Number(askedFoods.has(second.food)) -
-        Number(askedFoods.has(first.food)),
-    )
-    .slice(0, MAX_FOOD_MENTION_COUNT)
-    .map(({ food, wording }) => ({ key: food.key, name: wording }));
+  const askedFoods = findFoodMentions(userText).map(({ food }) => food);
+  const mentions = findFoodMentions(replyText).map(({ food, wording }) => ({
+    key: food.key,
+    name: wording,
+  }));
+  const rankedKeys = new Set([
+    ...askedFoods.map(({ key }) => key),
+    ...askedFoods.flatMap(({ swaps = [] }) => swaps),
+    ...mentions.map(({ key }) => key),
+  ]);
+  return [...rankedKeys]
+    .flatMap(key => mentions.find(mention => mention.key === key) ?? [])
+    .slice(0, MAX_FOOD_MENTION_COUNT);
 }
 
 export function addReply(

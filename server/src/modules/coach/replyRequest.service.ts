@@ -1,6 +1,6 @@
 import type { UserContext } from '../../common/userContext.ts';
 import { listCheckIns } from '../checkIns/checkIn.repository.ts';
-import { getCurrentIntake } from '../intake/intake.service.ts';
+import { loadFoodProfile } from '../foods/food.service.ts';
 import { getPlan } from '../plan/plan.service.ts';
 import { listActiveSupplementEntries } from '../supplements/supplementEntry.repository.ts';
 import { listLatestExchanges } from './chat.repository.ts';
@@ -37,11 +37,7 @@ export async function loadReplyRequest(
 ): Promise<ReplyRequest> {
   const { text, notice } = exchange.content;
   const plan = await getPlan(context);
-  const foodProfile = {
-    answers: (await getCurrentIntake(context)).answers,
-    recentMeans: null,
-    markings: new Map(),
-  };
+  const foodProfile = await loadFoodProfile(context);
   const checkIns = await listCheckIns(context, getTrendRange(context.today));
   const entries = await listActiveSupplementEntries(context);
   const { answers } = foodProfile;

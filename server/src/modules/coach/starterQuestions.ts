@@ -30,7 +30,7 @@ const DOCTOR_QUESTION: StarterQuestion = {
   pictureKey: 'stethoscope',
 };
 const FOCUS_QUESTION: StarterQuestion = {
-  text: 'What should I focus on this week?',
+  text: 'What should I focus on?',
   pictureKey: 'bullseye',
 };
 const PROGRESS_QUESTION: StarterQuestion = {

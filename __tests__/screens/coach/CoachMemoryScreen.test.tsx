@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { CoachMemoryScreen } from '../../../src/screens/coach/CoachMemoryScreen';
+import { createProviders } from '../../support/render';
+
+const NOTE = { summary: '- You work late.', updatedAt: '2027-01-14T12:00:00Z' };
+
+async function clearNote(handlers) {
+  await render(
+    <CoachMemoryScreen />,
+    await createProviders({
+      handlers: { 'GET /chat/memory': { note: NOTE }, ...handlers },
+    }),
+  );
+  for (const name of ['Clear memory', 'Clear note']) {
+    await fireEvent.press(await screen.findByRole('button', { name }));
+  }
+}
+
+it('clears the note after a confirmation', async () => {
+  await clearNote({ 'DELETE /chat/memory': null });
+
+  expect(await screen.findByText('Nothing noted yet')).toBeOnTheScreen();
+});
+
+it('keeps the note when the request fails', async () => {
+  await clearNote({});
+
+  expect(await screen.findByText(/could not reach Lovage/)).toBeOnTheScreen();
+  expect(screen.getByText('You work late.')).toBeOnTheScreen();
+});

@@ -1,0 +1,247 @@
+import '@shopify/flash-list/jestSetup';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { CoachScreen } from '../../../src/screens/coach/CoachScreen';
+import {
+  buildExchange,
+  buildPage,
+  DOCTOR_NOTICE,
+} from '../../support/chatBuilders';
+import { MockHttpError } from '../../support/mockApi';
+import { createProviders } from '../../support/render';
+
+const mockNavigate = jest.fn();
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useNavigation: () => ({ navigate: mockNavigate }),
+}));
+
+const BUSY_ERROR = new MockHttpError(503, {
+  code: 'coach_unavailable',
+  message: 'Coach is busy, try again',
+});
+const LIMIT_ERROR = new MockHttpError(429, {
+  code: 'coach_limit_reached',
+  message: 'Ask again tomorrow.',
+});
+const TIMEOUT_ERROR = Object.assign(new Error('Timeout'), {
+  code: 'ETIMEDOUT',
+});
+
+const getInput = () => screen.getByLabelText('Message');
+let rejectStalledRequest;
+const stallRequest = () =>
+  new Promise((_resolve, reject) => (rejectStalledRequest = reject));
+
+function setKeyboardVisibility(isVisible) {
+  (useKeyboardState as jest.Mock).mockImplementation(selectState =>
+    selectState({ isVisible }),
+  );
+}
+
+async function renderCoach(handlers = {}, platform?) {
+  const providers = await createProviders({
+    platform,
+    handlers: {
+      'GET /chat': { messages: buildPage(1) },
+      'GET /chat/starters': { questions: [] },
+      ...handlers,
+    },
+  });
+  await render(<CoachScreen />, providers);
+  await screen.findByText('Reply 1');
+  return providers;
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function sendMessage(text) {
+  await fireEvent.changeText(getInput(), text);
+  await pressButton('Send');
+}
+
+beforeEach(() => setKeyboardVisibility(false));
+
+afterEach(async () => {
+  await screen.unmount();
+  // A mutation that never settles keeps a timer running.
+  rejectStalledRequest?.(TIMEOUT_ERROR);
+});
+
+describe('sending', () => {
+  it('shows the message before the server answers', async () => {
+    await renderCoach({ 'POST /chat': stallRequest });
+
+    await sendMessage('Hello');
+
+    expect(screen.getByLabelText('You: Hello')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Coach is typing')).toBeOnTheScreen();
+    expect(getInput()).toHaveDisplayValue('');
+  });
+
+  it('shows the doctor-first reply while the request is pending', async () => {
+    let messages = buildPage(1);
+    await renderCoach({
+      'GET /chat': () => ({ messages }),
+      'POST /chat': ({ body }) => {
+        messages = [
+          ...messages,
+          ...buildExchange(2, body, [{ doctorNotice: DOCTOR_NOTICE }]),
+        ];
+        return stallRequest();
+      },
+    });
+
+    await sendMessage('I have a fever');
+
+    expect(
+      await screen.findByText('Speak with a doctor first'),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([BUSY_ERROR, TIMEOUT_ERROR])(
+    'keeps the draft after %s',
+    async error => {
+      await renderCoach({ 'POST /chat': () => Promise.reject(error) });
+
+      await sendMessage('Hello');
+
+      expect(
+        await screen.findByText('Coach is busy, try again'),
+      ).toBeOnTheScreen();
+      expect(getInput()).toHaveDisplayValue('Hello');
+    },
+  );
+
+  it('offers no retry at the daily limit', async () => {
+    await renderCoach({ 'POST /chat': () => Promise.reject(LIMIT_ERROR) });
+
+    await sendMessage('Hello');
+
+    await screen.findByText('Ask again tomorrow.');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it.each([
+    ['Hello', 1],
+    ['Hello there', 2],
+  ])(
+    'sends %j after a failed "Hello" with %i distinct ids',
+    async (text, idCount) => {
+      const { requests } = await renderCoach({
+        'POST /chat': () => Promise.reject(BUSY_ERROR),
+      });
+      await sendMessage('Hello');
+      await screen.findByText('Coach is busy, try again');
+
+      await sendMessage(text);
+
+      await screen.findByText('Coach is busy, try again');
+      const ids = requests.flatMap(({ body }) => body?.id ?? []);
+      expect(ids).toHaveLength(2);
+      expect(new Set(ids).size).toBe(idCount);
+    },
+  );
+
+  it('restores a pending message to the input after a restart', async () => {
+    const { platform } = await renderCoach({ 'POST /chat': stallRequest });
+    await sendMessage('Hello');
+    await screen.unmount();
+
+    await renderCoach({}, platform);
+
+    expect(getInput()).toHaveDisplayValue('Hello');
+  });
+
+  it('counts a long paste without cutting it', async () => {
+    await renderCoach();
+
+    await fireEvent.changeText(getInput(), 'a'.repeat(2150));
+
+    expect(
+      screen.getByText('2,150 of 2,000 characters. Shorten it to send.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+});
+
+describe('thread', () => {
+  it('opens the food checker from a chip', async () => {
+    const foodMentions = [{ name: 'garlic', pictureKey: 'garlic' }];
+    await renderCoach({
+      'GET /chat': {
+        messages: buildExchange(1, {}, [{ text: 'Reply 1', foodMentions }]),
+      },
+    });
+
+    await pressButton('Check garlic');
+
+    expect(mockNavigate).toHaveBeenCalledWith('FoodChecker', {
+      query: 'garlic',
+    });
+  });
+
+  it.each([
+    ['2027-01-15T00:00:00Z', 'Today'],
+    ['2027-01-14T23:59:00Z', 'Yesterday'],
+    ['2027-01-04T12:00:00Z', 'Monday, January 4'],
+    ['2026-12-31T12:00:00Z', 'December 31, 2026'],
+  ])('puts two messages from %s under one "%s"', async (createdAt, label) => {
+    const messages = [1, 2].flatMap(number =>
+      buildExchange(number, { createdAt }),
+    );
+
+    await renderCoach({ 'GET /chat': { messages } });
+
+    expect(screen.getAllByText(label)).toHaveLength(1);
+  });
+
+  it('keeps older pages out of the cache on disk', async () => {
+    const { runtime } = await renderCoach({
+      'GET /chat': ({ params }) => ({
+        messages: buildPage(params.before === 2 ? 1 : 2),
+      }),
+    });
+    const readCache = () =>
+      runtime.storage.getValue({
+        name: 'session/queryCache',
+        defaultValue: '',
+      });
+
+    await waitFor(() => expect(readCache()).toContain('Reply 2'));
+
+    expect(readCache()).not.toContain('Reply 1');
+  });
+});
+
+describe('red-flag banner', () => {
+  const handlers = {
+    'GET /plan': { doctorNotice: DOCTOR_NOTICE, items: [], workingItems: [] },
+  };
+
+  it('expands to its whole message', async () => {
+    await renderCoach(handlers);
+
+    await pressButton(/Speak with a doctor first/);
+
+    expect(screen.getByText(DOCTOR_NOTICE.message)).toBeOnTheScreen();
+  });
+
+  it('collapses to its title when the keyboard opens', async () => {
+    await renderCoach(handlers);
+    await pressButton(/Speak with a doctor first/);
+
+    setKeyboardVisibility(true);
+    await screen.rerender(<CoachScreen />);
+
+    expect(screen.getByText('Speak with a doctor first')).toBeOnTheScreen();
+    expect(screen.queryByText(/fever/)).toBeNull();
+  });
+});
