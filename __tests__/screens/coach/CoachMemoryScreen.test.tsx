@@ -5,12 +5,10 @@ import { createProviders } from '../../support/render';
 const NOTE = { summary: '- You work late.', updatedAt: '2027-01-14T12:00:00Z' };
 
 async function clearNote(handlers) {
-  await render(
-    <CoachMemoryScreen />,
-    await createProviders({
-      handlers: { 'GET /chat/memory': { note: NOTE }, ...handlers },
-    }),
-  );
+  const { wrapper } = await createProviders({
+    handlers: { 'GET /chat/memory': { note: NOTE }, ...handlers },
+  });
+  await render(<CoachMemoryScreen />, { wrapper });
   for (const name of ['Clear memory', 'Clear note']) {
     await fireEvent.press(await screen.findByRole('button', { name }));
   }

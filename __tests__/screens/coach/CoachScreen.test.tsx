@@ -12,6 +12,7 @@ import {
   buildPage,
   DOCTOR_NOTICE,
 } from '../../support/chatBuilders';
+import { createFakePlatform } from '../../support/fakePlatform';
 import { MockHttpError } from '../../support/mockApi';
 import { createProviders } from '../../support/render';
 
@@ -33,6 +34,7 @@ const TIMEOUT_ERROR = Object.assign(new Error('Timeout'), {
   code: 'ETIMEDOUT',
 });
 
+const platform = createFakePlatform();
 const getInput = () => screen.getByLabelText('Message');
 let rejectStalledRequest;
 const stallRequest = () =>
@@ -44,7 +46,7 @@ function setKeyboardVisibility(isVisible) {
   );
 }
 
-async function renderCoach(handlers = {}, platform?) {
+async function renderCoach(handlers = {}) {
   const providers = await createProviders({
     platform,
     handlers: {
@@ -53,7 +55,7 @@ async function renderCoach(handlers = {}, platform?) {
       ...handlers,
     },
   });
-  await render(<CoachScreen />, providers);
+  await render(<CoachScreen />, { wrapper: providers.wrapper });
   await screen.findByText('Reply 1');
   return providers;
 }
@@ -69,8 +71,7 @@ async function sendMessage(text) {
 
 beforeEach(() => setKeyboardVisibility(false));
 
-afterEach(async () => {
-  await screen.unmount();
+afterEach(() => {
   // A mutation that never settles keeps a timer running.
   rejectStalledRequest?.(TIMEOUT_ERROR);
 });
@@ -106,19 +107,19 @@ describe('sending', () => {
     ).toBeOnTheScreen();
   });
 
-  it.each([BUSY_ERROR, TIMEOUT_ERROR])(
-    'keeps the draft after %s',
-    async error => {
-      await renderCoach({ 'POST /chat': () => Promise.reject(error) });
+  it.each([
+    ['a 503', BUSY_ERROR],
+    ['a timeout', TIMEOUT_ERROR],
+  ])('keeps the draft after %s', async (_cause, error) => {
+    await renderCoach({ 'POST /chat': () => Promise.reject(error) });
 
-      await sendMessage('Hello');
+    await sendMessage('Hello');
 
-      expect(
-        await screen.findByText('Coach is busy, try again'),
-      ).toBeOnTheScreen();
-      expect(getInput()).toHaveDisplayValue('Hello');
-    },
-  );
+    expect(
+      await screen.findByText('Coach is busy, try again'),
+    ).toBeOnTheScreen();
+    expect(getInput()).toHaveDisplayValue('Hello');
+  });
 
   it('offers no retry at the daily limit', async () => {
     await renderCoach({ 'POST /chat': () => Promise.reject(LIMIT_ERROR) });
@@ -151,11 +152,11 @@ describe('sending', () => {
   );
 
   it('restores a pending message to the input after a restart', async () => {
-    const { platform } = await renderCoach({ 'POST /chat': stallRequest });
+    await renderCoach({ 'POST /chat': stallRequest });
     await sendMessage('Hello');
     await screen.unmount();
 
-    await renderCoach({}, platform);
+    await renderCoach();
 
     expect(getInput()).toHaveDisplayValue('Hello');
   });

@@ -92,7 +92,7 @@ describe('sending', () => {
     await response;
   });
 
-  it('answers 404 when the account is deleted while the model runs', async () => {
+  it('answers 401 when the account is deleted while the model runs', async () => {
     const user = await createChatUser(server);
     const { started, resolveCall } = deferModelCall(
       coachModel,
@@ -104,12 +104,12 @@ describe('sending', () => {
     await server.database.delete(users).where(eq(users.id, user.userId));
     resolveCall(REPLY);
 
-    expect((await response).status).toBe(404);
+    expect((await response).status).toBe(401);
   });
 });
 
 describe('food mentions', () => {
-  it('lists three foods of the reply, starting with the one asked about', async () => {
+  it('lists three foods of the reply, starting with the one asked about and its swap', async () => {
     const user = await createChatUser(server);
     mockReply({ text: 'Try rice, carrots or chives in place of **garlic**.' });
 
@@ -117,8 +117,8 @@ describe('food mentions', () => {
 
     expect(body.messages[1].foodMentions).toMatchObject([
       { name: 'garlic', pictureKey: 'garlic' },
+      { name: 'chives' },
       { name: 'rice' },
-      { pictureKey: 'carrot' },
     ]);
   });
 
