@@ -75,7 +75,11 @@ test('plan pause', async ({ page, backend, device }) => {
   await pressButton(page, /^Pause plan clock/);
   await captureAfterHeading(page, 'Pause your plan?', 'pause-sheet');
   await pressButton(page, 'Pause my plan');
+  await expect(page.getByText('Resume plan clock')).toBeVisible();
+  await captureScreen(page, 'plan-paused-settings');
   await capturePlan(page, 'paused');
+  await openTab(page, 'Today');
+  await captureScreen(page, 'plan-paused-today');
 });
 
 test('plan versions', async ({ page, backend, device }) => {

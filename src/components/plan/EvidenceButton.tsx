@@ -21,7 +21,7 @@ const GRADE_DETAILS: Record<
   moderate: {
     fractions: [1, 1, 1],
     explanation:
-      'Several trials point the same way. This is our highest grade, though nothing works for everyone.',
+      'Clinical trials support it. This is our highest grade, though nothing works for everyone.',
   },
   low: {
     fractions: [1, 1, 0],

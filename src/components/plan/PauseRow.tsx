@@ -49,7 +49,8 @@ function PlanClockRow({ plan }: { plan: Plan }): ReactElement {
           icon="play-outline"
           tone="info"
           title="Resume plan clock"
-          subtitle={`Paused on day ${plan.planDay}. It resumes by itself on ${formatDate(status.resumeDate, 'short')}.`}
+          subtitle={`Paused on day ${plan.planDay} until ${formatDate(status.resumeDate, 'short')}`}
+          trailing={null}
           isDisabled={resumeAction.isBusy}
           onPress={resumeAction.onPress}
         />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { describePeriod } from '../../helpers/planText';
 import { formatCount } from '../../helpers/text';
 import type { PlanVersionSummary } from '../../types/api.generated';
+import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
@@ -25,8 +26,14 @@ export function VersionCard({
           pictureKey={version.phase.pictureKey}
           title={`Plan ${version.version}`}
           subtitle={`${describePeriod(version)} · ${formatCount(version.planDay, 'day')}`}
+          overline={
+            version.endDate === null && (
+              <AppText variant="smallStrong" color="primary">
+                Current
+              </AppText>
+            )
+          }
         >
-          {version.endDate === null && <Badge label="Current" />}
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </ItemHeading>
         <ChipGroup>
