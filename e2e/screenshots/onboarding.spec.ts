@@ -82,6 +82,13 @@ test('doctor first', async ({ page, device, backend }) => {
   await captureWhenVisible(page, 'You told us', 'intake-notice');
 
   await pressButton(page, 'I understand');
+  await answerQuestions(page, backend, {}, 'conditions');
+  await chooseOption(page, 'IBS');
+  await chooseOption(page, 'Celiac disease');
+  await pressButton(page, 'Continue');
+  await captureWhenVisible(page, 'You told us', 'intake-combined-notice');
+
+  await pressButton(page, 'I understand');
   await answerQuestions(page, backend, {
     prescriptionMedications: ['thyroid'],
     goalText: 'Get rid of this fever and the cramps',

@@ -208,7 +208,7 @@ export const AGE_BAND_OPTIONS: Record<AgeBand, OptionContent> = {
     exit: {
       title: 'Lovage is made for adults',
       message:
-        'We are sorry your stomach is giving you trouble. Growing bodies need different advice, so please tell a parent, school nurse or doctor how you feel. They can help. We have not kept your answers.',
+        'We are sorry your stomach is giving you trouble. Growing bodies need different advice, so please tell a parent, school nurse or doctor how you feel. They can help. We have not kept the answers you just gave.',
     },
   },
   '18_to_34': { label: '18 to 34', pictureKey: 'herb' },

@@ -97,8 +97,8 @@ interface SliderQuestionContent extends QuestionText {
 interface TextQuestionContent extends QuestionText {
   key: 'goalText';
   type: 'text';
-  pictureKey: PictureKey;
   placeholder: string;
+  suggestions: { label: string; pictureKey: PictureKey }[];
   maxLength: number;
 }
 
@@ -119,7 +119,7 @@ const SYMPTOM_QUESTIONS: QuestionContent[] = [
     key: 'bloating',
     type: 'slider',
     title: 'How much bloating do you have?',
-    hint: 'Think of a typical day. This becomes your starting point.',
+    hint: 'Think of a typical day in the last month.',
     pictureKey: 'balloon',
   },
   {
@@ -171,7 +171,7 @@ const SYMPTOM_QUESTIONS: QuestionContent[] = [
     key: 'warningSigns',
     type: 'multi',
     title: 'Have you noticed any of these?',
-    hint: 'Think about the last few months. Even once counts.',
+    hint: 'Even once in the last few months counts.',
     whyWeAsk:
       'These often have a simple cause, but only a doctor can tell. We would rather say so than guess.',
     options: WARNING_SIGN_OPTIONS,
@@ -296,9 +296,17 @@ const REMEDY_QUESTIONS: QuestionContent[] = [
     key: 'goalText',
     type: 'text',
     title: 'What would feeling better let you do?',
-    hint: 'This is optional. Add anything else you want us to know.',
-    pictureKey: 'bullseye',
-    placeholder: 'Enjoy dinner out without worrying',
+    hint: 'This one is optional. You can also add anything else you want us to know.',
+    placeholder: 'In your own words',
+    suggestions: [
+      {
+        label: 'Eat out without worrying',
+        pictureKey: 'fork-and-knife-with-plate',
+      },
+      { label: 'Feel comfortable in my clothes', pictureKey: 'relieved-face' },
+      { label: 'Travel with ease', pictureKey: 'airplane' },
+      { label: 'Have more energy', pictureKey: 'sun' },
+    ],
     maxLength: MAX_GOAL_TEXT_LENGTH,
   },
 ];

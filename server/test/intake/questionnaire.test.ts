@@ -4,6 +4,7 @@ import type {
   QuestionOption,
   SliderStep,
 } from '../../src/modules/intake/questionnaire.schemas.ts';
+import { buildTextNotice } from '../../src/modules/triage/textNotice.ts';
 import { buildAnswers } from '../support/intakeBuilders.ts';
 import { createTestServer } from '../support/testServer.ts';
 
@@ -153,4 +154,12 @@ it('has a combined notice for every multi choice whose options raise one', () =>
         question.options.some(option => option.notice !== null),
     ),
   ).toEqual([]);
+});
+
+it('suggests no goal that raises a notice', () => {
+  const { suggestions } = getQuestion('goalText');
+
+  expect(
+    suggestions.map(({ label }: { label: string }) => buildTextNotice(label)),
+  ).toEqual([null, null, null, null]);
 });

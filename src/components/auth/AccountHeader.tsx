@@ -2,21 +2,37 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useAccount } from '../../hooks/useAccount';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { Logo } from '../common/Logo';
 import { SignOutButton } from './SignOutButton';
 
+/** Keeps enough of the address visible to recognize it. */
+const MAX_ADDRESS_FONT_SCALE = 1.3;
+
 /** The header of a signed-in screen that has no screen to go back to. */
 export function AccountHeader(): ReactElement {
   const { data: account } = useAccount();
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.header}>
-      <Logo size={36} />
+      {!hasLargeText && <Logo size={36} />}
       <View accessible style={styles.account}>
-        <AppText variant="small" color="textMuted" numberOfLines={1}>
+        <AppText
+          variant="small"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
+        >
           Signed in as
         </AppText>
-        <AppText variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
+        <AppText
+          variant="smallStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
+          ellipsizeMode="middle"
+        >
           {account?.email}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { BUTTON_HEIGHT, RADIUS, SPACE } from '../../constants/layout';
 import { CODE_DIGIT_COUNT, parseCodeInput } from '../../helpers/signInCode';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -43,7 +43,7 @@ export function CodeInput({
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        caretHidden
+
         selectionColor="transparent"
         value={code}
         onChangeText={text => onChange(parseCodeInput(text, code))}
@@ -60,10 +60,10 @@ const useStyles = createStylesHook(colors => ({
   box: {
     ...createSurfaceStyle(colors),
     flex: 1,
-    minHeight: 62,
+    minHeight: BUTTON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.button,
+    borderRadius: RADIUS.tile,
     borderColor: colors.controlBorder,
   },
   activeBox: { borderWidth: 2, borderColor: colors.primary },

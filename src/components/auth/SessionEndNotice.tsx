@@ -1,4 +1,6 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SessionEndReason } from '../../storage/sessionStore';
@@ -10,7 +12,7 @@ const NOTICES: Record<SessionEndReason, ComponentProps<typeof Banner> | null> =
       tone: 'info',
       icon: 'time-outline',
       title: 'You were signed out',
-      message: 'Sign in again to pick up where you left off.',
+      message: 'Sign in to pick up where you left off.',
     },
     accountDeleted: {
       tone: 'primary',
@@ -21,10 +23,22 @@ const NOTICES: Record<SessionEndReason, ComponentProps<typeof Banner> | null> =
     signedOut: null,
   };
 
-/** Says why the user is back on Welcome, unless they signed out themselves. */
-export function SessionEndNotice(): ReactElement | null {
+/** Says why the user is back on Welcome. With nothing to explain, it renders `children`. */
+export function SessionEndNotice({ children }: PropsWithChildren): ReactNode {
   const { endReason } = useRuntime().sessionStore;
   const notice = endReason && NOTICES[endReason];
   useAnnouncement(notice?.title);
-  return notice && <Banner {...notice} />;
+
+  if (notice === null) {
+    return children;
+  }
+  return (
+    <View style={styles.notice}>
+      <Banner {...notice} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: SPACE.md, marginHorizontal: SPACE.xs },
+});

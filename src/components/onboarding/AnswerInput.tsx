@@ -6,9 +6,9 @@ import {
   type DraftAnswers,
 } from '../../helpers/intakeAnswers';
 import type { Question } from '../../types/api.generated';
-import { TextField } from '../common/TextField';
 import { ChoiceInput } from './ChoiceInput';
 import { SliderInput } from './SliderInput';
+import { TextAnswerInput } from './TextAnswerInput';
 
 interface AnswerInputProps {
   question: Question;
@@ -36,17 +36,11 @@ export function AnswerInput({
 
   if (question.type === 'text') {
     return (
-      <TextField
-        label={question.title}
-        isLabelHidden
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        placeholder={question.placeholder}
-        characterLimit={question.maxLength}
-        value={getAnswerText(answer)}
+      <TextAnswerInput
+        question={question}
+        text={getAnswerText(answer)}
         errorMessage={errorMessage}
-        onChangeText={onChange}
+        onChange={onChange}
       />
     );
   }

@@ -8,8 +8,12 @@ import {
   type Answer,
   type DraftAnswers,
 } from '../../helpers/intakeAnswers';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ChoiceQuestion } from '../../types/api.generated';
-import { OptionCard } from '../common/OptionCard';
+import { CheckMark } from '../common/CheckMark';
+import { OptionCard, SelectableCard } from '../common/OptionCard';
+import { RowText } from '../common/RowText';
+import { IconTile } from '../common/Tile';
 
 interface ChoiceInputProps {
   question: ChoiceQuestion;
@@ -22,6 +26,7 @@ export function ChoiceInput({
   answers,
   onChange,
 }: ChoiceInputProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const answer = answers[question.key];
   const isSingleChoice = question.type === 'single';
 
@@ -47,12 +52,17 @@ export function ChoiceInput({
         />
       ))}
       {question.noneLabel !== null && (
-        <OptionCard
+        <SelectableCard
           role="checkbox"
-          title={question.noneLabel}
           isSelected={isNoneSelected(answer)}
           onPress={() => onChange(isNoneSelected(answer) ? undefined : [])}
-        />
+        >
+          {!hasLargeText && (
+            <IconTile icon="remove-circle-outline" size={40} tone="neutral" />
+          )}
+          <RowText title={question.noneLabel} />
+          <CheckMark isChecked={isNoneSelected(answer)} />
+        </SelectableCard>
       )}
     </View>
   );

@@ -37,7 +37,7 @@ export function DoctorNoticeSheet({
       footer={
         <>
           <Button label="I understand" onPress={onAcknowledge} />
-          <TextButton label="Change my answer" onPress={onClose} />
+          <TextButton label="Back to the question" onPress={onClose} />
         </>
       }
     >

@@ -63,5 +63,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primary,
   },
-  answers: { gap: 6, marginTop: SPACE.xs },
+  answers: { gap: SPACE.xs },
 }));

@@ -9,6 +9,11 @@ import { ProgressMeter } from '../common/ProgressMeter';
 
 const SYMPTOM_SCORE_COUNT = 3;
 
+function splitLastSentence(text: string): [string, string] {
+  const splitIndex = text.lastIndexOf('. ') + 1;
+  return [text.slice(0, splitIndex), text.slice(splitIndex).trim()];
+}
+
 function ScoreRow({ scores }: { scores: IntakeScore[] }): ReactElement {
   return (
     <HeroTileRow>
@@ -42,6 +47,8 @@ export function GutProfileCard({
   profile,
   scores,
 }: GutProfileCardProps): ReactElement {
+  const [observation, conclusion] = splitLastSentence(profile.summary);
+
   return (
     <HeroCard>
       <View>
@@ -52,8 +59,13 @@ export function GutProfileCard({
           {profile.name}
         </AppText>
       </View>
-      <AppText color="heroMuted">{profile.summary}</AppText>
-      <View style={styles.scores}>
+      <View style={styles.group}>
+        <AppText color="heroMuted">{observation}</AppText>
+        <AppText variant="bodyStrong" color="heroText">
+          {conclusion}
+        </AppText>
+      </View>
+      <View style={styles.group}>
         <ScoreRow scores={scores.slice(0, SYMPTOM_SCORE_COUNT)} />
         <ScoreRow scores={scores.slice(SYMPTOM_SCORE_COUNT)} />
       </View>
@@ -62,6 +74,6 @@ export function GutProfileCard({
 }
 
 const styles = StyleSheet.create({
-  scores: { gap: SPACE.sm },
+  group: { gap: SPACE.sm },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
 });

@@ -12,7 +12,7 @@ interface IllustratedRowProps extends PropsWithChildren {
   text: string;
 }
 
-/** A `ListCard` row whose text runs over several lines. `children` sit under the text. */
+/** A `ListCard` row whose text runs over several lines. `children` take the full width under it. */
 export function IllustratedRow({
   illustration,
   title,
@@ -22,31 +22,29 @@ export function IllustratedRow({
 }: IllustratedRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
-    <View accessible style={styles.row}>
-      {!hasLargeText && illustration}
-      <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" style={styles.title}>
-            {title}
+    <View accessible style={styles.container}>
+      <View style={styles.row}>
+        {!hasLargeText && illustration}
+        <View style={styles.content}>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            {badge}
+          </View>
+          <AppText color="textMuted" style={styles.text}>
+            {text}
           </AppText>
-          {badge}
         </View>
-        <AppText color="textMuted" style={styles.text}>
-          {text}
-        </AppText>
-        {children}
       </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACE.md,
-    paddingVertical: 14,
-  },
+  container: { gap: SPACE.sm, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   content: { flex: 1, gap: SPACE.xs },
   titleRow: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { NextStep } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
@@ -15,15 +16,18 @@ export function NextStepCard({
   nextStep: NextStep;
 }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isTip = nextStep.kind === 'try_today';
 
   return (
     <Card style={isTip && styles.tipCard}>
       <View style={styles.header}>
-        <PictureTile
-          pictureKey={nextStep.pictureKey}
-          color={isTip ? 'surface' : 'infoTint'}
-        />
+        {!hasLargeText && (
+          <PictureTile
+            pictureKey={nextStep.pictureKey}
+            color={isTip ? 'surface' : 'infoTint'}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="smallStrong" color={isTip ? 'primary' : 'info'}>
             {isTip ? 'One thing to try today' : 'Your next step'}

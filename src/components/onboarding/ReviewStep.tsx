@@ -4,11 +4,13 @@ import { SPACE } from '../../constants/layout';
 import {
   formatAnswer,
   isQuestionSkipped,
+  listSelectedOptions,
   validateAnswer,
   type DraftAnswers,
 } from '../../helpers/intakeAnswers';
 import { openQuestion, openResult } from '../../helpers/intakeNavigation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Question } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -17,14 +19,33 @@ import { ListCard } from '../common/ListCard';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { StackHeader } from '../common/StackHeader';
+import { IconTile, PictureTile } from '../common/Tile';
 import { Touchable } from '../common/Touchable';
 import type { StepProps } from './stepProps';
 
 const TITLE = 'Your answers';
 
-interface AnswerRowProps {
+interface AnswerProps {
   question: Question;
   answers: DraftAnswers;
+}
+
+function AnswerTile({ question, answers }: AnswerProps): ReactElement {
+  if (question.type === 'text') {
+    return <PictureTile pictureKey="memo" />;
+  }
+  const pictureKey =
+    question.type === 'slider'
+      ? question.pictureKey
+      : listSelectedOptions(question, answers)[0]?.pictureKey;
+  return pictureKey ? (
+    <PictureTile pictureKey={pictureKey} />
+  ) : (
+    <IconTile icon="remove-circle-outline" tone="neutral" />
+  );
+}
+
+interface AnswerRowProps extends AnswerProps {
   onPress: () => void;
 }
 
@@ -33,9 +54,11 @@ function AnswerRow({
   answers,
   onPress,
 }: AnswerRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const isValid = validateAnswer(question, answers[question.key]) === undefined;
   return (
     <Touchable onPress={onPress} style={styles.row}>
+      {!hasLargeText && <AnswerTile question={question} answers={answers} />}
       <View style={styles.rowText}>
         <AppText variant="small" color="textMuted">
           {question.title}

@@ -16,9 +16,9 @@ import { Picture } from '../common/Picture';
 import { ScoreSlider } from '../common/ScoreSlider';
 
 /** The window height that everything but the illustration needs. */
-const RESERVED_HEIGHT = 540;
+const RESERVED_HEIGHT = 600;
 const MIN_DISC_SIZE = 64;
-const MAX_DISC_SIZE = 168;
+const MAX_DISC_SIZE = 184;
 const PICTURE_SIZE_RATIO = 0.72;
 const MIN_PICTURE_SCALE = 0.45;
 
@@ -84,7 +84,7 @@ export function SliderInput({
         </AppText>
         <AppText
           variant={step ? 'heading' : 'body'}
-          color={step ? 'primary' : 'textMuted'}
+          color={step ? 'text' : 'textMuted'}
           align="center"
           style={styles.valueLabel}
         >
@@ -112,9 +112,10 @@ export function SliderInput({
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: { flexGrow: 1, gap: SPACE.xs, borderRadius: RADIUS.hero },
-  readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { gap: SPACE.xs, borderRadius: RADIUS.hero },
+  readout: { alignItems: 'center' },
   disc: {
+    marginTop: SPACE.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -7,6 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { TextButton } from '../../components/common/TextButton';
 import { ScreenHeading } from '../../components/onboarding/ScreenHeading';
+import { SPACE } from '../../constants/layout';
 import { useToast } from '../../context/ToastContext';
 import { CODE_DIGIT_COUNT } from '../../helpers/signInCode';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -90,10 +92,9 @@ export function CodeScreen({
         )
       }
     >
-      <ScreenHeading title="Check your email">
-        Enter the code we sent to{' '}
-        <AppText variant="bodyStrong">{email}</AppText>. If you do not see it,
-        look in your spam folder.
+      <ScreenHeading icon="mail-unread-outline" title="Check your email">
+        Enter the code we sent to{'\n'}
+        <AppText variant="bodyStrong">{email}</AppText>
       </ScreenHeading>
       <CodeInput
         code={code}
@@ -101,7 +102,16 @@ export function CodeScreen({
         onChange={handleCodeChange}
       />
       <InlineError message={error && getErrorMessage(error)} />
-      {!requiresNewCode && <TextButton {...resendButtonProps} />}
+      {!requiresNewCode && (
+        <View style={styles.resend}>
+          <AppText variant="small" color="textMuted" align="center">
+            Nothing yet? Look in your spam folder.
+          </AppText>
+          <TextButton {...resendButtonProps} />
+        </View>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ resend: { marginTop: SPACE.sm } });

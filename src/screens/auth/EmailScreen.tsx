@@ -16,7 +16,10 @@ import {
   hasErrorCode,
 } from '../../services/apiError';
 
-const TITLES = { saveResult: 'Save your result', signIn: 'Welcome back' };
+const HEADINGS = {
+  saveResult: { icon: 'bookmark-outline', title: 'Save your result' },
+  signIn: { icon: 'leaf-outline', title: 'Welcome back' },
+} as const;
 
 /** Catches a typing error without a request. The server has the full rule. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -77,7 +80,7 @@ export function EmailScreen({
         />
       }
     >
-      <ScreenHeading title={TITLES[route.params.purpose]}>
+      <ScreenHeading {...HEADINGS[route.params.purpose]}>
         We will email you a {CODE_DIGIT_COUNT}-digit code. There is no password
         to remember.
       </ScreenHeading>

@@ -1,7 +1,14 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AccountHeader } from '../../components/auth/AccountHeader';
 import { Button } from '../../components/common/Button';
+import { InlineError } from '../../components/common/InlineError';
 import { ListCard } from '../../components/common/ListCard';
 import { OptionCard } from '../../components/common/OptionCard';
 import { Screen } from '../../components/common/Screen';
@@ -47,12 +54,24 @@ export function DisclaimerScreen({
 }: OnboardingScreenProps<'Disclaimer'>): ReactElement {
   const { platform, storage } = useRuntime();
   const isSignedIn = useIsSignedIn();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
   // A draft exists only after the disclaimer was accepted.
   const [isAccepted, setIsAccepted] = useState(
     () => storage.getValue(INTAKE_DRAFT_KEY) !== null,
   );
 
+  function handleContinue(): void {
+    if (isAccepted) {
+      navigation.navigate('Intake');
+      return;
+    }
+    setIsErrorVisible(true);
+    scrollRef.current?.scrollToEnd();
+  }
+
   function toggleAcceptance(): void {
+    setIsErrorVisible(false);
     platform.haptics.playFeedback('selection');
     setIsAccepted(!isAccepted);
   }
@@ -60,19 +79,15 @@ export function DisclaimerScreen({
   return (
     <Screen
       header={isSignedIn ? <AccountHeader /> : <StackHeader />}
+      scrollRef={scrollRef}
       footer={
         <>
-          <OptionCard
-            role="checkbox"
-            title="I understand"
-            isSelected={isAccepted}
-            onPress={toggleAcceptance}
+          <InlineError
+            message={
+              isErrorVisible ? 'Check “I understand” to continue.' : null
+            }
           />
-          <Button
-            label="Continue"
-            isDisabled={!isAccepted}
-            onPress={() => navigation.navigate('Intake')}
-          />
+          <Button label="Continue" onPress={handleContinue} />
         </>
       }
     >
@@ -108,11 +123,21 @@ export function DisclaimerScreen({
           />
         )}
       </View>
+      {/* Not in the fixed footer: on a small screen the user scrolls past every statement first. */}
+      <View style={styles.consent}>
+        <OptionCard
+          role="checkbox"
+          title="I understand"
+          isSelected={isAccepted}
+          onPress={toggleAcceptance}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  consent: { marginTop: 'auto', marginBottom: -SPACE.md },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

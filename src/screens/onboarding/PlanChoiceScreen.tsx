@@ -20,8 +20,7 @@ const PLAN_OPTIONS = [
     planChoice: 'replace',
     pictureKey: 'seedling',
     title: 'Use my new answers',
-    subtitle:
-      'Start a new plan at day 1. Your check-ins, streak and chat stay.',
+    subtitle: 'Restart at day 1. Your history stays.',
   },
 ] as const;
 
@@ -42,8 +41,8 @@ export function PlanChoiceScreen({
       }
     >
       <ScreenHeading title="You already have a plan">
-        Welcome back. Would you like to carry on with it, or start again from
-        the answers you just gave?
+        Welcome back. Would you like to continue it, or start again from the
+        answers you just gave?
       </ScreenHeading>
       <View role="radiogroup" aria-label="Your plan" style={styles.options}>
         {PLAN_OPTIONS.map(({ planChoice, ...option }) => (

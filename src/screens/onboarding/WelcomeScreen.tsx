@@ -34,16 +34,17 @@ export function WelcomeScreen({
         <AppText role="heading" variant="display" align="center">
           Find out what{'\n'}your gut agrees with
         </AppText>
-        <AppText color="textMuted" align="center">
-          A plan built around your symptoms and what you have already tried.
-        </AppText>
-        <ChipGroup style={styles.badges}>
-          <Badge icon="time-outline" label="About 3 minutes" />
-          <Badge icon="eye-outline" label="See your result first" />
-        </ChipGroup>
+        <SessionEndNotice>
+          <AppText color="textMuted" align="center">
+            A plan built around your symptoms and what you have already tried.
+          </AppText>
+          <ChipGroup style={styles.badges}>
+            <Badge icon="time-outline" label="About 3 minutes" />
+            <Badge icon="eye-outline" label="See your result first" />
+          </ChipGroup>
+        </SessionEndNotice>
       </View>
       <View style={styles.actions}>
-        <SessionEndNotice />
         <Button
           label="Start"
           onPress={() => navigation.navigate('Disclaimer')}

@@ -91,8 +91,12 @@ const textQuestionSchema = questionTextSchema
   .extend({
     key: z.literal('goalText'),
     type: z.literal('text'),
-    pictureKey: pictureKeySchema,
     placeholder: z.string(),
+    suggestions: z.array(
+      z
+        .object({ label: z.string(), pictureKey: pictureKeySchema })
+        .meta({ id: 'TextSuggestion' }),
+    ),
     maxLength: z.int(),
   })
   .meta({ id: 'TextQuestion' });
