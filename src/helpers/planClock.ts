@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import type { Plan, PlanDay, PlanPhase } from '../types/api.generated';
 import type { IsoDate } from './dates';
 
-export type PauseStatus =
+type PauseStatus =
   | { kind: 'available' }
   | { kind: 'paused'; resumeDate: IsoDate }
   | { kind: 'unavailable'; reason: string };
