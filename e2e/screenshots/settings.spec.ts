@@ -1,7 +1,8 @@
 import { openTab, pressButton } from '../support/actions';
+import { completeCheckIn } from '../support/checkIn';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { getHeading } from '../support/subscriptionActions';
+import { failPostRequests, getHeading } from '../support/subscriptionActions';
 
 const SHEET_ROW_NAMES = {
   redo: /^Redo intake/,
@@ -36,4 +37,27 @@ test('free settings and legal pages', async ({ page, device, backend }) => {
     await captureScreen(page, `legal-${title.toLowerCase()}`);
     await pressButton(page, 'Back');
   }
+});
+
+test('settings with an unsent entry and a long email', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await page.route('/api/account', async route => {
+    const account = await (await route.fetch()).json();
+    const email =
+      'alexandria.montgomery.featherstonehaugh.wellness@example.com';
+    await route.fulfill({ json: { ...account, email } });
+  });
+  await failPostRequests(page, '/api/checkins');
+  await device.launchApp(await backend.createSubscriber());
+  await completeCheckIn(page);
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('status')).toBeHidden();
+  await captureScreen(page, 'settings-long-email');
+
+  await pressButton(page, 'Sign out');
+  await expect(page.getByText('1 entry is only on this phone')).toBeVisible();
+  await captureScreen(page, 'settings-sign-out-unsent');
 });
