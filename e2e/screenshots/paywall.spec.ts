@@ -73,7 +73,9 @@ test('lapsed subscription', async ({ page, device, backend }) => {
   await captureScreen(page, 'locked-reconnect');
 
   await device.setAirplaneMode(false);
-  await expect(getHeading(page, 'Your routine is still here')).toBeVisible();
+  await expect(
+    getHeading(page, 'Your routine is waiting for you'),
+  ).toBeVisible();
   await captureScreen(page, 'locked-expired');
 
   await openTab(page, 'Settings');

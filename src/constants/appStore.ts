@@ -7,6 +7,6 @@ export const APP_STORE =
         subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
       }
     : {
-        name: 'the App Store',
+        name: 'the App\u00A0Store',
         subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
       };

@@ -35,7 +35,7 @@ export function DeleteAccountRow(): ReactElement {
       <ConfirmationSheet
         isOpen={isOpen}
         title="Delete account?"
-        message="This is immediate and cannot be undone."
+        message="These are erased now, for good."
         confirmLabel="Delete everything"
         cancelLabel="Keep my account"
         isDestructive

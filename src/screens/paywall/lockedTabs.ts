@@ -31,7 +31,7 @@ export const LOCKED_TABS: Record<ProTabName, LockedTab> = {
       message: 'A few small steps each day, chosen from what you told us.',
     },
     expiredOffer: {
-      title: 'Your routine is still here',
+      title: 'Your routine is waiting for you',
       message: 'Your habits, supplements and check-ins are all saved.',
     },
   },
