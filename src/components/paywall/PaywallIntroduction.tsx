@@ -9,7 +9,7 @@ import { RowText } from '../common/RowText';
 import { PictureTile } from '../common/Tile';
 import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
-/** Below this window height the full introduction would push the prices off the screen. */
+/** Below this window height, at a font scale of 1, the full introduction would push the prices off the screen. */
 const COMPACT_HEIGHT_LIMIT = 740;
 
 const GROWTH_TILES = [
@@ -43,7 +43,8 @@ interface PaywallIntroductionProps {
 export function PaywallIntroduction({
   result: { paywallHeadline, notice },
 }: PaywallIntroductionProps): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT_LIMIT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT_LIMIT;
 
   return (
     <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { SavedIntake } from '../../types/api.generated';
 import { Badge } from '../common/Badge';
@@ -13,6 +14,7 @@ import { PictureTile } from '../common/Tile';
 
 export function PlanPreview({ result }: SavedIntake): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { phases, focusAreas } = result;
 
   return (
@@ -28,7 +30,13 @@ export function PlanPreview({ result }: SavedIntake): ReactElement {
             <View style={styles.details}>
               <View style={styles.titleRow}>
                 <RowText title={title} subtitle={purpose} />
-                <Icon name="lock-closed-outline" size={18} color="textMuted" />
+                {!hasLargeText && (
+                  <Icon
+                    name="lock-closed-outline"
+                    size={18}
+                    color="textMuted"
+                  />
+                )}
               </View>
               {index === 0 && (
                 <ChipGroup style={styles.focusAreas}>

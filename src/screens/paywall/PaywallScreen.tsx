@@ -56,13 +56,25 @@ export function PaywallScreen({
       ? findSelectedPackage(packages, selectedId)
       : undefined;
   const pendingKind = checkout.isPending ? checkout.variables.kind : null;
-  const renewalTerms = <RenewalTerms billingPackage={selectedPackage} />;
 
   function startPurchase(): void {
     if (selectedPackage !== undefined && status !== 'active') {
       checkout.mutate({ kind: 'purchase', packageId: selectedPackage.id });
     }
   }
+
+  // With large text these scroll, so the button cannot be reached before the warning and the prices.
+  const purchaseControls = (
+    <>
+      <Button
+        label={status === 'expired' ? 'Continue my plan' : 'Start my plan'}
+        isBusy={pendingKind === 'purchase'}
+        isDisabled={!selectedPackage || pendingKind === 'restore'}
+        onPress={startPurchase}
+      />
+      <RenewalTerms billingPackage={selectedPackage} />
+    </>
+  );
 
   return (
     <Screen
@@ -82,13 +94,7 @@ export function PaywallScreen({
           <InlineError
             message={checkout.error && getErrorMessage(checkout.error)}
           />
-          <Button
-            label={status === 'expired' ? 'Continue my plan' : 'Start my plan'}
-            isBusy={pendingKind === 'purchase'}
-            isDisabled={!selectedPackage || pendingKind === 'restore'}
-            onPress={startPurchase}
-          />
-          {!hasLargeText && renewalTerms}
+          {!hasLargeText && purchaseControls}
         </>
       }
     >
@@ -108,7 +114,7 @@ export function PaywallScreen({
           </>
         )}
       </QueryContent>
-      {hasLargeText && renewalTerms}
+      {hasLargeText && purchaseControls}
     </Screen>
   );
 }
