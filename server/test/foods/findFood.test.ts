@@ -140,6 +140,10 @@ describe('suggestFoods', () => {
     );
   });
 
+  it('labels a suggestion with the name that matched', () => {
+    expect(suggestFoods('cheeseburg')[0].label).toBe('Cheeseburger');
+  });
+
   it('returns at most 5 foods', () => {
     expect(suggestFoods('ch')).toHaveLength(5);
   });

@@ -1,7 +1,13 @@
 import { distance } from 'fastest-levenshtein';
 import MiniSearch from 'minisearch';
+import { capitalizeText } from '../../common/text.ts';
 import type { Food } from '../../content/foods/foodTypes.ts';
-import { FOOD_NAMES, splitFoodWords } from './foodNames.ts';
+import {
+  buildFoodMatch,
+  FOOD_NAMES,
+  splitFoodWords,
+  type FoodName,
+} from './foodNames.ts';
 import { isUniversalModifier, removeUnits } from './queryModifiers.ts';
 
 const MAX_SUGGESTIONS = 5;
@@ -24,7 +30,7 @@ searchIndex.addAll(
 );
 
 interface RankedMatch {
-  food: Food;
+  name: FoodName;
   termCount: number;
   isPrefix: boolean;
   wordCount: number;
@@ -44,7 +50,7 @@ function rankMatches(query: string): RankedMatch[] {
     }
     const nameText = name.words.join(' ');
     return {
-      food: name.food,
+      name,
       termCount: result.queryTerms.length,
       isPrefix: nameText.startsWith(searchText),
       wordCount: name.words.length,
@@ -61,12 +67,19 @@ function rankMatches(query: string): RankedMatch[] {
   );
 }
 
-/** Returns foods that `query` may be a typo, prefix or combination of. Never use one for a verdict. */
+/**
+ * Returns foods that `query` may be a typo, prefix or combination of, each labeled
+ * with the name that matched. Never use one for a verdict.
+ */
 export function suggestFoods(query: string): Food[] {
-  return [...new Set(rankMatches(query).map(match => match.food))].slice(
-    0,
-    MAX_SUGGESTIONS,
-  );
+  const suggestions = new Map<Food, Food>();
+  for (const { name } of rankMatches(query)) {
+    if (!suggestions.has(name.food) && suggestions.size < MAX_SUGGESTIONS) {
+      const label = capitalizeText(buildFoodMatch(name).wording);
+      suggestions.set(name.food, { ...name.food, label });
+    }
+  }
+  return [...suggestions.values()];
 }
 
 /** Whether the whole of `query` is a near miss or the start of a catalog name. */
