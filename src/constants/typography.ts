@@ -22,3 +22,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 export const MAX_FONT_SCALE = 2;
 /** Large variants stop growing at this size, so that a long word still fits a narrow screen. */
 export const MAX_SCALED_FONT_SIZE = 40;
+/** A fixed header grows less than content, as the system's navigation bars do. */
+export const MAX_HEADER_FONT_SCALE = 1.3;

@@ -34,6 +34,7 @@ export function Banner({
       style={[
         styles.banner,
         !hasLargeText && styles.row,
+        !hasLargeText && action && styles.centeredRow,
         { backgroundColor: colors[background] },
       ]}
     >
@@ -42,7 +43,7 @@ export function Banner({
         <AppText variant="bodyStrong" color={action ? 'text' : foreground}>
           {title}
         </AppText>
-        <AppText variant="small" color="textMuted">
+        <AppText variant="small" color={action ? 'textMuted' : 'text'}>
           {message}
         </AppText>
         {children}
@@ -60,7 +61,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
+  centeredRow: { alignItems: 'center' },
   content: { alignItems: 'flex-start', maxWidth: '100%' },
   rowContent: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -56,7 +57,12 @@ export function BottomSheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              role="heading"
+              variant="title"
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton

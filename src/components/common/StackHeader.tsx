@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -27,7 +28,12 @@ export function StackHeader({
         onPress={() => navigation.goBack()}
       />
       {title !== undefined && (
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          role="heading"
+          variant="title"
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { AppText } from './AppText';
 
 interface TabHeaderProps extends PropsWithChildren {
@@ -21,11 +22,19 @@ export function TabHeader({
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline !== undefined && (
-          <AppText variant="small" color="textMuted">
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            variant="small"
+            color="textMuted"
+          >
             {overline}
           </AppText>
         )}
-        <AppText role="heading" variant={titleVariant}>
+        <AppText
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          role="heading"
+          variant={titleVariant}
+        >
           {title}
         </AppText>
       </View>

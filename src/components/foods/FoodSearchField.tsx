@@ -25,7 +25,7 @@ export function FoodSearchField({
       label="Search for a food"
       isLabelHidden
       icon="search-outline"
-      placeholder={isOnline ? 'Search a food or drink' : 'Needs connection'}
+      placeholder={isOnline ? 'Search foods' : 'Needs connection'}
       readOnly={!isOnline}
       autoCapitalize="none"
       enterKeyHint="search"
