@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium';
 
+const SCREENSHOT_PROJECT = {
+  testMatch: 'screenshots/**/*.spec.ts',
+  timeout: 600_000,
+  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+};
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/test-results',
@@ -20,14 +26,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
+    { ...SCREENSHOT_PROJECT, name: 'screenshots' },
     {
-      name: 'screenshots',
-      testMatch: 'screenshots/**/*.spec.ts',
-      timeout: 600_000,
-      use: {
-        deviceScaleFactor: 2,
-        contextOptions: { reducedMotion: 'reduce' },
-      },
+      ...SCREENSHOT_PROJECT,
+      name: 'large-text',
+      use: { ...SCREENSHOT_PROJECT.use, fontScale: 2 },
     },
   ],
 });

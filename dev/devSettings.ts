@@ -10,12 +10,15 @@ export interface DevSettings {
   /** The fake store account's latest purchase. */
   receipt: string | null;
   clockOffsetMs: number;
+  /** The system text size that the browser preview imitates. */
+  fontScale: number;
 }
 
 const DEFAULT_SETTINGS: DevSettings = {
   purchaseOutcome: 'succeed',
   receipt: null,
   clockOffsetMs: 0,
+  fontScale: 1,
 };
 
 export async function loadDevSettings(): Promise<DevSettings> {

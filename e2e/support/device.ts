@@ -10,6 +10,7 @@ export class Device {
   constructor(
     private readonly page: Page,
     private readonly backend: Backend,
+    private readonly fontScale: number,
   ) {}
 
   /** Opens the app on a fresh install, signed in as `user` when one is given. */
@@ -41,7 +42,7 @@ export class Device {
   /** Starts the app again at the server's time, with its stored data. Works offline. */
   async restartApp() {
     const { clockOffsetMs } = await this.backend.getDevState();
-    await this.updateDevSettings({ clockOffsetMs });
+    await this.updateDevSettings({ clockOffsetMs, fontScale: this.fontScale });
     await this.page.goto('/');
   }
 

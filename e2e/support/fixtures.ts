@@ -12,7 +12,7 @@ export { expect };
 
 /** Each worker has its own server and database, so a test can move the clock. */
 export const test = baseTest.extend<
-  { backend: Backend; device: Device },
+  { backend: Backend; device: Device; fontScale: number },
   { serverUrls: { api: string; preview: string } }
 >({
   serverUrls: [
@@ -26,6 +26,8 @@ export const test = baseTest.extend<
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  fontScale: [1, { option: true }],
+
   baseURL: ({ serverUrls }, use) => use(serverUrls.preview),
 
   backend: async ({ serverUrls, timezoneId }, use) => {
@@ -36,7 +38,7 @@ export const test = baseTest.extend<
     await backend.updateDevState(initialState);
   },
 
-  device: async ({ page, backend }, use) => {
+  device: async ({ page, backend, fontScale }, use) => {
     const consoleProblems: string[] = [];
     page.on('pageerror', error => consoleProblems.push(error.stack));
     page.on('console', message => {
@@ -47,7 +49,7 @@ export const test = baseTest.extend<
         consoleProblems.push(message.text());
       }
     });
-    await use(new Device(page, backend));
+    await use(new Device(page, backend, fontScale));
     expect(consoleProblems).toEqual([]);
   },
 });

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LAYOUT_DELAY_MS = 250;
@@ -60,23 +60,43 @@ async function assertAccessible(page: Page, name: string) {
   expect.soft(seriousFaults, `accessibility faults in ${name}`).toEqual([]);
 }
 
-/**
- * Saves the current screen in both themes and sizes, and once at the height of its
- * whole content, and checks its accessibility.
- */
-export async function captureScreen(page: Page, name: string) {
-  for (const phone of [SMALL_PHONE, REGULAR_PHONE]) {
-    await emulatePhone(page, phone);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+async function saveFullHeightScreenshot(
+  page: Page,
+  phone,
+  variant: string,
+  name: string,
+) {
+  await emulatePhone(page, {
+    ...phone,
+    height: phone.height + (await measureOverflow(page)),
+  });
+  await saveScreenshot(page, variant, name);
+}
+
+async function captureLargeText(page: Page, name: string) {
+  await emulatePhone(page, SMALL_PHONE);
+  await saveScreenshot(page, 'large-text', name);
+  await saveFullHeightScreenshot(page, SMALL_PHONE, 'large-text-full', name);
+}
+
+async function captureThemesAndSizes(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const phone of [SMALL_PHONE, REGULAR_PHONE]) {
+      await emulatePhone(page, phone);
       await saveScreenshot(page, `${phone.width}-${colorScheme}`, name);
     }
   }
-  await emulatePhone(page, {
-    ...REGULAR_PHONE,
-    height: REGULAR_PHONE.height + (await measureOverflow(page)),
-  });
-  await saveScreenshot(page, 'full', name);
+  await saveFullHeightScreenshot(page, REGULAR_PHONE, 'full', name);
   await assertAccessible(page, name);
+}
+
+/** Saves the current screen in each variant of the running project, including one at its full height. */
+export async function captureScreen(page: Page, name: string) {
+  const captureVariants =
+    test.info().project.name === 'large-text'
+      ? captureLargeText
+      : captureThemesAndSizes;
+  await captureVariants(page, name);
   await emulatePhone(page, REGULAR_PHONE);
 }
