@@ -122,6 +122,15 @@ describe('food mentions', () => {
     ]);
   });
 
+  it('skips a FODMAP that only explains a food', async () => {
+    const user = await createChatUser(server);
+    mockReply({ text: 'Honey is rich in fructose.' });
+
+    const { body } = await user.sendMessage();
+
+    expect(body.messages[1].foodMentions).toMatchObject([{ name: 'honey' }]);
+  });
+
   it('lists no food under an emergency notice', async () => {
     const user = await createChatUser(server);
     mockReply({ text: 'This is not about the garlic.', urgency: 'emergency' });

@@ -94,6 +94,14 @@ describe('request', () => {
     ]);
   });
 
+  it('explains why a named supplement is ruled out', async () => {
+    const user = await createChatUser(server, { symptoms: ['heartburn'] });
+
+    const { supplements } = await captureRequest(user, 'Peppermint oil?');
+
+    expect(supplements[0].exclusionReason).toContain('heartburn');
+  });
+
   it.each([
     [{ dietaryRestrictions: ['milk_allergy'] }, 'milk allergy'],
     [{ conditions: ['celiac'] }, 'Gluten'],

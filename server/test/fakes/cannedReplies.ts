@@ -36,7 +36,7 @@ const SYMPTOM_TOPICS: SymptomTopic[] = [
     tips: ['Take your time over meals.', 'Add fiber a little at a time.'],
   },
   {
-    pattern: /constipat|hard stool/i,
+    pattern: /constipat|hard stool|stools? (is|are) hard/i,
     opening: '**Constipation** tends to ease with a steady routine.',
     tips: [
       'Leave unhurried time for the toilet after breakfast.',
@@ -44,7 +44,7 @@ const SYMPTOM_TOPICS: SymptomTopic[] = [
     ],
   },
   {
-    pattern: /diarrh|loose stool/i,
+    pattern: /diarrh|loose|watery/i,
     opening: '**Loose stools** often follow rich meals, caffeine or stress.',
     tips: [
       'Keep your fluids up.',
@@ -95,7 +95,7 @@ export function formatBullets(lines: (string | null | false)[]) {
 
 function describeVerdict({ name, verdict, basis }: FoodFacts) {
   if (verdict === 'trigger' && (basis === 'allergy' || basis === 'hazard')) {
-    return `Please **leave out ${name}**.`;
+    return `Please **avoid ${name}**.`;
   }
   return {
     fine: `You are **likely fine** with ${name}.`,

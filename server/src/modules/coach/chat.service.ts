@@ -64,7 +64,7 @@ function storeReply(
   return runWithUserLock(context, async lockedContext => {
     const stored = await findExchange(lockedContext, exchangeId);
     if (stored === null) {
-      throw new ApiError('not_found', 'This conversation has been deleted.');
+      throw new ApiError('unauthenticated', 'This account has been deleted.');
     }
     return stored.content.reply === null
       ? upsertExchange(lockedContext, {

@@ -12,6 +12,8 @@ import type { ChatMessage } from './coach.schemas.ts';
 import type { ChatTurn, CoachReply } from './coachModel.ts';
 
 const MAX_FOOD_MENTION_COUNT = 3;
+/** In a reply these explain another food, although the catalog lists them as sweeteners. */
+const FODMAP_NAMES = ['fructose', 'sorbitol', 'mannitol'];
 const NOTICE_RANKS = { none: 0, precaution: 1, doctor: 2, emergency: 3 };
 
 interface StoredNotice {
@@ -76,7 +78,9 @@ function selectFoodMentions(
   const rankedKeys = new Set([
     ...askedFoods.map(({ key }) => key),
     ...askedFoods.flatMap(({ swaps = [] }) => swaps),
-    ...mentions.map(({ key }) => key),
+    ...mentions
+      .filter(({ name }) => !FODMAP_NAMES.includes(name))
+      .map(({ key }) => key),
   ]);
   return [...rankedKeys]
     .flatMap(key => mentions.find(mention => mention.key === key) ?? [])

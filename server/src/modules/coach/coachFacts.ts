@@ -4,6 +4,9 @@ import {
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { SUPPLEMENT_INTERVENTIONS } from '../../content/interventions/supplements.ts';
+import type { Intervention } from '../../content/interventions/types.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import {
   calculateMean,
@@ -14,6 +17,8 @@ import {
 import { findFoodMentions } from '../foods/foodMentions.ts';
 import { judgeFood } from '../foods/judgeFood.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
+import { explainExclusion } from '../plan/exclusions.ts';
+import { deriveIntakeTraits } from '../plan/intakeTraits.ts';
 import type { Plan, PlanItemView } from '../plan/plan.schemas.ts';
 import {
   buildCautionCheck,
@@ -110,6 +115,15 @@ export function listFoodFacts(text: string, profile: FoodProfile): FoodFacts[] {
     });
 }
 
+function findExclusionReason(
+  intervention: Intervention | undefined,
+  answers: IntakeAnswers,
+): string | null {
+  return intervention === undefined
+    ? null
+    : explainExclusion(intervention, deriveIntakeTraits(answers));
+}
+
 export function listSupplementFacts(
   text: string,
   profile: CautionProfile,
@@ -126,7 +140,11 @@ export function listSupplementFacts(
         cautionCheck: buildCautionCheck(supplement.name, profile),
         planItem: planItem === undefined ? null : selectItemFacts(planItem),
         exclusionReason:
-          plan.excludedItems.find(isSameSupplement)?.reason ?? null,
+          plan.excludedItems.find(isSameSupplement)?.reason ??
+          findExclusionReason(
+            SUPPLEMENT_INTERVENTIONS.find(isSameSupplement),
+            profile.answers,
+          ),
       };
     });
 }
