@@ -25,6 +25,6 @@ it.each([
       status: 'pending',
     });
 
-    expect(rows).toMatchObject([{ isTyping: true }, { text: 'Question 1' }]);
+    expect(rows).toMatchObject([{ text: 'Question 1' }, { isTyping: true }]);
   },
 );

@@ -70,7 +70,7 @@ export function findExchange(
     : groupExchanges(messages).find(({ id }) => id === messageId);
 }
 
-/** Builds the rows of the inverted list, newest first. */
+/** Builds the rows of the thread, oldest first. */
 export function buildChatRows(
   messages: ChatMessage[],
   outgoing: OutgoingMessage | null,
@@ -90,5 +90,5 @@ export function buildChatRows(
       rows.push({ type: 'coach', key: `${id}/coach`, notice, reply, isTyping });
     }
   });
-  return rows.reverse();
+  return rows;
 }

@@ -167,7 +167,7 @@ describe('sending', () => {
     await fireEvent.changeText(getInput(), 'a'.repeat(2150));
 
     expect(
-      screen.getByText('2,150 of 2,000 characters. Shorten it to send.'),
+      screen.getByText('Too long: 2,150 of 2,000 characters'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });

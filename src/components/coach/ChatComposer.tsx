@@ -31,7 +31,7 @@ interface ChatComposerProps {
 function CharacterCount({ length }: { length: number }): ReactElement {
   const count = `${length.toLocaleString('en-US')} of ${MAX_MESSAGE_LENGTH.toLocaleString('en-US')} characters`;
   return length > MAX_MESSAGE_LENGTH ? (
-    <InlineError message={`${count}. Shorten it to send.`} />
+    <InlineError message={`Too long: ${count}`} />
   ) : (
     <AppText variant="small" color="textMuted" align="right">
       {count}

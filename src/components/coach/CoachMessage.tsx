@@ -88,7 +88,7 @@ export function CoachMessage({ row }: { row: CoachRow }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { gap: SPACE.sm, paddingTop: SPACE.md },
+  row: { gap: SPACE.sm, paddingVertical: SPACE.sm },
   bubble: {
     ...createSurfaceStyle(colors),
     gap: SPACE.xs,

@@ -1,13 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import {
-  memo,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import type { ChatRow } from '../../helpers/chatThread';
@@ -18,9 +16,9 @@ import { TextButton } from '../common/TextButton';
 import { CoachMessage } from './CoachMessage';
 import { UserMessage } from './UserMessage';
 
-const LATEST_BUTTON_MIN_OFFSET = 800;
-/** Older pages are appended to the inverted list, which moves nothing on screen. */
-const CONTENT_POSITION_OPTIONS = { disabled: true };
+const LATEST_BUTTON_MIN_DISTANCE = 800;
+/** Fewer rows may not fill the screen, and anchoring those to the bottom makes them jump. */
+const MIN_ANCHORED_ROW_COUNT = 12;
 
 interface HistoryProps {
   historyStatus: HistoryStatus;
@@ -28,7 +26,6 @@ interface HistoryProps {
 }
 
 interface MessageListProps extends HistoryProps {
-  /** Newest first. */
   rows: ChatRow[];
 }
 
@@ -65,34 +62,21 @@ function HistoryLoader({
   );
 }
 
-/** Returns the offset that shows the first line of the newest row. It is 0 unless the row is taller than the list. */
-function getNewestRowOffset(list: FlashListRef<ChatRow>): number {
-  const rowLayout = list.getLayout(0);
-  // A list in a hidden tab has no layout or no height.
-  if (rowLayout === undefined || list.getWindowSize().height === 0) {
-    return 0;
-  }
-  const rowEnd = list.getFirstItemOffset() + rowLayout.height;
-  return Math.max(0, rowEnd - list.getWindowSize().height);
+function getDistanceFromEnd({
+  contentSize,
+  contentOffset,
+  layoutMeasurement,
+}: NativeScrollEvent): number {
+  return contentSize.height - contentOffset.y - layoutMeasurement.height;
 }
 
-function useScrollToNewest(
-  listRef: RefObject<FlashListRef<ChatRow> | null>,
-  newestRow: ChatRow | undefined,
+/** Unlike `scrollToEnd`, this shows a row that is taller than the list from its first line. */
+function scrollToLastRow(
+  list: FlashListRef<ChatRow> | null,
+  isAnimated: boolean,
 ): void {
-  const isMotionReduced = useReducedMotion();
-  const rowVersion = JSON.stringify(newestRow);
-
-  useEffect(() => {
-    // The row has its measured height in the next frame.
-    const frameId = requestAnimationFrame(() =>
-      listRef.current?.scrollToOffset({
-        offset: getNewestRowOffset(listRef.current),
-        animated: !isMotionReduced,
-      }),
-    );
-    return () => cancelAnimationFrame(frameId);
-  }, [listRef, rowVersion, isMotionReduced]);
+  const rowCount = list?.props.data?.length ?? 0;
+  void list?.scrollToIndex({ index: rowCount - 1, animated: isAnimated });
 }
 
 export const MessageList = memo(function MessageList({
@@ -100,30 +84,47 @@ export const MessageList = memo(function MessageList({
   ...history
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const isMotionReduced = useReducedMotion();
+  const [isLoaded, setIsLoaded] = useState(false);
   const [isFarFromLatest, setIsFarFromLatest] = useState(false);
-  useScrollToNewest(listRef, rows[0]);
+  const [contentPositionOptions] = useState({
+    startRenderingFromBottom: rows.length >= MIN_ANCHORED_ROW_COUNT,
+    // Keeps the end of the thread in view while the keyboard resizes the list.
+    autoscrollToBottomThreshold: 0.1,
+    animateAutoScrollToBottom: false,
+  });
+  const lastRowVersion = JSON.stringify(rows.at(-1));
+
+  useEffect(() => {
+    if (!isLoaded) {
+      return;
+    }
+    const frameId = requestAnimationFrame(() =>
+      scrollToLastRow(listRef.current, !isMotionReduced),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, [isLoaded, lastRowVersion]);
 
   return (
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        inverted
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
-        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-        onEndReached={history.onLoadOlder}
-        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={contentPositionOptions}
+        onLoad={() => setIsLoaded(true)}
+        onStartReached={history.onLoadOlder}
+        onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) =>
           setIsFarFromLatest(
-            nativeEvent.contentOffset.y > LATEST_BUTTON_MIN_OFFSET,
+            getDistanceFromEnd(nativeEvent) > LATEST_BUTTON_MIN_DISTANCE,
           )
         }
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        ListFooterComponent={<HistoryLoader {...history} />}
+        ListHeaderComponent={<HistoryLoader {...history} />}
         contentContainerStyle={styles.content}
       />
       {isFarFromLatest && (
@@ -131,9 +132,7 @@ export const MessageList = memo(function MessageList({
           <IconButton
             icon="arrow-down"
             accessibilityLabel="Go to the latest message"
-            onPress={() =>
-              listRef.current?.scrollToOffset({ offset: 0, animated: false })
-            }
+            onPress={() => listRef.current?.scrollToEnd({ animated: false })}
           />
         </View>
       )}
@@ -143,7 +142,7 @@ export const MessageList = memo(function MessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACE.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN },
   spinner: { height: MIN_TOUCH_SIZE },
   latestButton: {
     position: 'absolute',

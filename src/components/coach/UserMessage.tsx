@@ -51,7 +51,7 @@ export function UserMessage({ row }: { row: UserRow }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { gap: SPACE.md, paddingTop: SPACE.lg },
+  row: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   bubble: {
     alignSelf: 'flex-end',
     maxWidth: '85%',

@@ -53,7 +53,7 @@ export function CoachScreen(): ReactElement {
       >
         {chat.rows.length === 0 ? (
           <ScrollView
-            keyboardDismissMode="on-drag"
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.emptyThread}
           >
