@@ -103,7 +103,7 @@ export const MessageList = memo(function MessageList({
       scrollToLastRow(listRef.current, !isMotionReduced),
     );
     return () => cancelAnimationFrame(frameId);
-  }, [isLoaded, lastRowVersion]);
+  }, [isLoaded, lastRowVersion, isMotionReduced]);
 
   return (
     <View style={styles.container}>
