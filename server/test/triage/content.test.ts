@@ -1,15 +1,13 @@
 import { expect, it } from 'vitest';
 import { SYMPTOM_CONCEPTS } from '../../src/content/triage/concepts.ts';
-import { CONTEXT_VOCABULARIES } from '../../src/content/triage/contextVocabularies.ts';
-import { SYMPTOM_VOCABULARIES } from '../../src/content/triage/symptomVocabularies.ts';
+import { VOCABULARIES } from '../../src/content/triage/vocabularies.ts';
 import {
   listSymbols,
   splitList,
 } from '../../src/modules/triage/phraseMatcher.ts';
 
-const vocabularies = { ...CONTEXT_VOCABULARIES, ...SYMPTOM_VOCABULARIES };
 const phraseLists = [
-  ...Object.values(vocabularies),
+  ...Object.values(VOCABULARIES),
   ...SYMPTOM_CONCEPTS.flatMap(concept => concept.rules).flatMap(rule =>
     rule.groups.concat(rule.unless ?? []),
   ),
@@ -21,7 +19,7 @@ it('defines every vocabulary that a phrase refers to', () => {
     symbol.startsWith('@'),
   );
 
-  expect(references.filter(symbol => !(symbol in vocabularies))).toEqual([]);
+  expect(references.filter(symbol => !(symbol in VOCABULARIES))).toEqual([]);
 });
 
 it('has no phrase that is empty, or starts or ends with a gap', () => {

@@ -1,5 +1,6 @@
 import { DOCTOR_CONCEPTS } from './doctorConcepts.ts';
 import { EMERGENCY_CONCEPTS } from './emergencyConcepts.ts';
+import { NONSPECIFIC_CONCEPTS } from './nonspecificConcepts.ts';
 import { PAIN_CONCEPTS } from './painConcepts.ts';
 import { PRECAUTION_CONCEPTS } from './precautionConcepts.ts';
 import { SAME_DAY_CONCEPTS } from './sameDayConcepts.ts';
@@ -12,5 +13,6 @@ export const SYMPTOM_CONCEPTS = [
   ...PAIN_CONCEPTS,
   ...SAME_DAY_CONCEPTS,
   ...DOCTOR_CONCEPTS,
+  ...NONSPECIFIC_CONCEPTS,
   ...PRECAUTION_CONCEPTS,
 ];

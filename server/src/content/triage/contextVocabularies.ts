@@ -4,6 +4,7 @@ import type { Vocabularies } from './types.ts';
 export const CONTEXT_VOCABULARIES: Vocabularies = {
   // Boundaries. "." is the end of a sentence and ";" the end of a clause.
   '@contrast': `but, however, although, though, tho, except, yet`,
+  '@topicEnd': `., @contrast`,
   '@clauseEnd': `., ;, @contrast, and, so, because`,
   '@gapBarrier': `., ;, @contrast, @negator`,
   '@listBarrier': `., @contrast, and, just, only, now, then, i, im, ive, its, it, is, unsure,
@@ -11,6 +12,10 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
   '@presentTense': `im, ive, am, is, are, theres, i have|keep|feel|cant|just`,
   '@timeBarrier': `., @contrast, @presentTense`,
   '@laterTimeBarrier': `., @contrast, ;, and i|ive|my|last|had, had a|an|my, like, same, from`,
+
+  // `unless` phrases that describe their own topic only, where a cause such as beets carries over.
+  '@qualifier': `@positive, @mild, @routine, @occasional, @gas, @bloating, @otherBodyPart,
+    @longPast`,
 
   // Negation
   '@negator': `no, not, never, without, none, nothing, neither, nor, zero, nil, deny, dont, doesnt,
@@ -23,13 +28,14 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     more, further, that, too, very, particularly, unexplained, unintentional, other, such, as,
     severe, serious, bad, major, high, sharp, trouble, going, to, gonna, want, scary, alarming,
     anything, pass, vomit, black, bloody, red, bright, much, idiom, at, all, eat, eaten, ate, drunk,
-    touched`,
+    touched, tummy, stomach, belly, abdominal, chest`,
   '@disjunction': `or, nor, /`,
   '@negationLimit': `until, till, til, before today|now|this|tonight|yesterday, like this,
     this bad|much|high, before? ;? but|and now|today ... is|do|have|am|did .|;,
     but i|there|it do|did|have|am|is|was|does now|today|tonight|this|yesterday`,
   '@trailingNegator': `free, none|no|nope|nil|negative|absent .|;, ; none|nope|nil .|;, 0 .|;|/,
-    is|has|have|are? completely|totally|finally|all|long? resolved|cleared,
+    is|has|have|are? completely|totally|finally|all|long? resolved|cleared
+      .|;|and|up|now|by|after|on|within|with|in|itself,
     is|has|have|are completely|totally|finally|all|long? gone .|;|and|now|away,
     i had ... is|has|have|are gone|cleared|resolved|passed, broke|broken`,
 
@@ -40,14 +46,20 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     gran, nan, nana, grandson, granddaughter, aunt, auntie, uncle, cousin, niece, nephew, friend,
     bestie, buddy, roommate, flatmate, housemate, neighbor, neighbour, coworker, colleague, boss,
     dog, cat, puppy, my|a mate, a|this|some guy|girl|woman|man|lady, my #1-17 year|month|yr old,
-    influencer, someone|somebody at|in|on work|school|the|my gym|office|family|class?, sis`,
+    influencer, someone|somebody at|in|on work|school|the|my gym|office|family|class?, sis,
+    labrador, retriever, terrier, spaniel, poodle, kitten, hamster, pet,
+    my|a|our patient|client|student|resident, teenager, in law, my ex`,
   '@otherPerson': `he, she, hes, shes, his,
     @relative|someone|somebody also|just|recently|once|always|often|still|nearly?
-      has|have|had|is|are|was|were|been|keep|kept|got|get|who|cant|suffer|went|died,
+      has|have|had|is|are|was|were|been|keep|kept|got|get|who|cant|suffer|went|died|used,
     @relative|someone|somebody also|just|recently|once|always|often|still|nearly?
       lost|fainted|collapsed|passed|ended|started|complain|feel|felt|@vomit|@stool|@abdomen|@chest|fever|temp|temperature|eye|skin,
     @relative of mine|ours, someone|somebody|@relative i know|follow|met,
-    her|their @stool|@abdomen|@chest|@vomit|skin|eye|temp|temperature`,
+    her|their @stool|@abdomen|@chest|@vomit|skin|eye|temp|temperature,
+    guy|girl|man|woman|character|someone|patient in|on the|a|this|that
+      show|movie|film|book|series|episode|news im|i?,
+    nurse|carer|paramedic|vet|caregiver and|so i? deal|see|treat|look|clean,
+    @relative survived|took|developed|needed|@throat|lip|tongue|face|weight|blood|pain`,
   '@writer': `., i, im, ive, id, my, me, mine, myself,
     with|at|to|from|told|tell|visit|call|see|saw|after|since|having|had my|a|the|our? @relative,
     @relative|he|she
@@ -55,7 +67,10 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     @relative|he|she keep saying|telling|asking|nagging,
     @relative|he|she is|was worried|concerned|nagging, ;|and|but now, @relative|he|she had to,
     @relative|he|she has|have noticed|said|told|commented,
-    @relative|he|she is|was|are|were away|out|asleep|driving|calling|taking me?`,
+    @relative|he|she is|was|are|were away|out|asleep|driving|calling|taking me?,
+    @relative|he|she finish|eat|ate, like someone|somebody has|is|had|was?,
+    someone|somebody has|is?
+      got|put|stuck|sticking|twisting|squeezing|standing|sitting|stabbing|pouring, she|he who`,
   '@otherOwner': `in|on|from his|her|their, in|on|from my|our @relative, when he|she|they`,
   '@writerOwner': `my @stool|@abdomen|@vomit|chest|eye|skin|throat|mouth, when|after i, me`,
 
@@ -86,7 +101,17 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     .|; is|are ... ... a|an|always|ever|usually ... sign|symptom|side|emergency|serious|dangerous,
     mechanism, check|test|screen me? for, rule out, explain what|why|how, tell me about,
     how does|do ... @causation, what is|are, know|tell if i have|had|get, know|tell if im|its|my,
-    .|; is|are ... ... ever|always|usually|considered normal|common|bad`,
+    .|; is|are ... ... ever|always|usually|considered normal|common|bad, why do|does ... @causation,
+    .|; is|are ... ... caused by, .|; is|are ... ... the same as|thing,
+    .|; why is|are unexplained|blood|black,
+    suppose|supposing|imagine|pretend i got|had|get|saw|were, would a person,
+    would someone|you|one know, for future reference,
+    lesson|module|guide|poster|quiz ... say|said|warn|mention|list,
+    what happens in|during|to|when the|a|an|you|your|people?, why do ... have|need|get to?,
+    .|;|and is|are ... more|less common|likely,
+    .|; if ... went|lasted|goes|lasts|continued|happened|came, revising, studying for|about,
+    learning about, should|would|can|does|do someone|somebody|people|anyone with|who,
+    how would|do|can you even|ever|actually know|tell, what makes ... ... @causation`,
   '@statement': `., @contrast, because, ive, im,
     i have|had|am|was|keep|kept|got|get|feel|felt|just|notice|saw|see|cant|woke|lost|threw,
     i havent|still|also|think|started|fainted|vomited|passed|found,
@@ -95,7 +120,11 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     what do|should|can i, suddenly,
     ;|and|then
       now|then|its|my|been|had|got|have|threw|vomited|fainted|passed|woke|noticed|saw|found|cant|keep|just|started|feel,
-    what is wrong|happening|going|causing|this|that`,
+    what is wrong|happening|going|causing|this|that,
+    showing|have|having|got|with|noticing ... sign|symptom of,
+    do|happen if i
+      took|swallowed|collapsed|fainted|passed|blacked|threw|vomited|lost|found|noticed|woke|keep|cant|just|havent|think,
+    what do i do if i have|am|feel, what do i do if im|ive|my|theres`,
   '@definite': `the, this, these, my`,
   '@actualEvent': `today, tonight, yesterday, since, this morning|week|evening|afternoon,
     last night, right now, ive been|had|got, im having|getting|seeing, i have|had|keep|saw|noticed,
@@ -121,7 +150,7 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
   // When it happened
   '@longPast': `year|yr|decade ago|back, #4+|several|many month ago, last year, long ago,
     long time ago, ages ago, back when, when i was in, as a kid|child|teen|teenager|student|baby,
-    when i was a|little|young|younger|pregnant|#3-40, in #1940-2025, in college|childhood,
+    when i was a|little|young|younger|pregnant|#3-40, in #1977-2025, in college|childhood,
     in high school, in my teens, in my early|late? 20|30|40,
     i used to have|get|faint|@vomit|see|suffer|bleed|wake, in the past .|;|i|but|and,
     during my first|last|second pregnancy, last winter|spring|summer`,

@@ -8,8 +8,8 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `melena, melaena, tarry, tarlike, like ... tar, tar like, black ;|and? sticky,
-          sticky ;|and? black`,
+          `melena, melaena, tarry, tarlike, like ... tar, tar like,
+          black ;|and? sticky|gummy|gooey|gluey|tacky, sticky|gummy|gooey|gluey|tacky ;|and? black`,
         ],
       },
       {
@@ -58,7 +58,10 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
           high|raised|elevated|running|spiked|slight a? temp|temperature,
           have|got|had|with|and|ive|get|developed|plus|run a bit? of? a? temp|temperature,
           temp|temperature ... high|raised|elevated|spike|up|climbing|soaring,
-          im|am|been|and|forehead|;|. is? burning up,
+          raging|roaring|soaring|burning|big|bad|terrible temp|temperature,
+          boiling|burning|roasting to the? touch, body ... very|so|too|burning hot,
+          fry an egg on my, shake|shiver uncontrollably|violently, nonstop shivering,
+          spiked @feverReading, im|am|been|and|forehead|;|. is? burning up,
           shakes|shivers|shaking ... roasting|boiling|burning,
           the|have|got|with|and|shaking chills|shivers,
           forehead ... boiling|radiator|furnace|oven|stove|hot|burning|roasting|scorching|fire,
@@ -74,7 +77,7 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
           `temp|temperature|thermometer|mercury|t ... ... @feverReading,
           temp|temperature|thermometer ... ;|. ... @feverReading,
           @feverReading point? #1-9? f|c|degree|deg|celsius|fahrenheit|centigrade|temp|temperature,
-          @feverReading and climbing|rising,
+          @feverReading and climbing|rising, @feverReading ... ... thermometer,
           running|spiked a|at|between|around? @feverReading ;|.|to|and|since|all|for|with`,
         ],
         unless: `weather, shade, outside, out there|here|today, oven, cook, heatwave, heat, sauna,
@@ -105,17 +108,21 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       {
         groups: [
           `@absence|@difficulty ... keep|kept|hold|held ... ... down, @absence ... stay down|put,
-          nothing stay inside|down, keep|kept|hold nothing down,
+          nothing stay inside|down, not even ... stay, keep|kept|hold nothing down,
           i @vomit it .|;|all|up|again|immediately, nothing stay in .|;|me|and, @vomit ;? so did,
           cracker|toast|sip|water|soup ... and it came straight|right? back,
           @meal ... @vomit ... ... water|tea, @absence ... keep|kept ... ... ... in|inside me|my,
-          cant keep ... food|anything|water|fluid in, am|im sick after everything|anything|every,
+          cant keep ... food|anything|water|fluid in,
+          @absence|@difficulty ... hold|held|hang on|onto ... ... ... @fluid|food,
+          every|each time i ... eat|drink|sip ... sick|@vomit, sick|@vomit within minutes|seconds,
+          @absence|@difficulty ... keep|kept|hold ... @fluid|food|anything|thing in
+            .|;|and|since|for|at|today, am|im sick after everything|anything|every,
           @vomit after ... everything|anything|every,
           cant ... tolerate|retain ... fluid|liquid|water|oral,
           everything|anything|whatever|water|sip|all|every ... ... come|came straight|right? back?
             up, everything|anything|whatever ... ... come|came straight|right back,
           water|sip|drink ... come|came straight|right? back,
-          everything|anything|whatever|all ... eat|drink ... @vomit,
+          everything|anything|whatever|all ... eat|drink|sip|swallow ;? ... @vomit,
           @absence ... ... without @vomit, every time i eat|drink ... @vomit,
           even ... water|sip|fluid|liquid ... @vomit, @vomit ... even water|liquid|fluid,
           @vomit ... everything|nonstop|constantly|repeatedly|continuously,
@@ -145,6 +152,46 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
         within: 8,
         unless: `@resolved, @routine, ago, once, came|come back? up,
           like|nearly|almost|might|gonna|could|to|of @vomit, hangover`,
+      },
+      {
+        groups: [
+          `@vomit the lot, @vomit it|them? all .|;|again|and, @vomit all of it|them,
+          @vomit each|every ... 1|thing|drop|sip|bit,
+          all|lot|everything|each|both ... came|come|comes straight|right? back|up,
+          none ... stay|stayed, @absence stay|stayed in|down|with, straight|right back up|out,
+          bounce, reject, refuse to stay, stay|stayed with me`,
+          `@fluid, everything|anything i eat|drink|try,
+          @abdomen|body ... reject|refuse everything|anything|all`,
+        ],
+        within: 16,
+        unless: `acid, reflux, bounce back from|after`,
+      },
+      {
+        groups: [
+          `@vomit`,
+          `countless, nothing left, bile, on the hour, round|around the clock,
+          for|last|past #5+? hour, every half|#5-60, even ... @fluid, #4+ time|x`,
+        ],
+        within: 8,
+        unless: `@resolved, once, ago, like|nearly|almost|might|gonna|could|to|of @vomit,
+          came|come up, hangover`,
+      },
+      {
+        groups: [`@meal ... come|came back up|out`, `@twoDays, @constant`],
+        within: 10,
+        unless: `@heartburn, @resolved`,
+      },
+      {
+        groups: [
+          `@fluid`,
+          `@vomit it|them|that .|;|and|up|out|too|all, come|came straight|right back .|;|and|up|out,
+          so has|did|does every, in ;? ... out the same way,
+          it return immediately|instantly|straight,
+          body|stomach ... refuse|reject everything|anything|all|even, reappear, come|came back out,
+          wont stay, @vomit too|also .|;|and, same with all|every|any, wont go down`,
+        ],
+        within: 12,
+        unless: `acid, reflux, @bloating|@pain ... come|came`,
       },
     ],
   },
@@ -181,7 +228,7 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
           mouth|tongue|lip ... dry|parched|cracked|sandpaper|cardboard|cotton,
           so|very|really|extremely thirsty, @absence ... @urine ... much, @dizzy, dry mouth,
           dizzy|lightheaded|headed ... stand|standing|stood, dark ... @urine, @urine ... dark|brown`,
-          `@vomit, @diarrhea, stomach bug|flu, food poisoning`,
+          `@vomit, @diarrhea, stomach|this|tummy bug|flu, norovirus, gastro, food poisoning`,
         ],
         within: 20,
       },
@@ -199,6 +246,26 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
         ],
         within: 10,
       },
+      {
+        groups: [
+          `@urine ... ... color|colour of ... tea|cola|coke|whisky|whiskey|syrup|coffee,
+          skin ... stay ... up|pinched|tented, skin tenting, too weak|sick|ill to drink,
+          cant|havent ... drink|drunk ... anything|water|fluid ... @manyHours,
+          cant even? drink anything|water .|;|at|now|without`,
+        ],
+      },
+      {
+        groups: [
+          `@urine ... ...
+            syrup|trickle|dribble|tablespoon|teaspoon|thimble|drops|orange|amber|concentrated,
+          tiny|orange|little|scant|concentrated ... @urine, passing very little,
+          1 ... @urine since|all|in, @dizzy ... standing|stand`,
+          `lip ... split|cracked|dry, eye ... hollow|sunken,
+          mouth|tongue ... dry|glued|sticky|stuck|parched|desert|sandpaper|leather, wrung|bone dry,
+          wrung|dried out, thirsty, thirst, @vomit, @diarrhea, bug`,
+        ],
+        within: 16,
+      },
     ],
   },
   {
@@ -209,17 +276,19 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       {
         groups: [
           `jaundice, icterus, icteric, i|im|ive|me|am ... look|turn|gone|going|become ... @yellow,
-          im|am @yellow, and look ... @yellow, @yellow tinge|tint|cast|hue`,
+          im|am @yellow, im|am so|very|really|kinda|all|quite|a bit? @yellow, and look ... @yellow,
+          @yellow tinge|tint|cast|hue`,
         ],
         unless: `@stool, @urine`,
       },
       {
         groups: [
           `@yellow, like custard|mustard, whites of my eyes`,
-          `eye, eyeball, skin, face, complexion, whites, sclera, sclerae`,
+          `eye, eyeball, skin, face, complexion, whites, sclera, sclerae, palms, mirror,
+          yellow all over, my body|color|colour, i look`,
         ],
         within: 7,
-        unless: `stain, banana, bruise`,
+        unless: `stain, @yellow banana, banana skin, bruise`,
       },
       {
         groups: [
@@ -232,7 +301,13 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
       {
         groups: [
           `look ... simpson|minion, @urine ... cola|coke|guinness,
-          cola|coke|tea colored|coloured @urine`,
+          cola|coke|tea colored|coloured @urine,
+          eye|eyeball|whites ... gone|turned|turning|look|are|is ...
+            orange|golden|gold|lemon|mustard|amber,
+          skin ... gone|turned|turning ... orange|golden|lemon|mustard, eye ... @absence white,
+          tinge|tint|hue|cast ... ... skin|eye|whites,
+          white|whites bit|part of my eye ... @absence|gone|turned|changed|look,
+          @urine ... like ... tea|coffee|beer|ale`,
         ],
       },
       {
@@ -242,6 +317,14 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
           white|clay|putty|chalky|grey|gray|pale colored|coloured? @stool`,
         ],
         unless: `speck, bit, seed, rice, bread, mucus, pale brown`,
+      },
+      {
+        groups: [
+          `itch, itchy`,
+          `dark|brown ... @urine, @urine ... dark|brown|tea, pale|light ... @stool,
+          @stool ... pale|light`,
+        ],
+        within: 16,
       },
     ],
   },

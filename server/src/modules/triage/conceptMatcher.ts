@@ -28,8 +28,7 @@ function isRuleMatched(
         otherGroups.every(group =>
           matchIndex.hasNearbyMatch(group, anchor, within),
         ) &&
-        (unless === undefined ||
-          !matchIndex.hasNearbyMatch(unless, anchor, DEFAULT_MAX_DISTANCE)) &&
+        (unless === undefined || !matchIndex.hasException(unless, anchor)) &&
         (rule.canBeHypothetical === true || !isHypothetical(context, anchor)) &&
         !isAttributedElsewhere(context, anchor),
     );

@@ -1,5 +1,8 @@
 import { closest, distance } from 'fastest-levenshtein';
-import { SPELLING_TARGETS } from '../../content/triage/spelling.ts';
+import {
+  PHONETIC_TARGETS,
+  SPELLING_TARGETS,
+} from '../../content/triage/spelling.ts';
 import { splitList } from './phraseMatcher.ts';
 
 const MIN_CORRECTABLE_LENGTH = 4;
@@ -8,15 +11,37 @@ const MIN_TWO_EDIT_LENGTH = 9;
 
 const INFLECTION_RULES: [pattern: RegExp, replacement: string][] = [
   [/(?<=.[^s])s$/, ''],
-  [/(?<=ss|ch|sh|o)es$/, ''],
+  [/(?<=ss|ch|sh|x|o)es$/, ''],
   [/(?<=..)ie[sd]$/, 'y'],
   [/(?<=...)(ed|ing?)$/, ''],
   [/(?<=...)(ed|ing?)$/, 'e'],
   [/(?<=..)(.)\1(ed|ing?)$/, '$1'],
   [/(?<=...)in$/, 'ing'],
+  [/(?<=^(be|do|go))ing$/, ''],
 ];
 
-const targets = splitList(SPELLING_TARGETS);
+const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
+  [/ph/g, 'f'],
+  [/s?[cst]i(?=[aou])|sh|c(?=[eiy])|z/g, 's'],
+  [/[cq]/g, 'k'],
+  [/x/g, 'ks'],
+  [/(?<=.)(gh|[aeiouy]w?|h)/g, ''],
+  [/(.)\1+/g, '$1'],
+];
+
+/** Returns the consonant sounds of `word`: "jaundice" and "jawndis" both give "jnds". */
+function buildPhoneticKey(word: string): string {
+  return PHONETIC_RULES.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    word,
+  );
+}
+
+const phoneticTargets = splitList(PHONETIC_TARGETS);
+const targets = [...splitList(SPELLING_TARGETS), ...phoneticTargets];
+const targetsByPhoneticKey = new Map(
+  phoneticTargets.map(target => [buildPhoneticKey(target), target]),
+);
 
 /** Returns `word` and each base form that it could be an inflection of. */
 export function listWordForms(word: string): string[] {
@@ -45,8 +70,9 @@ function isMisspelling(word: string, target: string): boolean {
 }
 
 /**
- * Corrects swapped letters to any of `knownWords`, and other edits to the
- * closest spelling target. The first letter is never changed.
+ * Corrects swapped letters to any of `knownWords`, other edits to the closest
+ * spelling target, and a sound-alike spelling to its phonetic target. The first
+ * letter is never changed by an edit.
  */
 export function correctSpelling(
   word: string,
@@ -65,5 +91,8 @@ export function correctSpelling(
     return transposition;
   }
   const candidates = targets.filter(target => isMisspelling(word, target));
-  return candidates.length === 0 ? word : closest(word, candidates);
+  if (candidates.length > 0) {
+    return closest(word, candidates);
+  }
+  return targetsByPhoneticKey.get(buildPhoneticKey(word)) ?? word;
 }

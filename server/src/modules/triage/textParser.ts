@@ -1,12 +1,12 @@
 import { normalizeText } from '../../common/text.ts';
 import { SYMPTOM_CONCEPTS } from '../../content/triage/concepts.ts';
-import { CONTEXT_VOCABULARIES } from '../../content/triage/contextVocabularies.ts';
 import { REWRITES } from '../../content/triage/rewrites.ts';
 import {
   CORRECTLY_SPELLED_WORDS,
+  PHONETIC_TARGETS,
   SPELLING_TARGETS,
 } from '../../content/triage/spelling.ts';
-import { SYMPTOM_VOCABULARIES } from '../../content/triage/symptomVocabularies.ts';
+import { VOCABULARIES } from '../../content/triage/vocabularies.ts';
 import {
   buildPhraseTrie,
   findLongestMatch,
@@ -27,8 +27,7 @@ const ruleLists = SYMPTOM_CONCEPTS.flatMap(concept => concept.rules).flatMap(
 /** Every phrase list by symbol. The list of a rule is its own symbol. */
 const phraseLists: Record<string, string> = {
   ...Object.fromEntries(ruleLists.map(list => [list, list])),
-  ...CONTEXT_VOCABULARIES,
-  ...SYMPTOM_VOCABULARIES,
+  ...VOCABULARIES,
 };
 const phraseTrie = buildPhraseTrie(phraseLists);
 const rewriteTrie = buildPhraseTrie(REWRITES);
@@ -38,6 +37,7 @@ const knownSymbols = new Set(
     ...Object.values(phraseLists),
     ...Object.values(REWRITES),
     CORRECTLY_SPELLED_WORDS,
+    PHONETIC_TARGETS,
     SPELLING_TARGETS,
   ]),
 );
