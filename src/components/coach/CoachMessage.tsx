@@ -48,9 +48,17 @@ function NoticeBubble({ notice }: { notice: DoctorNotice }): ReactElement {
 
 function FoodChips({ mentions }: { mentions: FoodMention[] }): ReactElement {
   const navigation = useNavigation();
+  // After the most relevant food, short names come first so that the chips wrap into fewer lines.
+  const orderedMentions = [
+    ...mentions.slice(0, 1),
+    ...mentions
+      .slice(1)
+      .sort((first, second) => first.name.length - second.name.length),
+  ];
+
   return (
     <ChipGroup>
-      {mentions.map(({ name, pictureKey }) => (
+      {orderedMentions.map(({ name, pictureKey }) => (
         <Chip
           key={name}
           label={`Check ${name}`}

@@ -4,6 +4,7 @@ import {
   ActivityIndicator,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,6 +18,8 @@ import { CoachMessage } from './CoachMessage';
 import { UserMessage } from './UserMessage';
 
 const LATEST_BUTTON_MIN_DISTANCE = 800;
+/** Lets the list measure its rows first. */
+const SCROLL_DELAY_MS = 50;
 /** Fewer rows may not fill the screen, and anchoring those to the bottom makes them jump. */
 const MIN_ANCHORED_ROW_COUNT = 12;
 
@@ -86,6 +89,7 @@ export const MessageList = memo(function MessageList({
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const isMotionReduced = useReducedMotion();
   const [isLoaded, setIsLoaded] = useState(false);
+  const [listHeight, setListHeight] = useState(0);
   const [isFarFromLatest, setIsFarFromLatest] = useState(false);
   const [contentPositionOptions] = useState({
     startRenderingFromBottom: rows.length >= MIN_ANCHORED_ROW_COUNT,
@@ -99,14 +103,22 @@ export const MessageList = memo(function MessageList({
     if (!isLoaded) {
       return;
     }
-    const frameId = requestAnimationFrame(() =>
-      scrollToLastRow(listRef.current, !isMotionReduced),
+    const timeoutId = setTimeout(
+      () => scrollToLastRow(listRef.current, !isMotionReduced),
+      SCROLL_DELAY_MS,
     );
-    return () => cancelAnimationFrame(frameId);
-  }, [isLoaded, lastRowVersion, isMotionReduced]);
+    return () => clearTimeout(timeoutId);
+  }, [isLoaded, lastRowVersion, listHeight, isMotionReduced]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Neither hiding the tab nor a resize while reading old messages may scroll.
+    if (layout.height > 0 && !isFarFromLatest) {
+      setListHeight(layout.height);
+    }
+  }
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
