@@ -64,7 +64,7 @@ test('coach doctor first', async ({ page, device, backend }) => {
   await captureScreen(page, 'coach-busy');
 
   await backend.updateDevState({ coachMode: 'slow' });
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Send');
   await captureScreen(page, 'coach-typing');
 
   await pressButton(page, /^Check with your doctor/);

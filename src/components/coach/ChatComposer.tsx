@@ -8,6 +8,7 @@ import {
 } from '../../constants/layout';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography';
 import { MAX_MESSAGE_LENGTH } from '../../helpers/chatDraft';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -19,6 +20,14 @@ import { Touchable } from '../common/Touchable';
 const MIN_COUNTED_LENGTH = 1800;
 const MAX_INPUT_HEIGHT = 110;
 const OFFLINE_LABEL = 'Needs connection';
+const FULL_WORDING = {
+  placeholder: 'Ask your coach',
+  disclaimer: 'Education only. Lovage does not diagnose or treat.',
+};
+const SHORT_WORDING = {
+  placeholder: 'Message',
+  disclaimer: 'Not medical advice.',
+};
 
 interface ChatComposerProps {
   text: string;
@@ -52,7 +61,8 @@ export function ChatComposer({
   const { length } = text.trim();
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   const canSend = isOnline && !isSending && length > 0 && !isTooLong;
-  const placeholder = isOnline ? 'Ask your coach' : OFFLINE_LABEL;
+  const wording = useHasLargeText() ? SHORT_WORDING : FULL_WORDING;
+  const placeholder = isOnline ? wording.placeholder : OFFLINE_LABEL;
 
   return (
     <View style={styles.composer}>
@@ -108,7 +118,7 @@ export function ChatComposer({
           align="center"
           style={styles.disclaimer}
         >
-          Education only. Lovage does not diagnose or treat.
+          {wording.disclaimer}
         </AppText>
       )}
     </View>

@@ -10,6 +10,8 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 const LATER_SENTENCES_PATTERN = /\. .*/;
+/** The title never scrolls away, so at a larger scale it would leave no room for the thread. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface PinnedNoticeProps extends PropsWithChildren {
   notice: DoctorNotice;
@@ -48,6 +50,7 @@ export function PinnedNotice({
           <AppText
             variant={isCompact ? 'smallStrong' : 'bodyStrong'}
             color={foreground}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             numberOfLines={isKeyboardOpen ? 1 : undefined}
           >
             {notice.title}

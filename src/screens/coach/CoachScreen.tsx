@@ -13,6 +13,7 @@ import { SendFailureNotice } from '../../components/coach/SendFailureNotice';
 import { StarterChips } from '../../components/coach/StarterChips';
 import { Chip } from '../../components/common/Chip';
 import { DoctorFirstBanner } from '../../components/common/DoctorFirstBanner';
+import { IconButton } from '../../components/common/IconButton';
 import { QueryContent } from '../../components/common/QueryContent';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -20,6 +21,7 @@ import { TabHeader } from '../../components/common/TabHeader';
 import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorSummaryButton';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { useChat } from '../../hooks/useChat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { usePlan } from '../../hooks/usePlan';
 
 /** The window height, divided by the font scale, below which the layout is compact. */
@@ -27,13 +29,24 @@ const MIN_REGULAR_HEIGHT = 700;
 
 function CoachHeader(): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
+  const openFoodChecker = (): void => navigation.navigate('FoodChecker');
+
   return (
     <TabHeader title="Coach">
-      <Chip
-        label="Food checker"
-        icon="nutrition-outline"
-        onPress={() => navigation.navigate('FoodChecker')}
-      />
+      {hasLargeText ? (
+        <IconButton
+          accessibilityLabel="Food checker"
+          icon="nutrition-outline"
+          onPress={openFoodChecker}
+        />
+      ) : (
+        <Chip
+          label="Food checker"
+          icon="nutrition-outline"
+          onPress={openFoodChecker}
+        />
+      )}
     </TabHeader>
   );
 }
@@ -44,6 +57,8 @@ export function CoachScreen(): ReactElement {
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const hasLargeText = useHasLargeText();
+  const isIdle = !chat.isSending && !isKeyboardOpen && chat.draftText === '';
 
   return (
     // As the outermost view it ends at the tab bar, so its padding excludes the tab bar's height.
@@ -88,7 +103,7 @@ export function CoachScreen(): ReactElement {
               historyStatus={chat.historyStatus}
               onLoadOlder={chat.loadOlderMessages}
             />
-            {!chat.isSending && !isKeyboardOpen && chat.draftText === '' && (
+            {isIdle && !hasLargeText && (
               <StarterChips messages={chat.messages} onAsk={chat.sendMessage} />
             )}
           </>
@@ -102,7 +117,7 @@ export function CoachScreen(): ReactElement {
         <ChatComposer
           text={chat.draftText}
           isSending={chat.isSending}
-          hasDisclaimer={!isKeyboardOpen}
+          hasDisclaimer={!isKeyboardOpen && !(hasLargeText && chat.failure)}
           onChangeText={chat.setDraftText}
           onSend={chat.sendMessage}
         />
