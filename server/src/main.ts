@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { buildApp, startListening } from './app.ts';
 import { systemClock } from './common/clock.ts';
+import { closeApp } from './common/shutdown.ts';
 import { runEntryPoint } from './common/startup.ts';
 import { parseConfig, productionConfigSchema } from './config.ts';
 import { createDatabase } from './database/client.ts';
@@ -34,7 +35,7 @@ await runEntryPoint(async () => {
     if (err) {
       app.log.error({ err }, 'Shutting down after an uncaught error');
     }
-    await app.close();
+    await closeApp(app);
     await database.$client.end();
   });
 });

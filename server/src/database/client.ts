@@ -9,6 +9,7 @@ import { StartupError } from '../common/startup.ts';
 import { describeConnectionError } from './connectionErrors.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** A connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -26,7 +27,18 @@ export function createDatabase(databaseUrl: string): PooledDatabase {
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle's pooled transaction never releases a client on which BEGIN fails, which exhausts the pool.
+  database.transaction = async (task, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 /** Runs a start-up `task` on a dedicated connection. A failed connection throws a `StartupError`. */
