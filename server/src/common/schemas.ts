@@ -57,14 +57,17 @@ export type DoctorNotice = z.infer<typeof doctorNoticeSchema>;
 
 /** Creates a schema for text that a user types. The output is trimmed and NFC-normalized. */
 export function createTextSchema(maxLength: number): z.ZodString {
+  const lengthCheck = z.maxLength(maxLength, {
+    abort: true,
+    error: `Keep this to ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+  });
+  // The length is checked twice: normalization is slow on long input, and can lengthen text.
   return z
     .string()
     .trim()
-    .max(maxLength, {
-      abort: true,
-      error: `Keep this to ${maxLength.toLocaleString('en-US')} characters or fewer.`,
-    })
+    .check(lengthCheck)
     .normalize()
+    .check(lengthCheck)
     .refine(
       text => !CONTROL_CHARACTER_PATTERN.test(text),
       'This contains a hidden character that we cannot save. Try typing it again.',
