@@ -17,13 +17,21 @@ import { buildPlanHeader } from './planView.ts';
 const MAX_LISTED_VERSION_COUNT = 50;
 const MAX_LISTED_REVIEW_COUNT = 12;
 
+/** A same-day replacement or westward travel can store an `endDate` before `startDate`. */
+function clampEndDate(
+  startDate: IsoDate,
+  endDate: IsoDate | null,
+): IsoDate | null {
+  return endDate !== null && endDate < startDate ? startDate : endDate;
+}
+
 function summarizeVersion(
   plan: StoredPlan,
   today: IsoDate,
 ): PlanVersionSummary {
   return {
     ...buildPlanHeader(plan, today),
-    endDate: plan.endDate,
+    endDate: clampEndDate(plan.startDate, plan.endDate),
     focusAreaTitles: plan.state.focusAreaKeys.map(
       key => FOCUS_AREAS[key].title,
     ),
@@ -61,7 +69,7 @@ export async function getPlanVersion(
       title,
       reason,
       startDate,
-      endDate: endDate !== null && endDate < startDate ? startDate : endDate,
+      endDate: clampEndDate(startDate, endDate),
       key: interventionKey,
       pictureKey: getIntervention(interventionKey).pictureKey,
       phaseKey: phase,
