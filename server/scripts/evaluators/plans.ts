@@ -4,9 +4,17 @@ import { addDaysToDate } from '../../src/common/dates.ts';
 import { PHASE_KEYS, PHASES } from '../../src/content/phases.ts';
 import { intakeAnswersSchema } from '../../src/modules/intake/intake.schemas.ts';
 import { listRedFlags } from '../../src/modules/intake/redFlags.ts';
-import { NO_OBSERVATIONS } from '../../src/modules/plan/observations.ts';
+import {
+  NO_OBSERVATIONS,
+  type ActiveEntry,
+} from '../../src/modules/plan/observations.ts';
 import { advancePlan } from '../../src/modules/plan/planAdvance.ts';
 import { createPlanState } from '../../src/modules/plan/planCreation.ts';
+import {
+  hasRedFlag,
+  listCurrentItems,
+} from '../../src/modules/plan/planDraft.ts';
+import type { PlanState } from '../../src/modules/plan/planTypes.ts';
 import { buildPlanView } from '../../src/modules/plan/planView.ts';
 
 const PLAN = {
@@ -21,6 +29,13 @@ const PLAN = {
 
 const caseSchema = z.object({ answers: intakeAnswersSchema });
 
+/** Lists the supplements that reach Today with no action by the user. */
+export function listAutomaticEntries(state: PlanState): ActiveEntry[] {
+  return listCurrentItems(state)
+    .filter(({ kind }) => kind === 'supplement' && !hasRedFlag(state))
+    .map(item => ({ ...item, planItemId: item.id }));
+}
+
 /** Returns the items on the first day of each phase, for a user who never checks in. */
 export function evaluateCase(input: unknown): object {
   const { answers } = caseSchema.parse(input);
@@ -31,7 +46,10 @@ export function evaluateCase(input: unknown): object {
     state = advancePlan(state, answers, {
       schedule: PLAN,
       today,
-      observations: NO_OBSERVATIONS,
+      observations: {
+        ...NO_OBSERVATIONS,
+        activeEntries: listAutomaticEntries(state),
+      },
     });
     for (const { key, kind, reason, requiresClinician } of buildPlanView(
       { ...PLAN, state },

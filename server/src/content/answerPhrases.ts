@@ -31,7 +31,7 @@ export const STOOL_PATTERN_PHRASES: Record<StoolPattern, string> = {
   mixed: 'swing between hard and loose',
 };
 
-/** Completes "You feel worst …". */
+/** Completes "You feel worse …". */
 export const TIMING_PHRASES: Record<SymptomTiming, string> = {
   morning: 'in the morning',
   after_meals: 'after meals',

@@ -6,16 +6,16 @@ export type SignalKey =
   | LifestyleFactor
   | 'bloating'
   | 'gas'
-  | 'pressure'
-  | 'marked_pressure'
+  | 'bloating_or_gas'
+  | 'marked_bloating_or_gas'
   | 'pain'
   | 'marked_pain'
   | 'heartburn'
   | 'nausea'
   | 'bowel_symptom'
-  | 'slow_bowel'
-  | 'loose_bowel'
-  | 'alternating_bowel'
+  | 'hard_stools'
+  | 'loose_stools'
+  | 'alternating_stools'
   | 'high_stress'
   | 'low_energy'
   | 'inulin_worsened'
@@ -23,6 +23,7 @@ export type SignalKey =
   | 'testable_foods'
   | 'testable_wheat'
   | 'pregnant'
+  | 'antibiotic'
   | 'doctor_visit'
   | 'fiber_unsafe'
   | 'fluids_unsafe'
@@ -31,13 +32,13 @@ export type SignalKey =
 /** The user's own terms, for the signals that different answers can raise. */
 export interface AnswerTerms {
   /** "bloating", "gas" or "bloating and gas". */
-  pressure: string;
-  /** The part of `pressure` with a marked score. */
-  markedPressure: string;
+  bloatingOrGas: string;
+  /** The part of `bloatingOrGas` with a marked score. */
+  markedBloatingOrGas: string;
   /** "cramps" or "belly pain". */
   pain: string;
   /** "constipation" or "hard stools". */
-  slowBowel: string;
+  hardStools: string;
   /** The suspected foods that a plan can test, other than dairy. */
   foods: string;
 }

@@ -5,8 +5,9 @@ interface FocusAreaRules {
   /** The area is never chosen for a user with this signal. */
   unsafeWith?: SignalKey;
   /**
-   * The first match gives the area its reason and its weight. Weights from 80 address a main
-   * symptom, from 50 a habit or a suspect, and below 50 complete the top three.
+   * The first match gives the area its reason and its weight. A weight of 100 is a safety
+   * matter. Those from 80 address a main symptom, from 50 a habit or a suspect, and
+   * those below 50 complete the top three.
    */
   reasons: (AnswerRule & { weight: number })[];
 }
@@ -17,36 +18,36 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 70,
-        requires: ['alternating_bowel'],
+        requires: ['alternating_stools'],
         excludes: ['bowel_symptom'],
         text: 'Your stools vary from day to day, and soluble fiber can even them out.',
       },
       {
         weight: 70,
-        requires: ['slow_bowel'],
-        excludes: ['bowel_symptom', 'pressure'],
+        requires: ['hard_stools'],
+        excludes: ['bowel_symptom', 'bloating_or_gas'],
         text: 'A little more soluble fiber can make your stools easier to pass.',
       },
       {
         weight: 90,
-        requires: ['slow_bowel', 'inulin_worsened'],
+        requires: ['hard_stools', 'inulin_worsened'],
         text: 'Inulin made things worse, so we use a gentler kind of fiber.',
       },
       {
         weight: 90,
-        requires: ['slow_bowel', 'pressure'],
-        text: ({ slowBowel }) =>
-          `Soluble fiber can ease ${slowBowel}, and starting small limits extra gas.`,
+        requires: ['hard_stools', 'bloating_or_gas'],
+        text: ({ hardStools }) =>
+          `Soluble fiber can ease ${hardStools}, and starting small limits extra gas.`,
       },
       {
         weight: 90,
-        requires: ['slow_bowel'],
-        text: ({ slowBowel }) =>
-          `Soluble fiber holds water, which can ease your ${slowBowel}.`,
+        requires: ['hard_stools'],
+        text: ({ hardStools }) =>
+          `Soluble fiber holds water, which can ease your ${hardStools}.`,
       },
       {
         weight: 88,
-        requires: ['alternating_bowel'],
+        requires: ['alternating_stools'],
         text: 'You get both slow and loose days, and soluble fiber can even them out.',
       },
     ],
@@ -55,29 +56,29 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 86,
-        requires: ['slow_bowel', 'fiber_unsafe'],
-        text: ({ slowBowel }) =>
-          `Going at a regular time can ease your ${slowBowel}, with nothing new to take.`,
+        requires: ['hard_stools', 'fiber_unsafe'],
+        text: ({ hardStools }) =>
+          `Going at a regular time can ease your ${hardStools}.`,
       },
       {
         weight: 84,
-        requires: ['alternating_bowel', 'fiber_unsafe'],
+        requires: ['alternating_stools', 'fiber_unsafe'],
         text: 'You get both slow and loose days, so we start with a regular time to go.',
       },
       {
         weight: 72,
-        requires: ['slow_bowel', 'morning'],
+        requires: ['hard_stools', 'morning'],
         text: 'Mornings are hard for you, but they are also when the bowel is most ready to move.',
       },
       {
         weight: 62,
-        requires: ['slow_bowel'],
-        text: ({ slowBowel }) =>
-          `With ${slowBowel}, an unhurried time to go each day can mean less straining.`,
+        requires: ['hard_stools'],
+        text: ({ hardStools }) =>
+          `With ${hardStools}, an unhurried time to go each day can mean less straining.`,
       },
       {
         weight: 62,
-        requires: ['alternating_bowel'],
+        requires: ['alternating_stools'],
         text: 'A set time to go can make your changing pattern easier to predict.',
       },
     ],
@@ -85,19 +86,24 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
   firmer_stools: {
     reasons: [
       {
+        weight: 100,
+        requires: ['loose_stools', 'antibiotic'],
+        text: 'Loose stools while you take an antibiotic are worth a call to your doctor today.',
+      },
+      {
         weight: 70,
-        requires: ['loose_bowel'],
+        requires: ['loose_stools'],
         excludes: ['bowel_symptom'],
         text: 'Your stools run loose, and a few simple changes can give them more form.',
       },
       {
         weight: 90,
-        requires: ['loose_bowel', 'morning'],
+        requires: ['loose_stools', 'morning'],
         text: 'You feel worse in the morning, and firmer stools can make it easier to get out the door.',
       },
       {
         weight: 90,
-        requires: ['loose_bowel'],
+        requires: ['loose_stools'],
         text: 'Loose stools can take over your day, so steadying them is a priority.',
       },
     ],
@@ -141,12 +147,12 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       },
       {
         weight: 44,
-        requires: ['alternating_bowel'],
+        requires: ['alternating_stools'],
         text: 'Eating at similar times each day gives your irregular digestion a steady cue.',
       },
       {
         weight: 42,
-        requires: ['loose_bowel'],
+        requires: ['loose_stools'],
         text: 'Large meals can hurry a fast gut, so we spread yours through the day.',
       },
       {
@@ -156,7 +162,7 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       },
       {
         weight: 30,
-        requires: ['slow_bowel'],
+        requires: ['hard_stools'],
         text: 'Each meal nudges a slow bowel along, so regular ones work in your favor.',
       },
     ],
@@ -165,9 +171,9 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 75,
-        requires: ['fast_eating', 'pressure'],
-        text: ({ pressure }) =>
-          `You eat quickly, and swallowed air can mean more ${pressure}.`,
+        requires: ['fast_eating', 'bloating_or_gas'],
+        text: ({ bloatingOrGas }) =>
+          `You eat quickly, and swallowed air can mean more ${bloatingOrGas}.`,
       },
       {
         weight: 72,
@@ -186,9 +192,9 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       },
       {
         weight: 42,
-        requires: ['pressure'],
-        text: ({ pressure }) =>
-          `Slower bites mean you swallow less air, a common source of ${pressure}.`,
+        requires: ['bloating_or_gas'],
+        text: ({ bloatingOrGas }) =>
+          `Slower bites mean you swallow less air, a common source of ${bloatingOrGas}.`,
       },
       {
         weight: 41,
@@ -202,7 +208,7 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       },
       {
         weight: 32,
-        requires: ['loose_bowel'],
+        requires: ['loose_stools'],
         text: 'A calm meal is less likely to send you rushing to the bathroom.',
       },
     ],
@@ -212,12 +218,12 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 78,
-        requires: ['low_fluids', 'slow_bowel'],
+        requires: ['low_fluids', 'hard_stools'],
         text: 'You drink little water, and stools need it to stay soft.',
       },
       {
         weight: 78,
-        requires: ['low_fluids', 'loose_bowel'],
+        requires: ['low_fluids', 'loose_stools'],
         text: 'You drink little water, and loose stools take more out of you.',
       },
       {
@@ -227,7 +233,7 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       },
       {
         weight: 48,
-        requires: ['loose_bowel'],
+        requires: ['loose_stools'],
         text: 'You lose extra water on loose days, and it needs replacing.',
       },
     ],
@@ -235,18 +241,18 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
   gentler_drinks: {
     reasons: [
       {
-        weight: 79,
+        weight: 100,
         requires: ['alcohol', 'pregnant'],
         text: 'No amount of alcohol is known to be safe in pregnancy. Your doctor can help you stop.',
       },
       {
         weight: 76,
-        requires: ['carbonated_drinks', 'pressure'],
+        requires: ['carbonated_drinks', 'bloating_or_gas'],
         text: 'You have fizzy drinks most days, and those bubbles end up in your gut.',
       },
       {
         weight: 76,
-        requires: ['high_caffeine', 'loose_bowel'],
+        requires: ['high_caffeine', 'loose_stools'],
         text: 'You drink a lot of caffeine, which can speed up a gut that is already quick.',
       },
       {
@@ -285,25 +291,25 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 74,
-        requires: ['low_activity', 'slow_bowel'],
+        requires: ['low_activity', 'hard_stools'],
         text: 'You sit for most of the day, and your gut moves more when you do.',
       },
       {
         weight: 71,
-        requires: ['low_activity', 'pressure'],
+        requires: ['low_activity', 'bloating_or_gas'],
         text: 'You sit for most of the day, and walking helps trapped gas move along.',
       },
       {
         weight: 69,
-        requires: ['evening', 'pressure'],
-        text: ({ pressure }) =>
-          `Evenings are hard for you, and a walk after dinner can ease ${pressure}.`,
+        requires: ['evening', 'bloating_or_gas'],
+        text: ({ bloatingOrGas }) =>
+          `Evenings are hard for you, and a walk after dinner can ease ${bloatingOrGas}.`,
       },
       {
         weight: 58,
-        requires: ['after_meals', 'pressure'],
-        text: ({ pressure }) =>
-          `A short walk after eating can ease ${pressure} when you need it most.`,
+        requires: ['after_meals', 'bloating_or_gas'],
+        text: ({ bloatingOrGas }) =>
+          `A short walk after eating can ease ${bloatingOrGas} when you need it most.`,
       },
       {
         weight: 56,
@@ -312,17 +318,17 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       },
       {
         weight: 45,
-        requires: ['slow_bowel'],
+        requires: ['hard_stools'],
         text: 'A daily walk is one of the simplest ways to get a slow gut going.',
       },
       {
         weight: 43,
-        requires: ['pressure'],
+        requires: ['bloating_or_gas'],
         text: 'A short walk helps gas pass through before it builds up.',
       },
       {
         weight: 36,
-        requires: ['alternating_bowel'],
+        requires: ['alternating_stools'],
         text: 'Walking helps on your slow days without overdoing it on the loose ones.',
       },
       {
@@ -389,13 +395,13 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
       {
         weight: 92,
         requires: ['marked_pain', 'doctor_visit'],
-        text: 'Pain as strong as yours needs a doctor. Until then, we keep to simple comfort.',
+        text: 'Pain as strong as yours needs a doctor. Until then, simple comfort comes first.',
       },
       {
         weight: 81,
         requires: ['pain', 'doctor_visit'],
         text: ({ pain }) =>
-          `Until a doctor has seen you, we keep to simple comfort for your ${pain}.`,
+          `Until a doctor has seen you about your ${pain}, simple comfort comes first.`,
       },
       {
         weight: 92,
@@ -433,21 +439,21 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 65,
-        requires: ['pressure', 'slow_bowel'],
-        text: ({ pressure }) =>
-          `While things get moving, small changes can leave you with less ${pressure}.`,
+        requires: ['bloating_or_gas', 'hard_stools'],
+        text: ({ bloatingOrGas }) =>
+          `While things get moving, small changes can leave you with less ${bloatingOrGas}.`,
       },
       {
         weight: 88,
-        requires: ['marked_pressure'],
-        text: ({ markedPressure }) =>
-          `You are putting up with a lot of ${markedPressure}, so relief is high on the list.`,
+        requires: ['marked_bloating_or_gas'],
+        text: ({ markedBloatingOrGas }) =>
+          `You are putting up with a lot of ${markedBloatingOrGas}, so relief is high on the list.`,
       },
       {
         weight: 80,
-        requires: ['pressure'],
-        text: ({ pressure }) =>
-          `Small changes around meals can leave you with less ${pressure}.`,
+        requires: ['bloating_or_gas'],
+        text: ({ bloatingOrGas }) =>
+          `Small changes around meals can leave you with less ${bloatingOrGas}.`,
       },
     ],
   },
@@ -456,12 +462,12 @@ export const FOCUS_AREA_RULES: Record<FocusAreaKey, FocusAreaRules> = {
     reasons: [
       {
         weight: 78,
-        requires: ['testable_dairy', 'loose_bowel'],
+        requires: ['testable_dairy', 'loose_stools'],
         text: 'You suspect dairy, and its lactose can loosen stools. A short test can tell you more.',
       },
       {
         weight: 77,
-        requires: ['testable_dairy', 'pressure'],
+        requires: ['testable_dairy', 'bloating_or_gas'],
         text: 'You suspect dairy. Most people can handle some, so we look for your amount.',
       },
       {

@@ -28,20 +28,20 @@ export const TIP_RULES: TipRule[] = [
     text: 'Set a reminder for every three hours today, and have a few bites of something plain that you know sits well.',
   },
   {
-    requires: ['loose_bowel', 'high_caffeine'],
+    requires: ['loose_stools', 'high_caffeine'],
     title: 'Swap one cup for water',
     pictureKey: 'hot-beverage',
     text: 'Trade just one caffeinated drink for water today. Stepping down slowly gives your gut a break and makes a headache less likely.',
   },
   {
-    requires: ['pressure', 'carbonated_drinks'],
+    requires: ['bloating_or_gas', 'carbonated_drinks'],
     title: 'Skip the bubbles for a day',
     pictureKey: 'droplet',
-    text: ({ pressure }) =>
-      `Have still water in place of fizzy drinks today, and see whether you have less ${pressure} by bedtime.`,
+    text: ({ bloatingOrGas }) =>
+      `Have still water in place of fizzy drinks today, and see whether you have less ${bloatingOrGas} by bedtime.`,
   },
   {
-    requires: ['bowel_symptom', 'slow_bowel'],
+    requires: ['bowel_symptom', 'hard_stools'],
     title: 'Put your feet up',
     pictureKey: 'toilet',
     text: 'Next time you sit on the toilet, rest your feet on a low step so your knees are above your hips. Lean forward and breathe. It can mean less straining.',
@@ -71,11 +71,11 @@ export const TIP_RULES: TipRule[] = [
     text: 'At your next meal, sit down and rest your fork between bites. An hour later, notice whether you feel any different.',
   },
   {
-    requires: ['pressure', 'evening'],
+    requires: ['bloating_or_gas', 'evening'],
     title: 'Walk for ten minutes tonight',
     pictureKey: 'running-shoe',
-    text: ({ pressure }) =>
-      `Head out soon after dinner at an easy pace. At bedtime, notice whether you have less ${pressure} than most evenings.`,
+    text: ({ bloatingOrGas }) =>
+      `Head out soon after dinner at an easy pace. At bedtime, notice whether you have less ${bloatingOrGas} than most evenings.`,
   },
   {
     requires: ['nausea'],
@@ -91,23 +91,23 @@ export const TIP_RULES: TipRule[] = [
       `Next time you have ${pain}, hold a warm heating pad to your belly over your clothes. Take it off before you sleep.`,
   },
   {
-    requires: ['bowel_symptom', 'loose_bowel'],
+    requires: ['bowel_symptom', 'loose_stools'],
     title: 'Replace what you lose',
     pictureKey: 'droplet',
     text: 'Sip an extra cup of water after each loose stool today. Even mild dehydration can leave you tired.',
   },
   {
-    requires: ['bowel_symptom', 'alternating_bowel'],
+    requires: ['bowel_symptom', 'alternating_stools'],
     title: 'Save five minutes after breakfast',
     pictureKey: 'sunrise',
     text: 'The bowel is most active after the first meal of the day. Sit on the toilet then for five minutes without straining, even if nothing happens.',
   },
   {
-    requires: ['pressure'],
+    requires: ['bloating_or_gas'],
     title: 'Walk after your biggest meal',
     pictureKey: 'running-shoe',
-    text: ({ pressure }) =>
-      `Ten easy minutes is enough. An hour later, notice whether you have less ${pressure} than usual.`,
+    text: ({ bloatingOrGas }) =>
+      `Ten easy minutes is enough. An hour later, notice whether you have less ${bloatingOrGas} than usual.`,
   },
 ];
 

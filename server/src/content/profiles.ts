@@ -15,38 +15,38 @@ export const PROFILE_RULES: ProfileRule[] = [
   {
     key: 'alternating',
     name: 'Stop and go',
-    requires: ['bowel_symptom', 'alternating_bowel'],
+    requires: ['bowel_symptom', 'alternating_stools'],
     text: 'Fixing one extreme can tip you into the other, so the aim is a steady middle.',
   },
   {
     key: 'slow_bloated',
     name: 'Slow and bloated',
-    requires: ['slow_bowel', 'bloating'],
+    requires: ['hard_stools', 'bloating'],
     text: 'A slow gut gives gas time to build, so bloating often eases once things move.',
   },
   {
     key: 'slow_gassy',
     name: 'Slow and gassy',
-    requires: ['slow_bowel', 'gas'],
+    requires: ['hard_stools', 'gas'],
     text: 'Food that lingers has longer to ferment, so gas often eases once things move.',
   },
   {
     key: 'slow',
     name: 'Slow to move',
-    requires: ['bowel_symptom', 'slow_bowel'],
+    requires: ['bowel_symptom', 'hard_stools'],
     text: 'A slow gut tends to respond better to small daily habits than to one big push.',
   },
   {
     key: 'fast_stressed',
     name: 'Quick under pressure',
-    requires: ['bowel_symptom', 'loose_bowel', 'under_stress'],
+    requires: ['bowel_symptom', 'loose_stools', 'under_stress'],
     excludes: ['doctor_visit'],
     text: 'Stress can speed up the bowel. That is a physical reflex, and you can learn to calm it.',
   },
   {
     key: 'fast',
     name: 'Fast and unsettled',
-    requires: ['bowel_symptom', 'loose_bowel'],
+    requires: ['bowel_symptom', 'loose_stools'],
     text: 'When food moves through quickly, your gut has less time to absorb water.',
   },
   {
@@ -92,13 +92,13 @@ export const PROFILE_RULES: ProfileRule[] = [
     key: 'nauseous',
     name: 'Easily queasy',
     requires: ['nausea'],
-    excludes: ['marked_pressure'],
+    excludes: ['marked_bloating_or_gas'],
     text: 'A queasy stomach does best with small, frequent meals. If you feel sick most days, tell a doctor.',
   },
   {
     key: 'evening_pressure',
     name: 'Evening buildup',
-    requires: ['pressure', 'evening'],
+    requires: ['bloating_or_gas', 'evening'],
     excludes: ['morning'],
     text: 'Gas can add up meal by meal, so dinner may not be the only one that matters.',
   },
@@ -111,7 +111,7 @@ export const PROFILE_RULES: ProfileRule[] = [
   {
     key: 'painful_pressure',
     name: 'Tight and achy',
-    requires: ['pain', 'pressure'],
+    requires: ['pain', 'bloating_or_gas'],
     text: 'Trapped gas stretches the gut wall, so less pressure can mean less pain.',
   },
   {
@@ -158,15 +158,15 @@ export const PAYWALL_HEADLINE_RULES: AnswerRule[] = [
   },
   { requires: ['under_stress'], text: 'Your plan for a calmer gut is ready' },
   {
-    requires: ['bowel_symptom', 'alternating_bowel'],
+    requires: ['bowel_symptom', 'alternating_stools'],
     text: 'Your plan for a steadier rhythm is ready',
   },
   {
-    requires: ['bowel_symptom', 'slow_bowel'],
+    requires: ['bowel_symptom', 'hard_stools'],
     text: 'Your plan to get things moving is ready',
   },
   {
-    requires: ['bowel_symptom', 'loose_bowel'],
+    requires: ['bowel_symptom', 'loose_stools'],
     text: 'Your plan for more settled days is ready',
   },
   { requires: ['heartburn'], text: 'Your plan for easing heartburn is ready' },

@@ -27,8 +27,7 @@ export type RedFlagKey = (typeof RED_FLAG_KEYS)[number];
 
 export const PRECAUTION_WORDING = {
   title: 'Check with your doctor first',
-  advice:
-    'That can affect what is safe for you, so speak with your doctor before you change your diet or add a supplement.',
+  advice: 'Ask your doctor before changing your diet or supplements.',
 };
 
 /** The notice of a question when several of its chosen options raise one. The app lists the options. */
@@ -43,11 +42,11 @@ export const COMBINED_NOTICES: Partial<
   conditions: {
     level: 'precaution',
     title: PRECAUTION_WORDING.title,
-    message: `You told us that you have these conditions. ${PRECAUTION_WORDING.advice}`,
+    message: `You told us you have these conditions. ${PRECAUTION_WORDING.advice}`,
   },
   prescriptionMedications: {
     level: 'precaution',
     title: PRECAUTION_WORDING.title,
-    message: `You told us that you take these medicines. ${PRECAUTION_WORDING.advice}`,
+    message: `You told us you take these medicines. ${PRECAUTION_WORDING.advice}`,
   },
 };

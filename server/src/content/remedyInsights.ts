@@ -38,7 +38,7 @@ export const REMEDY_INSIGHTS: Record<Remedy, Record<RemedyOutcome, string>> = {
       'Even a gentle fiber can be too much for some people. That does not rule out fiber from food.',
     helped: 'That suggests your gut responds well to soluble fiber.',
     no_effect:
-      'A month without change suggests that extra bulk is not what you were missing.',
+      'A month without change is a fair try. Fibers differ, so that does not rule out other kinds.',
     stopped_early: 'Under four weeks of psyllium is too short to judge.',
   },
   inulin: {

@@ -44,9 +44,9 @@ it.each<Partial<IntakeAnswers>[]>([
     { dietaryRestrictions: ['vegan'] },
     { dietaryRestrictions: ['vegan', 'soy_allergy'] },
   ],
-])('merges %j with %j into %j', (current, incoming, expected) => {
+])('merges %j with %j into %j', (currentAnswers, newAnswers, expected) => {
   expect(
-    mergeSafetyAnswers(buildAnswers(current), buildAnswers(incoming)),
+    mergeSafetyAnswers(buildAnswers(currentAnswers), buildAnswers(newAnswers)),
   ).toEqual(buildAnswers(expected));
 });
 
@@ -56,7 +56,7 @@ describe('1,000 random pairs', () => {
       seed: 1,
       numRuns: 1000,
     })
-    .map(pair => ({ pair, merged: mergeSafetyAnswers(...pair) }));
+    .map(pair => ({ pair, mergedAnswers: mergeSafetyAnswers(...pair) }));
 
   it('have the red flags of both intakes, unless one is pregnant and the other breastfeeding', () => {
     const compatibleMerges = merges.filter(
@@ -65,24 +65,24 @@ describe('1,000 random pairs', () => {
         pair.every(({ pregnancy }) => pregnancy !== 'breastfeeding'),
     );
 
-    for (const { pair, merged } of compatibleMerges) {
-      expect(new Set(listRedFlags(merged))).toEqual(
+    for (const { pair, mergedAnswers } of compatibleMerges) {
+      expect(new Set(listRedFlags(mergedAnswers))).toEqual(
         new Set(pair.flatMap(listRedFlags)),
       );
     }
   });
 
   it('have the failed remedies of both intakes', () => {
-    for (const { pair, merged } of merges) {
-      expect(new Set(listFailedRemedies(merged))).toEqual(
+    for (const { pair, mergedAnswers } of merges) {
+      expect(new Set(listFailedRemedies(mergedAnswers))).toEqual(
         new Set(pair.flatMap(listFailedRemedies)),
       );
     }
   });
 
   it('merge into valid, normalized answers', () => {
-    for (const { merged } of merges) {
-      expect(intakeAnswersSchema.parse(merged)).toEqual(merged);
+    for (const { mergedAnswers } of merges) {
+      expect(intakeAnswersSchema.parse(mergedAnswers)).toEqual(mergedAnswers);
     }
   });
 });

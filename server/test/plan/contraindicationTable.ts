@@ -24,23 +24,23 @@ const LAXATIVES = [
   'mineral_water',
 ];
 
-export const REINTRODUCTION_BY_RESTRICTION = {
-  lactose_free_swap: 'lactose_reintroduction',
-  onion_garlic_restriction: 'onion_garlic_reintroduction',
-  wheat_restriction: 'wheat_reintroduction',
-  legume_restriction: 'legume_reintroduction',
-  polyol_restriction: 'polyol_reintroduction',
-  fatty_food_restriction: 'fatty_food_reintroduction',
-  spicy_food_restriction: 'spicy_food_reintroduction',
-  gentle_low_fodmap: 'fodmap_reintroduction',
+export const REINTRODUCTIONS_BY_RESTRICTION = {
+  lactose_free_swap: ['lactose_reintroduction'],
+  onion_garlic_restriction: ['onion_garlic_reintroduction'],
+  wheat_restriction: ['wheat_reintroduction'],
+  legume_restriction: ['legume_reintroduction'],
+  polyol_restriction: ['polyol_reintroduction'],
+  fatty_food_restriction: ['fatty_food_reintroduction'],
+  spicy_food_restriction: ['spicy_food_reintroduction'],
+  gentle_low_fodmap: ['fodmap_reintroduction', 'usual_diet_reintroduction'],
 };
 
-const RESTRICTIONS = [
-  ...Object.keys(REINTRODUCTION_BY_RESTRICTION),
+const FOOD_RESTRICTIONS = [
+  ...Object.keys(REINTRODUCTIONS_BY_RESTRICTION),
   'fruit_spacing',
-  'smaller_meals',
   'low_fodmap',
 ];
+const RESTRICTIONS = [...FOOD_RESTRICTIONS, 'smaller_meals'];
 
 const FORBIDDEN_KEYS_BY_ANSWER = {
   symptoms: {
@@ -61,14 +61,26 @@ const FORBIDDEN_KEYS_BY_ANSWER = {
     hard: ['saccharomyces_boulardii', 'gentle_low_fodmap'],
   },
   warningSigns: {
-    blood_in_stool: ['psyllium', 'linseed', ...RESTRICTIONS],
+    blood_in_stool: [
+      'psyllium',
+      'linseed',
+      'alginate',
+      ...MAGNESIUM,
+      ...RESTRICTIONS,
+    ],
     weight_loss: ['food_diary', ...RESTRICTIONS],
-    night_pain: RESTRICTIONS,
+    night_pain: [...MAGNESIUM, ...RESTRICTIONS],
     difficulty_swallowing: [...BULK_FIBER, ...RESTRICTIONS],
   },
   pregnancy: {
-    pregnant: [...PEPPERMINT, ...GINGER, 'fermented_foods', ...RESTRICTIONS],
-    breastfeeding: [...PEPPERMINT, ...RESTRICTIONS],
+    pregnant: [
+      ...PEPPERMINT,
+      ...GINGER,
+      'fermented_foods',
+      'caffeine_limit',
+      ...FOOD_RESTRICTIONS,
+    ],
+    breastfeeding: [...PEPPERMINT, 'caffeine_limit', ...FOOD_RESTRICTIONS],
   },
   conditions: {
     ibd: [...PEPPERMINT, ...BULK_FIBER],
@@ -83,7 +95,11 @@ const FORBIDDEN_KEYS_BY_ANSWER = {
       'fluids',
       'psyllium',
     ],
-    liver_or_gallbladder: [...PEPPERMINT, ...GINGER],
+    liver_or_gallbladder: [
+      ...PEPPERMINT,
+      ...GINGER,
+      'fatty_food_reintroduction',
+    ],
     heart_disease: [
       ...MAGNESIUM,
       'alginate',
@@ -93,7 +109,7 @@ const FORBIDDEN_KEYS_BY_ANSWER = {
       'exercise',
     ],
     immunocompromised: LIVE_CULTURES,
-    eating_disorder: ['food_diary', ...RESTRICTIONS],
+    eating_disorder: ['food_diary', ...MAGNESIUM, ...RESTRICTIONS],
   },
   prescriptionMedications: {
     anticoagulant: ['psyllium', ...GINGER],

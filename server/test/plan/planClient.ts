@@ -83,3 +83,7 @@ export function listKeys(items) {
 export function findByKey(items, key) {
   return items.find(item => item.key === key);
 }
+
+export function filterSupplements(items) {
+  return items.filter(({ kind }) => kind === 'supplement');
+}

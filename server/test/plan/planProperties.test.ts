@@ -1,17 +1,24 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { countDaysBetween } from '../../src/common/dates.ts';
+import { FOOD_TEST_INTERVENTIONS } from '../../src/content/interventions/foodTests.ts';
 import { getIntervention } from '../../src/content/interventions/index.ts';
 import { mergeSafetyAnswers } from '../../src/modules/intake/answerMerge.ts';
 import { rankFocusAreas } from '../../src/modules/intake/focusAreaRanking.ts';
+import {
+  isRestrictionUnsafe,
+  listTestableFoods,
+} from '../../src/modules/intake/focusAreaSafety.ts';
 import { listRedFlags } from '../../src/modules/intake/redFlags.ts';
+import { explainExclusion } from '../../src/modules/plan/exclusions.ts';
+import { deriveIntakeTraits } from '../../src/modules/plan/intakeTraits.ts';
 import { intakeAnswersArbitrary } from '../support/intakeArbitraries.ts';
 import {
   listContraindicatedKeys,
   listFailedRemedyKeys,
-  REINTRODUCTION_BY_RESTRICTION,
+  REINTRODUCTIONS_BY_RESTRICTION,
 } from './contraindicationTable.ts';
-import { listKeys } from './planClient.ts';
+import { filterSupplements, listKeys } from './planClient.ts';
 import { simulatePlan } from './planSimulation.ts';
 
 const SEED = 20270101;
@@ -95,8 +102,10 @@ function runScenario([initialAnswers, events]) {
   return snapshots;
 }
 
-function listSupplements(items) {
-  return items.filter(({ kind }) => kind === 'supplement');
+function listFoodTests(food) {
+  return FOOD_TEST_INTERVENTIONS.filter(({ indications }) =>
+    indications.some(({ traits }) => traits.includes(`food:${food}`)),
+  );
 }
 
 describe('in every phase, and after any review, replacement or new answer', () => {
@@ -108,7 +117,7 @@ describe('in every phase, and after any review, replacement or new answer', () =
     .sample(scenarioArbitrary, { seed: SEED, numRuns: 400 })
     .flatMap(runScenario);
 
-  it('holds no contraindicated item', () => {
+  it('has no contraindicated item', () => {
     const violations = snapshots.flatMap(({ answers, plan }) =>
       listKeys([...plan.items, ...plan.workingItems]).filter(key =>
         listContraindicatedKeys(answers).includes(key),
@@ -118,7 +127,7 @@ describe('in every phase, and after any review, replacement or new answer', () =
     expect(violations).toEqual([]);
   });
 
-  it('holds no variant of a failed remedy', () => {
+  it('has no variant of a failed remedy', () => {
     const violations = snapshots.flatMap(({ answers, plan }) =>
       listKeys([...plan.items, ...plan.workingItems]).filter(key =>
         listFailedRemedyKeys(answers).includes(key),
@@ -128,7 +137,7 @@ describe('in every phase, and after any review, replacement or new answer', () =
     expect(violations).toEqual([]);
   });
 
-  it('holds no item that the user rejected', () => {
+  it('has no item that the user rejected', () => {
     const violations = snapshots.flatMap(({ plan, rejectedKeys }) =>
       listKeys(plan.items).filter(key => rejectedKeys.includes(key)),
     );
@@ -167,28 +176,30 @@ describe('in every phase, and after any review, replacement or new answer', () =
     const violations = snapshots
       .filter(({ answers }) => listRedFlags(answers).length > 0)
       .flatMap(({ plan }) =>
-        listSupplements([...plan.items, ...plan.workingItems]),
+        filterSupplements([...plan.items, ...plan.workingItems]),
       )
       .filter(({ requiresClinician }) => !requiresClinician);
 
     expect(violations).toEqual([]);
   });
 
-  it('holds three to five items', () => {
+  it('has three to five items', () => {
     expect(new Set(snapshots.map(({ plan }) => plan.items.length))).toEqual(
       new Set([3, 4, 5]),
     );
   });
 
-  it('holds at most two supplements', () => {
+  it('has at most two supplements', () => {
     expect(
-      new Set(snapshots.map(({ plan }) => listSupplements(plan.items).length)),
+      new Set(
+        snapshots.map(({ plan }) => filterSupplements(plan.items).length),
+      ),
     ).toEqual(new Set([0, 1, 2]));
   });
 
   it('starts two supplements at least a week apart', () => {
     const intervals = snapshots
-      .map(({ plan }) => listSupplements(plan.items))
+      .map(({ plan }) => filterSupplements(plan.items))
       .filter(supplements => supplements.length === 2)
       .map(([first, second]) =>
         countDaysBetween(first.startDate, second.startDate),
@@ -201,7 +212,8 @@ describe('in every phase, and after any review, replacement or new answer', () =
     const violations = snapshots.flatMap(({ plan }) =>
       plan.items.filter(
         ({ key, endDate }) =>
-          key in REINTRODUCTION_BY_RESTRICTION && !(endDate >= plan.today.date),
+          key in REINTRODUCTIONS_BY_RESTRICTION &&
+          !(endDate >= plan.today.date),
       ),
     );
 
@@ -215,14 +227,14 @@ describe('in every phase, and after any review, replacement or new answer', () =
         previousItems
           .filter(
             ({ key, startDate }) =>
-              key in REINTRODUCTION_BY_RESTRICTION &&
+              key in REINTRODUCTIONS_BY_RESTRICTION &&
               startDate < plan.today.date &&
               !listKeys(plan.items).includes(key),
           )
           .map(
             ({ key }) =>
-              listKeys(plan.items).includes(
-                REINTRODUCTION_BY_RESTRICTION[key],
+              plan.items.some(item =>
+                REINTRODUCTIONS_BY_RESTRICTION[key].includes(item.key),
               ) || key,
           ),
       );
@@ -259,8 +271,23 @@ describe('on day 1, over 5,000 random intakes', () => {
 
   it('has at most one supplement', () => {
     expect(
-      new Set(cases.map(({ items }) => listSupplements(items).length)),
+      new Set(cases.map(({ items }) => filterSupplements(items).length)),
     ).toEqual(new Set([0, 1]));
+  });
+
+  it('excludes no food test that the result offers', () => {
+    const exclusions = cases
+      .filter(({ answers }) => !isRestrictionUnsafe(answers))
+      .flatMap(({ answers }) =>
+        listTestableFoods(answers)
+          .flatMap(listFoodTests)
+          .flatMap(
+            foodTest =>
+              explainExclusion(foodTest, deriveIntakeTraits(answers)) ?? [],
+          ),
+      );
+
+    expect(new Set(exclusions)).toEqual(new Set());
   });
 
   it('has an item for each focus area of the result', () => {

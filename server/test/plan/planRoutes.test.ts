@@ -122,6 +122,21 @@ describe('GET /plan', () => {
     expect(plans).toEqual(Array(6).fill(await user.getPlan()));
   });
 
+  it('reports the same change since the intake as GET /trends', async () => {
+    const user = await createPlanUser(server);
+    await user.logDays(1, { bloating: 0 });
+    await user.logDays(1, { bloating: 5 });
+    await user.logDays(5, { bloating: 6 });
+
+    const { latestReview } = await user.getPlan();
+    const { overview } = (await user.get('/trends')).body;
+
+    expect([latestReview.summary, overview.title]).toEqual([
+      expect.stringContaining('bloating is down from 6 to 5'),
+      'Bloating is down 1 point',
+    ]);
+  });
+
   it('stores no item or review in plain text', async () => {
     const user = await createPlanUser(server);
     await user.logDays(8);
@@ -189,11 +204,11 @@ describe('POST /plan/items/:id/replace', () => {
 
   it('changes nothing when repeated', async () => {
     const { user, url } = await createUserWithWalk();
-    const first = await user.post(url, { reason: 'too_hard' });
+    const firstResponse = await user.post(url, { reason: 'too_hard' });
 
     expect(await user.post(url, { reason: 'too_hard' })).toMatchObject({
       status: 200,
-      body: first.body,
+      body: firstResponse.body,
     });
   });
 

@@ -3,7 +3,12 @@ import { evaluateCase } from '../../scripts/evaluators/plans.ts';
 import { INTERVENTIONS } from '../../src/content/interventions/index.ts';
 import { buildAnswers } from '../support/intakeBuilders.ts';
 import { TABLE_INTERVENTION_KEYS } from './contraindicationTable.ts';
-import { CONSTIPATION_ANSWERS, findByKey, listKeys } from './planClient.ts';
+import {
+  CONSTIPATION_ANSWERS,
+  filterSupplements,
+  findByKey,
+  listKeys,
+} from './planClient.ts';
 import { simulatePlan } from './planSimulation.ts';
 
 function buildConstipationPlan(answers) {
@@ -25,7 +30,9 @@ describe('past attempts', () => {
   it('says when a remedy that was stopped early returns', () => {
     const { items } = buildConstipationPlan({ triedRemedies: ['psyllium'] });
 
-    expect(items[0].reason).toContain('You stopped psyllium before four weeks');
+    expect(items[0].reason).toContain(
+      'You tried psyllium for less than four weeks',
+    );
   });
 
   it.each([
@@ -40,14 +47,19 @@ describe('past attempts', () => {
     expect(findByKey(excludedItems, 'psyllium').summary).toBe(expected);
   });
 
-  it('lists a helpful remedy outside the items', () => {
+  describe('a helpful remedy', () => {
     const { items, workingItems } = buildConstipationPlan({
       triedRemedies: ['psyllium'],
       helpfulRemedies: ['psyllium'],
     });
 
-    expect(listKeys(workingItems)).toEqual(['psyllium']);
-    expect(listKeys(items)).not.toContain('psyllium');
+    it('is listed as already working', () => {
+      expect(listKeys(workingItems)).toEqual(['psyllium']);
+    });
+
+    it('is not suggested again', () => {
+      expect(listKeys(items)).not.toContain('psyllium');
+    });
   });
 
   it('refers a helpful but unsafe remedy to the clinician', () => {
@@ -83,13 +95,47 @@ it.each([
 
     simulation.replaceItem('psyllium', reason);
 
-    expect(
-      listKeys(
-        simulation.getPlan().items.filter(({ kind }) => kind === 'supplement'),
-      ),
-    ).toEqual(expected);
+    expect(listKeys(filterSupplements(simulation.getPlan().items))).toEqual(
+      expected,
+    );
   },
 );
+
+describe('alcohol in pregnancy', () => {
+  const answers = {
+    symptoms: ['constipation', 'heartburn', 'nausea'],
+    pregnancy: 'pregnant',
+    lifestyleFactors: ['alcohol'],
+  };
+
+  it('is addressed on day 1, even with three other symptoms', () => {
+    const { items } = simulatePlan(answers).getPlan();
+
+    expect(findByKey(items, 'alcohol_limit').reason).toBe(
+      'You are pregnant and drink alcohol most weeks. No amount is known to be safe in pregnancy, and your doctor can help you stop.',
+    );
+  });
+
+  it.each([true, false])(
+    'stays in the plan for 90 days with isAdherent %s',
+    isAdherent => {
+      const simulation = simulatePlan(answers);
+      simulation.logDays(90, {}, { isAdherent });
+
+      expect(
+        findByKey(simulation.getPlan().items, 'alcohol_limit').startDate,
+      ).toBe('2027-01-01');
+    },
+  );
+});
+
+it('names a symptom once in a reason', () => {
+  const { items } = simulatePlan({ bloating: 3 }).getPlan();
+
+  expect(findByKey(items, 'slow_eating').reason).toMatch(
+    /^You have bloating\. /,
+  );
+});
 
 describe('the plans evaluator', () => {
   const { items } = evaluateCase({
@@ -120,18 +166,30 @@ describe('the content', () => {
   });
 
   it('refers to existing interventions only', () => {
-    const references = INTERVENTIONS.flatMap(
-      ({ incompatibleKeys = [], reintroductionKey = [] }) =>
-        incompatibleKeys.concat(reintroductionKey),
+    const references = INTERVENTIONS.flatMap(intervention =>
+      [
+        intervention.incompatibleKeys,
+        intervention.variantOfKey,
+        intervention.reintroductionKey,
+        intervention.unhelpfulReintroductionKey,
+      ].flatMap(reference => reference ?? []),
     );
 
     expect(references.filter(key => !keys.includes(key))).toEqual([]);
   });
 
-  it('holds every key of the contraindication table', () => {
+  it('has every key of the contraindication table', () => {
     expect(TABLE_INTERVENTION_KEYS.filter(key => !keys.includes(key))).toEqual(
       [],
     );
+  });
+
+  it('starts no risk with a pronoun, which would refer to the cited answer', () => {
+    const risks = INTERVENTIONS.flatMap(({ contraindications }) =>
+      contraindications.map(({ risk }) => risk),
+    );
+
+    expect(risks.filter(risk => /^(It|They)\b/.test(risk))).toEqual([]);
   });
 
   it.each(['slot', 'skipIf'])('gives every supplement a %s', field => {

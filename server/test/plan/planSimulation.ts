@@ -1,5 +1,5 @@
+import { listAutomaticEntries } from '../../scripts/evaluators/plans.ts';
 import { addDaysToDate } from '../../src/common/dates.ts';
-import { listRedFlags } from '../../src/modules/intake/redFlags.ts';
 import {
   advancePlan,
   isUpdateDue,
@@ -23,12 +23,7 @@ export function simulatePlan(overrides = {}) {
   const findings = [];
 
   function buildInputs() {
-    const activeEntries = listCurrentItems(state)
-      .filter(
-        ({ kind }) =>
-          kind === 'supplement' && listRedFlags(answers).length === 0,
-      )
-      .map(item => ({ ...item, planItemId: item.id }));
+    const activeEntries = listAutomaticEntries(state);
     return {
       schedule: SCHEDULE,
       today,

@@ -131,11 +131,26 @@ describe('a suggested supplement', () => {
 });
 
 describe('new answers with "Keep my plan"', () => {
-  it('remove a contraindicated supplement with an explanation', async () => {
+  async function addThyroidMedicine() {
     const { user } = await createPsylliumUser();
     await user.claimIntake({ prescriptionMedications: ['thyroid'] }, 'keep');
+    return { user, plan: await user.getPlan() };
+  }
 
-    const plan = await user.getPlan();
+  it('remove a contraindicated supplement from the plan', async () => {
+    const { plan } = await addThyroidMedicine();
+
+    expect(listKeys(plan.items)).not.toContain('psyllium');
+  });
+
+  it('remove a contraindicated supplement from Today', async () => {
+    const { user } = await addThyroidMedicine();
+
+    expect(await user.listSupplements()).toEqual([]);
+  });
+
+  it('explain a removal in the same version', async () => {
+    const { plan } = await addThyroidMedicine();
 
     expect(plan).toMatchObject({
       version: 1,
@@ -143,12 +158,10 @@ describe('new answers with "Keep my plan"', () => {
         {
           title: 'Psyllium husk',
           explanation:
-            'You take thyroid medicine. It can change how much of your medicine you absorb. We have taken this out of your plan.',
+            'You take thyroid medicine. Psyllium can change how much of your medicine you absorb. We have taken this out of your plan.',
         },
       ],
     });
-    expect(listKeys(plan.items)).not.toContain('psyllium');
-    expect(await user.listSupplements()).toEqual([]);
   });
 
   it('remove a contraindicated already-working supplement from Today', async () => {

@@ -1,10 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { CONSTIPATION_ANSWERS, findByKey, listKeys } from './planClient.ts';
+import {
+  CONSTIPATION_ANSWERS,
+  filterSupplements,
+  findByKey,
+  listKeys,
+} from './planClient.ts';
 import { simulatePlan } from './planSimulation.ts';
 
-const UNCHANGED = { stoolType: 1 };
-const IMPROVED = { bloating: 2, stoolType: 4 };
-const WORSENED = { bloating: 9, stoolType: 1 };
+const UNCHANGED_CHECK_IN = { stoolType: 1 };
+const IMPROVED_CHECK_IN = { bloating: 2, stoolType: 4 };
+const WORSENED_CHECK_IN = { bloating: 9, stoolType: 1 };
 
 function findChange(simulation, key) {
   return findByKey(simulation.getPlan().latestReview.changes, key);
@@ -20,7 +25,7 @@ function listActions(simulation) {
 describe('a weekly review', () => {
   it('draws no conclusion from two check-ins', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(2, WORSENED);
+    simulation.logDays(2, WORSENED_CHECK_IN);
     simulation.skipDays(5);
 
     expect(simulation.getPlan().latestReview).toMatchObject({
@@ -30,11 +35,11 @@ describe('a weekly review', () => {
   });
 
   it.each([
-    ['kept', 'a better week', 7, IMPROVED],
-    ['stepped_up', 'an unchanged week', 7, UNCHANGED],
-    ['kept', 'one worse week', 7, WORSENED],
-    ['stopped', 'two worse weeks', 14, WORSENED],
-    ['stopped', 'four unchanged weeks', 28, UNCHANGED],
+    ['kept', 'a better week', 7, IMPROVED_CHECK_IN],
+    ['stepped_up', 'an unchanged week', 7, UNCHANGED_CHECK_IN],
+    ['kept', 'one worse week', 7, WORSENED_CHECK_IN],
+    ['stopped', 'two worse weeks', 14, WORSENED_CHECK_IN],
+    ['stopped', 'four unchanged weeks', 28, UNCHANGED_CHECK_IN],
   ])('reports psyllium as %s after %s', (expected, _, dayCount, checkIn) => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
     simulation.logDays(dayCount, checkIn);
@@ -44,7 +49,7 @@ describe('a weekly review', () => {
 
   it('swaps one item when nothing is followed', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(14, UNCHANGED, { isAdherent: false });
+    simulation.logDays(14, UNCHANGED_CHECK_IN, { isAdherent: false });
 
     expect(listActions(simulation)).toEqual(['swapped', 'added']);
   });
@@ -62,10 +67,58 @@ describe('a weekly review', () => {
   });
 });
 
+it('does not offer a variant of a habit that failed', () => {
+  const simulation = simulatePlan({
+    symptoms: ['loose_stools'],
+    stoolPattern: 'loose',
+    bloating: 1,
+    lifestyleFactors: ['high_caffeine'],
+    triedRemedies: ['low_fodmap'],
+    completedTrials: ['low_fodmap'],
+  });
+
+  const keys = Array.from({ length: 13 }).flatMap(() => {
+    simulation.logDays(7, { stoolType: 6 });
+    return listKeys(simulation.getPlan().items);
+  });
+
+  expect(new Set(keys.filter(key => key.startsWith('caffeine')))).toEqual(
+    new Set(['caffeine_limit']),
+  );
+});
+
+describe('the review summary', () => {
+  it.each([
+    [
+      UNCHANGED_CHECK_IN,
+      'Compared with your intake, your bloating is about the same. Each day you logged, you had a hard stool or none.',
+    ],
+    [
+      IMPROVED_CHECK_IN,
+      'Compared with your intake, your bloating is down from 6 to 2. Your stools were well formed on all 7 days.',
+    ],
+  ])('describes a week of %j', (checkIn, expected) => {
+    const simulation = simulatePlan(CONSTIPATION_ANSWERS);
+    simulation.logDays(7, checkIn);
+
+    expect(simulation.getPlan().latestReview.summary).toContain(expected);
+  });
+
+  it('compares the latest week at a phase change', () => {
+    const simulation = simulatePlan();
+    simulation.logDays(21, { bloating: 3 });
+    simulation.logDays(7, { bloating: 6 });
+
+    expect(simulation.getPlan().latestReview.summary).toContain(
+      'your bloating is about the same',
+    );
+  });
+});
+
 describe('a clear finding', () => {
   it('stops a supplement that goes with worse days', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(21, IMPROVED);
+    simulation.logDays(21, IMPROVED_CHECK_IN);
     simulation.addFinding({ interventionKey: 'psyllium' }, 'increase');
 
     expect(findChange(simulation, 'psyllium').action).toBe('stopped');
@@ -73,7 +126,7 @@ describe('a clear finding', () => {
 
   it('keeps an item that goes with better days beyond its trial', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(28, UNCHANGED);
+    simulation.logDays(28, UNCHANGED_CHECK_IN);
     simulation.addFinding({ interventionKey: 'psyllium' }, 'decrease');
 
     expect(findChange(simulation, 'psyllium').action).toBe('kept');
@@ -81,7 +134,7 @@ describe('a clear finding', () => {
 
   it('adds an item that addresses a tag', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(21, IMPROVED);
+    simulation.logDays(21, IMPROVED_CHECK_IN);
     simulation.addFinding({ tagKey: 'late_meal' }, 'increase');
 
     expect(findChange(simulation, 'earlier_dinner').explanation).toContain(
@@ -108,10 +161,62 @@ describe('Rebalance', () => {
 
   it('keeps an item that began to work in the last week', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(24, UNCHANGED);
-    simulation.logDays(4, IMPROVED);
+    simulation.logDays(24, UNCHANGED_CHECK_IN);
+    simulation.logDays(4, IMPROVED_CHECK_IN);
 
     expect(findChange(simulation, 'psyllium').action).toBe('kept');
+  });
+
+  it.each([
+    [2, 'fodmap_reintroduction'],
+    [6, 'usual_diet_reintroduction'],
+  ])(
+    'follows a low-FODMAP trial that ends with bloating at %i with %s',
+    (bloating, expectedKey) => {
+      const simulation = simulatePlan();
+      simulation.logDays(28);
+      simulation.logDays(28, { bloating });
+
+      expect(listKeys(simulation.getPlan().items)).toContain(expectedKey);
+    },
+  );
+
+  it.each([
+    [6, true],
+    [9, false],
+  ])(
+    'with bloating at %i reintroduces foods after an earlier low-FODMAP diet: %s',
+    (bloating, expected) => {
+      const simulation = simulatePlan({
+        triedRemedies: ['low_fodmap'],
+        helpfulRemedies: ['low_fodmap'],
+      });
+      simulation.logDays(28, { bloating });
+
+      expect(
+        listKeys(simulation.getPlan().items).includes('fodmap_reintroduction'),
+      ).toBe(expected);
+    },
+  );
+
+  it('tests lactose when dairy is suspected', () => {
+    const simulation = simulatePlan({
+      ...CONSTIPATION_ANSWERS,
+      bloating: 1,
+      suspectedFoods: ['dairy'],
+    });
+    simulation.skipDays(28);
+
+    expect(listKeys(simulation.getPlan().items)).toContain('lactose_free_swap');
+  });
+
+  it('starts no restriction while logged pain is severe', () => {
+    const simulation = simulatePlan({ suspectedFoods: ['onion_garlic'] });
+    simulation.logDays(28, { pain: 8 });
+
+    expect(listKeys(simulation.getPlan().items)).not.toContain(
+      'onion_garlic_restriction',
+    );
   });
 
   it('changes nothing else during a food test', () => {
@@ -136,25 +241,68 @@ describe('Rebalance', () => {
 });
 
 describe('Maintenance', () => {
-  it.each([
-    ['stays out when symptoms hold', IMPROVED, false],
-    ['returns when symptoms do', UNCHANGED, true],
-  ])('withdraws a supplement, which %s', (_, checkIn, expected) => {
+  it('withdraws a supplement after symptoms improve', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(63, IMPROVED);
-    simulation.logDays(14, checkIn);
+    simulation.logDays(63, IMPROVED_CHECK_IN);
 
     expect(findChange(simulation, 'supplement_withdrawal').action).toBe(
-      'completed',
+      'added',
     );
+  });
+
+  it.each([
+    [
+      'omits a withdrawn supplement when symptoms stay mild',
+      IMPROVED_CHECK_IN,
+      false,
+    ],
+    [
+      'restores a withdrawn supplement when symptoms return',
+      UNCHANGED_CHECK_IN,
+      true,
+    ],
+  ])('%s', (_, checkIn, expected) => {
+    const simulation = simulatePlan(CONSTIPATION_ANSWERS);
+    simulation.logDays(63, IMPROVED_CHECK_IN);
+    simulation.logDays(14, checkIn);
+
     expect(listKeys(simulation.getPlan().items).includes('psyllium')).toBe(
       expected,
     );
   });
 });
 
+describe('a supplement that never reaches Today', () => {
+  const answers = { ...CONSTIPATION_ANSWERS, conditions: ['ibs'] };
+
+  it.each([
+    [21, ['psyllium']],
+    [28, []],
+  ])(
+    'leaves, after %i days with no check-in, the supplements %j',
+    (dayCount, expected) => {
+      const simulation = simulatePlan(answers);
+      simulation.skipDays(dayCount);
+
+      expect(listKeys(filterSupplements(simulation.getPlan().items))).toEqual(
+        expected,
+      );
+    },
+  );
+
+  it.each([IMPROVED_CHECK_IN, UNCHANGED_CHECK_IN])(
+    'has no successor on day 60 with %j',
+    checkIn => {
+      const simulation = simulatePlan(answers);
+      simulation.logDays(59, checkIn);
+
+      expect(filterSupplements(simulation.getPlan().items)).toEqual([]);
+    },
+  );
+});
+
 describe('after five weeks away', () => {
-  it('adds one item without judging the others', () => {
+  it('adds one item without assessing the others', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
     simulation.skipDays(35);
 
@@ -164,7 +312,7 @@ describe('after five weeks away', () => {
   it('does not count the absence as a completed trial', () => {
     const simulation = simulatePlan(CONSTIPATION_ANSWERS);
     simulation.skipDays(35);
-    simulation.logDays(7, UNCHANGED);
+    simulation.logDays(7, UNCHANGED_CHECK_IN);
 
     expect(listActions(simulation)).toEqual(['stepped_up']);
   });
@@ -189,7 +337,7 @@ describe('the suggestion to see a doctor', () => {
       '18_to_34',
       28,
       6,
-      'It has been 4 weeks, and your bloating is little changed at 6.',
+      'After 4 weeks, your bloating is still around 6 out of 10.',
     ],
     [
       'frequent marked bloating over 50',
@@ -203,6 +351,15 @@ describe('the suggestion to see a doctor', () => {
     simulation.logDays(dayCount, { bloating });
 
     expect(simulation.getPlan().doctorSuggestion.message).toContain(expected);
+  });
+
+  it('appears after one week of severe pain', () => {
+    const simulation = simulatePlan();
+    simulation.logDays(7, { pain: 8 });
+
+    expect(simulation.getPlan().doctorSuggestion.message).toBe(
+      'Your pain averaged 8 in your check-ins. Please see a doctor in the next few days.',
+    );
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import {
   BLOATING,
-  CONSTIPATION_RISK,
+  createConstipationRisk,
   DAIRY_RISKS,
   GAS,
   LOOSE_STOOLS,
@@ -28,6 +28,22 @@ const RESTRICTION_DEFAULTS = {
   isTimeLimited: true,
   evidenceGrade: 'low',
   sourceKey: 'monash',
+} satisfies Partial<Intervention>;
+
+const REINTRODUCTION_DEFAULTS = {
+  kind: 'nutrition',
+  phases: [],
+  indications: [],
+  amount: 'A little more each day for 3 days',
+  expectation:
+    'A brief flare shows you your limit and does no harm. Keep eating whatever amount sits well.',
+  stopAdvice:
+    'If symptoms flare, wait three calm days and go back to the last amount that felt fine.',
+  skipIf: 'the food has ever caused hives, swelling or wheezing.',
+  trialDays: 7,
+  isTimeLimited: true,
+  evidenceGrade: 'consensus',
+  sourceKey: 'self_care',
 } satisfies Partial<Intervention>;
 
 interface FoodTest {
@@ -60,25 +76,13 @@ function createFoodTest({
       reintroductionKey: reintroduction.key,
     },
     {
-      kind: 'nutrition',
+      ...REINTRODUCTION_DEFAULTS,
       pictureKey: restriction.pictureKey,
-      phases: [],
       focusAreaKeys:
         restriction.focusAreaKeys ?? RESTRICTION_DEFAULTS.focusAreaKeys,
       targetMetric:
         restriction.targetMetric ?? RESTRICTION_DEFAULTS.targetMetric,
-      indications: [],
       contraindications: foodRisks,
-      amount: 'A little more each day for 3 days',
-      expectation:
-        'A brief flare shows you your limit and does no harm. Keep eating whatever amount sits well.',
-      stopAdvice:
-        'If symptoms flare, wait three calm days and go back to the last amount that felt fine.',
-      skipIf: 'the food has ever caused hives, swelling or wheezing.',
-      trialDays: 7,
-      isTimeLimited: true,
-      evidenceGrade: 'consensus',
-      sourceKey: 'self_care',
       ...reintroduction,
     },
   ];
@@ -227,7 +231,7 @@ const FOOD_TESTS: FoodTest[] = [
         },
       ],
       supportingTraits: [...LOOSE_STOOLS, ...GAS],
-      contraindications: [CONSTIPATION_RISK],
+      contraindications: [createConstipationRisk('Dropping sweeteners')],
       amount: 'No sugar alcohols for 2 weeks',
       instructions:
         'Check gum, mints and protein bars for sorbitol, mannitol, xylitol and maltitol.',
@@ -269,6 +273,12 @@ const FOOD_TESTS: FoodTest[] = [
       instructions:
         'At lunch, have a few bites of a rich food that you missed, half a serving the next day, then a whole one.',
     },
+    foodRisks: [
+      {
+        traits: ['condition:liver_or_gallbladder'],
+        risk: 'Rich food can bring on gallbladder pain, so test it only with a clinician.',
+      },
+    ],
   },
   {
     restriction: {
@@ -311,7 +321,7 @@ const FOOD_TESTS: FoodTest[] = [
       ],
       supportingTraits: ['condition:ibs'],
       contraindications: [
-        CONSTIPATION_RISK,
+        createConstipationRisk('A low-FODMAP diet'),
         {
           traits: [
             'condition:ibd',
@@ -331,6 +341,7 @@ const FOOD_TESTS: FoodTest[] = [
       expectation:
         'If it helps, you should know within four weeks. Then you bring the foods back one at a time.',
       trialDays: 28,
+      unhelpfulReintroductionKey: 'usual_diet_reintroduction',
     },
     reintroduction: {
       key: 'fodmap_reintroduction',
@@ -344,6 +355,7 @@ const FOOD_TESTS: FoodTest[] = [
             'Most people react to only a few of those foods, so testing them one at a time can win the rest back.',
         },
       ],
+      deferredByTrait: 'trend:worsened',
       amount: '1 food at a time, over 3 days',
       instructions:
         'Pick one food that you cut back and eat a little more of it each day for three days. Leave two calm days, then try the next. Never test a food that you avoid for an allergy or celiac disease.',
@@ -352,6 +364,23 @@ const FOOD_TESTS: FoodTest[] = [
   },
 ];
 
-export const FOOD_TEST_INTERVENTIONS = FOOD_TESTS.flatMap(createFoodTest);
+const USUAL_DIET_REINTRODUCTION: Intervention = {
+  ...REINTRODUCTION_DEFAULTS,
+  key: 'usual_diet_reintroduction',
+  title: 'Back to your usual foods',
+  pictureKey: 'fork-and-knife-with-plate',
+  focusAreaKeys: [],
+  targetMetric: 'bloating',
+  contraindications: [],
+  amount: '2 or 3 foods back each day',
+  instructions:
+    'Over this week, bring back everything that you cut down on. Leave out only what you avoid for an allergy or celiac disease.',
+  expectation: 'A few days of extra gas is common while your gut readjusts.',
+};
+
+export const FOOD_TEST_INTERVENTIONS = [
+  ...FOOD_TESTS.flatMap(createFoodTest),
+  USUAL_DIET_REINTRODUCTION,
+];
 
 export const FOOD_TEST_KEYS = FOOD_TEST_INTERVENTIONS.map(({ key }) => key);

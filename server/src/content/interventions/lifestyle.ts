@@ -13,6 +13,9 @@ import type { Intervention } from './types.ts';
 
 export const SUPPLEMENT_WITHDRAWAL_KEY = 'supplement_withdrawal';
 
+const THERAPY_ADVICE =
+  'If stress keeps upsetting your gut, ask your clinician about gut-directed CBT or hypnotherapy.';
+
 export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
   {
     key: 'slow_eating',
@@ -37,7 +40,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     supportingTraits: BLOATING,
     contraindications: [],
     amount: '20 minutes for one meal',
-    increasedAmount: '20 minutes each for two meals',
+    increasedAmount: '20 minutes for each of two meals',
     instructions:
       'Sit down away from your screen, chew well, and rest your fork between bites.',
     expectation: 'You may feel less full and burp less within two weeks.',
@@ -72,7 +75,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     ],
     contraindications: [],
     amount: '10 minutes',
-    increasedAmount: '15 minutes, and after lunch too',
+    increasedAmount: '15 minutes',
     slot: 'evening',
     instructions:
       'Head out soon after eating, at a pace where you can chat. If walking is hard, any gentle upright movement counts.',
@@ -145,8 +148,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     increasedAmount: '10 minutes after a meal',
     instructions:
       'Sit with a hand on your belly. Breathe in for four counts so that your hand rises, then out for six.',
-    expectation:
-      'You may feel calmer right away. Gut changes take about four weeks.',
+    expectation: `You may feel calmer right away. Gut changes take about four weeks. ${THERAPY_ADVICE}`,
     stopAdvice: 'Go back to normal breathing if you feel dizzy.',
     trialDays: 28,
     evidenceGrade: 'low',
@@ -178,41 +180,12 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     slot: 'evening',
     instructions:
       'Put your phone away. Stretch, take a bath, or tense and release each muscle from your feet up.',
-    expectation: 'The effect builds over four to eight weeks.',
+    expectation: `The effect builds over four to eight weeks. ${THERAPY_ADVICE}`,
     stopAdvice:
       'Choose something active instead if being still brings up distress.',
     trialDays: 42,
     evidenceGrade: 'consensus',
     sourceKey: 'nice',
-  },
-  {
-    key: 'gut_directed_therapy',
-    kind: 'lifestyle',
-    title: 'Try gut-focused therapy',
-    pictureKey: 'brain',
-    phases: ['rebalance', 'maintenance'],
-    focusAreaKeys: ['stress', 'cramp_relief'],
-    targetMetric: 'pain',
-    indications: [
-      {
-        traits: ['tag:stress', 'timing:under_stress', 'score:pain'],
-        benefit:
-          'Gut-directed CBT and hypnotherapy teach the brain to turn down signals from the gut.',
-      },
-    ],
-    supportingTraits: ['trend:not_improved', 'condition:ibs'],
-    contraindications: [],
-    amount: '15 minutes of practice',
-    instructions:
-      'Ask your clinician about a gut-directed CBT or hypnotherapy program, in person or by app, and practice a little each day.',
-    expectation: 'Most programs run for 6 to 12 weeks.',
-    stopAdvice:
-      'Pause and tell your therapist if sessions leave you distressed.',
-    skipIf:
-      'you have a serious mental health condition, unless your care team agrees.',
-    trialDays: 56,
-    evidenceGrade: 'low',
-    sourceKey: 'bsg_acg',
   },
   {
     key: 'toilet_routine',
@@ -411,7 +384,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     title: 'Gentle stretches',
     pictureKey: 'butterfly',
     phases: PHASE_KEYS,
-    focusAreaKeys: ['cramp_relief', 'movement'],
+    focusAreaKeys: ['cramp_relief'],
     targetMetric: 'pain',
     indications: [
       {

@@ -5,18 +5,20 @@ import {
   BLEEDING_RISK,
   BLOATING,
   CONSTIPATION,
-  CONSTIPATION_RISK,
+  createConstipationRisk,
+  createFluidRisk,
+  createLooseStoolRisk,
+  createPotassiumRisk,
+  createSodiumRisk,
   DAIRY_RISKS,
-  FLUID_RISK,
   GAS,
   LIVE_CULTURE_RISK,
-  LOOSE_STOOL_RISK,
   LOOSE_STOOLS,
   OBSTRUCTION_RISKS,
-  POTASSIUM_RISK,
+  PORTION_LIMIT_RISKS,
+  PREGNANCY,
   REFLUX,
   RESTRICTION_RISKS,
-  SODIUM_RISK,
 } from './traits.ts';
 import type { Intervention } from './types.ts';
 
@@ -81,7 +83,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
     ],
     supportingTraits: ['lifestyle:low_fluids'],
-    contraindications: [FLUID_RISK],
+    contraindications: [createFluidRisk('This habit')],
     incompatibleKeys: ['mineral_water'],
     amount: 'About 8 cups a day',
     instructions:
@@ -96,7 +98,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
   {
     key: 'caffeine_limit',
     kind: 'nutrition',
-    title: 'Ease off caffeine',
+    title: 'A three-cup caffeine limit',
     pictureKey: 'hot-beverage',
     phases: PHASE_KEYS,
     focusAreaKeys: ['gentler_drinks', 'firmer_stools'],
@@ -108,8 +110,13 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
     ],
     supportingTraits: [...LOOSE_STOOLS, 'symptom:heartburn', 'timing:morning'],
-    contraindications: [CONSTIPATION_RISK],
-    incompatibleKeys: ['caffeine_timing'],
+    contraindications: [
+      {
+        traits: PREGNANCY,
+        risk: 'Even three cups can be too much right now, so ask your doctor how far to cut back.',
+      },
+      createConstipationRisk('Less caffeine'),
+    ],
     amount: 'Up to 3 cups a day',
     instructions:
       'Swap one cup for decaf every few days. Tea, cola and energy drinks count too.',
@@ -126,6 +133,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     pictureKey: 'sunrise',
     phases: PHASE_KEYS,
     focusAreaKeys: ['gentler_drinks'],
+    variantOfKey: 'caffeine_limit',
     targetMetric: 'energy',
     indications: [
       {
@@ -176,24 +184,34 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
   {
     key: 'alcohol_limit',
     kind: 'nutrition',
-    title: 'Alcohol-free days',
+    title: 'Skip the alcohol',
     pictureKey: 'wine-glass',
     phases: PHASE_KEYS,
     focusAreaKeys: ['gentler_drinks'],
     targetMetric: 'bloating',
     indications: [
       {
+        traits: ['alcohol_in_pregnancy'],
+        benefit:
+          'No amount is known to be safe in pregnancy, and your doctor can help you stop.',
+      },
+      {
         traits: ['tag:alcohol', 'lifestyle:alcohol'],
         benefit:
           'Alcohol irritates the gut lining and lets acid rise more easily.',
       },
     ],
-    supportingTraits: ['symptom:heartburn', ...LOOSE_STOOLS],
+    supportingTraits: [
+      'symptom:heartburn',
+      'condition:liver_or_gallbladder',
+      ...LOOSE_STOOLS,
+    ],
+    requiredByTrait: 'alcohol_in_pregnancy',
     contraindications: [],
     amount: 'No alcohol today',
     slot: 'evening',
     instructions:
-      'Have something you like ready in its place, and check off each day that you go without. In pregnancy, and with some medicines, no amount is safe.',
+      'Have something you like ready in its place, and check off each day that you go without. In pregnancy, and with some medicines, no amount is known to be safe.',
     expectation: 'Mornings and sleep are usually the first things to change.',
     stopAdvice:
       'Get medical help if cutting down makes you shaky, sweaty or confused.',
@@ -240,17 +258,17 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     targetMetric: 'gas',
     indications: [
       {
-        traits: [...GAS, ...BLOATING],
-        benefit:
-          'The soluble fiber in oats tends to sit more quietly than bran does.',
-      },
-      {
-        traits: [...CONSTIPATION, 'stool:mixed'],
+        traits: CONSTIPATION,
         benefit:
           'The soluble fiber in oats holds water, which makes stools easier to pass.',
       },
+      {
+        traits: [...GAS, ...BLOATING, 'stool:mixed'],
+        benefit:
+          'The soluble fiber in oats is gentle, and can help settle digestion.',
+      },
     ],
-    supportingTraits: [...CONSTIPATION, 'lifestyle:skipped_meals'],
+    supportingTraits: ['lifestyle:skipped_meals'],
     contraindications: [
       {
         traits: ['condition:celiac', 'diet:wheat_allergy'],
@@ -288,8 +306,8 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     contraindications: [
       BLEEDING_RISK,
       ...OBSTRUCTION_RISKS,
-      LOOSE_STOOL_RISK,
-      FLUID_RISK,
+      createLooseStoolRisk('Flaxseed'),
+      createFluidRisk('Adding flaxseed'),
       {
         traits: ['medication:opioid', 'medication:anticoagulant'],
         risk: 'Daily flaxseed does not mix well with that medicine.',
@@ -332,8 +350,8 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
         traits: ['diet:kiwi_or_latex_allergy'],
         risk: 'Kiwifruit could set off a reaction.',
       },
-      POTASSIUM_RISK,
-      LOOSE_STOOL_RISK,
+      createPotassiumRisk('Kiwis'),
+      createLooseStoolRisk('Kiwis'),
     ],
     incompatibleKeys: ['prunes'],
     amount: '2 green kiwis',
@@ -362,8 +380,8 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
     ],
     contraindications: [
-      LOOSE_STOOL_RISK,
-      POTASSIUM_RISK,
+      createLooseStoolRisk('Prunes'),
+      createPotassiumRisk('Prunes'),
       {
         traits: [...BLOATING, ...GAS, 'food:fruit', 'food:sweeteners'],
         risk: 'Prunes ferment quickly and can add gas.',
@@ -433,7 +451,10 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
     ],
     supportingTraits: ['lifestyle:low_fluids'],
-    contraindications: [SODIUM_RISK, LOOSE_STOOL_RISK],
+    contraindications: [
+      createSodiumRisk('Mineral water'),
+      createLooseStoolRisk('Mineral water'),
+    ],
     amount: '2 cups a day',
     increasedAmount: '4 cups a day',
     instructions:
@@ -461,7 +482,8 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
       {
         traits: REFLUX,
-        benefit: 'A less full stomach pushes less acid upward.',
+        benefit:
+          'Big meals push acid up, so smaller ones can mean less burning.',
       },
       {
         traits: ['tag:ate_out', 'timing:after_meals'],
@@ -469,7 +491,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
     ],
     supportingTraits: ['timing:after_meals'],
-    contraindications: RESTRICTION_RISKS,
+    contraindications: PORTION_LIMIT_RISKS,
     amount: '3 modest meals and 2 snacks',
     instructions:
       'Eat the same amount over the day. Just move part of your biggest meal to a snack.',
@@ -493,6 +515,11 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
         traits: ['symptom:nausea'],
         benefit:
           'An empty stomach often makes queasiness worse, and plain food takes the edge off.',
+      },
+      {
+        traits: ['general'],
+        benefit:
+          'Something small and plain gives your gut a gentle start to the day.',
       },
     ],
     supportingTraits: ['timing:morning', 'lifestyle:skipped_meals'],
@@ -545,6 +572,11 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     targetMetric: 'bloating',
     indications: [
       {
+        traits: ['helped:dairy_free'],
+        benefit:
+          'If you miss dairy, a small serving with a meal shows whether you need to avoid all of it.',
+      },
+      {
         traits: ['tag:dairy', 'food:dairy'],
         benefit:
           'Lactose is easier to digest when it arrives slowly, along with other food.',
@@ -557,7 +589,9 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     expectation: 'Most people manage about a cup of milk this way.',
     stopAdvice:
       'Stop and get help if dairy brings hives, swelling or wheezing.',
-    trialDays: 14,
+    // Ends with Foundation, so that the lactose test can start.
+    trialDays: 28,
+    isTimeLimited: true,
     isOccasional: true,
     evidenceGrade: 'consensus',
     sourceKey: 'self_care',
@@ -593,17 +627,16 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       },
       {
         traits: ['medication:anticoagulant'],
-        risk: 'Some fermented foods are rich in vitamin K, which can work against it.',
+        risk: 'Some fermented foods are rich in vitamin K, which can work against that medicine.',
       },
       {
         traits: ['worsened:probiotics', 'no_effect:probiotics'],
         risk: 'Fermented foods carry similar live cultures.',
       },
-      SODIUM_RISK,
+      createSodiumRisk('Fermented foods'),
     ],
     incompatibleKeys: FOOD_TEST_KEYS,
     amount: '1 tablespoon a day',
-
     instructions:
       'Start with a forkful of fermented vegetables from the refrigerated aisle, with a meal.',
     expectation:

@@ -9,7 +9,7 @@ import {
   PSYLLIUM_RISKS,
 } from './supplements.ts';
 import {
-  BLOOD_SUGAR_RISK,
+  createBloodSugarRisk,
   OBSTRUCTION_RISKS,
   RESTRICTION_RISKS,
   type Contraindication,
@@ -32,7 +32,7 @@ interface RemedyGuidance {
 }
 
 const PRIOR_WHEAT_REDUCTION_ADVICE =
-  'If you have not had a celiac test, ask your doctor about one first, because it only works while you are eating wheat.';
+  'If you have not had a celiac test, ask your doctor about one. It only works while you are eating wheat.';
 
 export const REMEDY_GUIDANCE: Record<Remedy, RemedyGuidance> = {
   probiotics: {
@@ -56,7 +56,7 @@ export const REMEDY_GUIDANCE: Record<Remedy, RemedyGuidance> = {
     slot: 'morning',
     contraindications: OBSTRUCTION_RISKS,
     advice: 'Keep the amount small, since more can bring gas.',
-    omissionReason: 'It ferments fast and often adds gas.',
+    omissionReason: 'Inulin ferments fast and often adds gas.',
   },
   peppermint_oil: {
     title: 'Peppermint oil',
@@ -84,7 +84,7 @@ export const REMEDY_GUIDANCE: Record<Remedy, RemedyGuidance> = {
     title: 'Digestive enzymes',
     pictureKey: 'pill',
     slot: 'evening',
-    contraindications: [BLOOD_SUGAR_RISK],
+    contraindications: [createBloodSugarRisk('Some enzymes')],
     advice: 'Keep to the amount that works for you.',
     omissionReason:
       'Broad enzyme blends have too little evidence to try again.',

@@ -1,22 +1,22 @@
 import { PHASE_KEYS } from '../phases.ts';
 import {
-  ABSORPTION_RISK,
   BLEEDING_RISK,
   BLOATING,
-  BLOOD_SUGAR_RISK,
   CONSTIPATION,
-  CONSTIPATION_RISK,
+  createAbsorptionRisk,
+  createBloodSugarRisk,
+  createConstipationRisk,
+  createFluidRisk,
+  createLooseStoolRisk,
+  createPregnancyRisk,
+  createRefluxRisk,
+  createSodiumRisk,
   DAIRY_RISKS,
-  FLUID_RISK,
   GAS,
   LIVE_CULTURE_RISK,
-  LOOSE_STOOL_RISK,
   LOOSE_STOOLS,
   OBSTRUCTION_RISKS,
   PAIN,
-  PREGNANCY_RISK,
-  REFLUX_RISK,
-  SODIUM_RISK,
   type Contraindication,
 } from './traits.ts';
 import type { Intervention } from './types.ts';
@@ -24,22 +24,21 @@ import type { Intervention } from './types.ts';
 export const PSYLLIUM_RISKS: Contraindication[] = [
   BLEEDING_RISK,
   ...OBSTRUCTION_RISKS,
-
   {
     traits: ['medication:opioid'],
     risk: 'Opioids slow the bowel, and bulky fiber can then cause a blockage.',
   },
   {
     traits: ['medication:anticoagulant', 'medication:thyroid'],
-    risk: 'It can change how much of your medicine you absorb.',
+    risk: 'Psyllium can change how much of your medicine you absorb.',
   },
-  BLOOD_SUGAR_RISK,
-  FLUID_RISK,
+  createBloodSugarRisk('Psyllium'),
+  createFluidRisk('Taking psyllium'),
 ];
 
 export const PEPPERMINT_RISKS: Contraindication[] = [
-  REFLUX_RISK,
-  PREGNANCY_RISK,
+  createRefluxRisk('Peppermint oil'),
+  createPregnancyRisk('Peppermint oil'),
   {
     traits: ['condition:liver_or_gallbladder', 'condition:ibd'],
     risk: 'Peppermint oil is not advised with that condition.',
@@ -64,11 +63,16 @@ export const MAGNESIUM_RISKS: Contraindication[] = [
     risk: 'Magnesium is not safe with some heart rhythm problems.',
   },
   {
-    traits: ['condition:ibd'],
-    risk: 'A laxative is a decision for your specialist.',
+    traits: [
+      'condition:ibd',
+      'condition:eating_disorder',
+      'warning:blood_in_stool',
+      'warning:night_pain',
+    ],
+    risk: 'Magnesium acts as a laxative, so that is a decision for your doctor.',
   },
-  LOOSE_STOOL_RISK,
-  ABSORPTION_RISK,
+  createLooseStoolRisk('Magnesium'),
+  createAbsorptionRisk('Magnesium'),
 ];
 
 export const GINGER_RISKS: Contraindication[] = [
@@ -80,10 +84,10 @@ export const GINGER_RISKS: Contraindication[] = [
     traits: ['condition:liver_or_gallbladder'],
     risk: 'Ginger increases bile flow, which can stir up gallstones.',
   },
-  PREGNANCY_RISK,
-  BLOOD_SUGAR_RISK,
-  REFLUX_RISK,
-  LOOSE_STOOL_RISK,
+  createPregnancyRisk('Ginger'),
+  createBloodSugarRisk('Ginger'),
+  createRefluxRisk('Ginger'),
+  createLooseStoolRisk('Ginger'),
 ];
 
 export const PROBIOTIC_RISKS: Contraindication[] = [
@@ -288,7 +292,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
       {
         traits: [...LOOSE_STOOLS, ...BLOATING, ...PAIN],
         benefit:
-          'Probiotics help some people and not others, so this is one fair trial of one product.',
+          'Probiotics help some people and not others, so one product gets one fair try.',
       },
     ],
     contraindications: PROBIOTIC_RISKS,
@@ -320,7 +324,11 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
           'This yeast survives antibiotics and can lower the chance of the diarrhea they bring.',
       },
     ],
-    contraindications: [...PROBIOTIC_RISKS, CONSTIPATION_RISK, PREGNANCY_RISK],
+    contraindications: [
+      ...PROBIOTIC_RISKS,
+      createConstipationRisk('This yeast'),
+      createPregnancyRisk('This yeast'),
+    ],
     amount: '250 mg at breakfast and 250 mg at dinner',
     slot: 'morning',
     instructions:
@@ -391,7 +399,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     contraindications: [
       {
         traits: ['medication:diabetes', 'condition:diabetes'],
-        risk: 'It frees extra sugar from food and can work against some diabetes medicines.',
+        risk: 'This enzyme frees extra sugar from food and can work against some diabetes medicines.',
       },
     ],
     amount: '300 GALU with beans or lentils',
@@ -470,11 +478,15 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     ],
     supportingTraits: ['timing:after_meals', 'timing:evening'],
     contraindications: [
-      SODIUM_RISK,
-      ABSORPTION_RISK,
+      createSodiumRisk('Alginate'),
+      createAbsorptionRisk('Alginate'),
       {
-        traits: ['warning:difficulty_swallowing', 'warning:weight_loss'],
-        risk: 'With reflux, that needs a doctor’s look before anything masks it.',
+        traits: [
+          'warning:difficulty_swallowing',
+          'warning:weight_loss',
+          'warning:blood_in_stool',
+        ],
+        risk: 'Alginate could mask something that a doctor needs to see first.',
       },
     ],
     amount: 'The dose on the label, after dinner',

@@ -17,6 +17,8 @@ import type {
 export type Trait =
   | 'general'
   | 'doctor_visit'
+  | 'severe_pain_logged'
+  | 'alcohol_in_pregnancy'
   | `symptom:${Symptom}`
   | `score:${'bloating' | 'gas' | 'pain' | 'energy' | 'stress'}`
   | `stool:${StoolPattern}`
@@ -30,9 +32,12 @@ export type Trait =
   | `lifestyle:${LifestyleFactor}`
   | `${RemedyOutcome}:${Remedy}`
   | `tag:${ContextTagKey}`
-  | `trend:${'improved' | 'not_improved'}`;
+  | `trend:${'improved' | 'not_improved' | 'worsened'}`;
 
-/** Applies to a user who has any of `traits`. `risk` is shown after the trait's own sentence. */
+/**
+ * Applies to a user who has any of `traits`. `risk` follows the trait's own sentence, so it
+ * must name its subject: after "You have heartburn", "It" would mean the heartburn.
+ */
 export interface Contraindication {
   traits: Trait[];
   risk: string;
@@ -54,47 +59,56 @@ export const STRESS: Trait[] = [
   'score:stress',
 ];
 
-const PREGNANCY: Trait[] = ['pregnancy:pregnant', 'pregnancy:breastfeeding'];
+export const PREGNANCY: Trait[] = [
+  'pregnancy:pregnant',
+  'pregnancy:breastfeeding',
+];
 
-export const PREGNANCY_RISK: Contraindication = {
-  traits: PREGNANCY,
-  risk: 'There is too little safety data for us to suggest it right now.',
-};
-export const REFLUX_RISK: Contraindication = {
-  traits: REFLUX,
-  risk: 'It can make reflux worse.',
-};
-export const LOOSE_STOOL_RISK: Contraindication = {
-  traits: [...LOOSE_STOOLS, 'stool:mixed'],
-  risk: 'It can make stools looser.',
-};
-export const CONSTIPATION_RISK: Contraindication = {
-  traits: CONSTIPATION,
-  risk: 'It can slow things down further.',
-};
-export const FLUID_RISK: Contraindication = {
-  traits: ['condition:kidney_disease', 'condition:heart_disease'],
-  risk: 'It means drinking more, and your clinician may want you to limit fluids.',
-};
-export const SODIUM_RISK: Contraindication = {
-  traits: ['condition:kidney_disease', 'condition:heart_disease'],
-  risk: 'It adds sodium and other minerals that you may need to limit.',
-};
-export const POTASSIUM_RISK: Contraindication = {
-  traits: ['condition:kidney_disease'],
-  risk: 'This fruit is rich in potassium, which you may need to limit.',
-};
+/** Returns a factory whose `subject` starts the sentence that `predicate` ends. */
+function defineRisk(
+  traits: Trait[],
+  predicate: string,
+): (subject: string) => Contraindication {
+  return subject => ({ traits, risk: `${subject} ${predicate}` });
+}
+
+export const createPregnancyRisk = defineRisk(
+  PREGNANCY,
+  'has too little safety data for us to suggest it right now.',
+);
+export const createRefluxRisk = defineRisk(REFLUX, 'can make reflux worse.');
+export const createLooseStoolRisk = defineRisk(
+  [...LOOSE_STOOLS, 'stool:mixed'],
+  'can make stools looser.',
+);
+export const createConstipationRisk = defineRisk(
+  CONSTIPATION,
+  'can slow things down further.',
+);
+export const createFluidRisk = defineRisk(
+  ['condition:kidney_disease', 'condition:heart_disease'],
+  'means drinking more, and your clinician may want you to limit fluids.',
+);
+export const createSodiumRisk = defineRisk(
+  ['condition:kidney_disease', 'condition:heart_disease'],
+  'can be high in sodium, which you may need to limit.',
+);
+export const createPotassiumRisk = defineRisk(
+  ['condition:kidney_disease'],
+  'are rich in potassium, which you may need to limit.',
+);
+export const createBloodSugarRisk = defineRisk(
+  ['medication:diabetes'],
+  'can change your blood sugar too.',
+);
+export const createAbsorptionRisk = defineRisk(
+  ['medication:thyroid', 'medication:antibiotic'],
+  'can keep your medicine from being absorbed.',
+);
+
 export const LIVE_CULTURE_RISK: Contraindication = {
   traits: ['condition:immunocompromised'],
   risk: 'Live cultures can cause an infection when immunity is low.',
-};
-export const BLOOD_SUGAR_RISK: Contraindication = {
-  traits: ['medication:diabetes'],
-  risk: 'Together they can change your blood sugar.',
-};
-export const ABSORPTION_RISK: Contraindication = {
-  traits: ['medication:thyroid', 'medication:antibiotic'],
-  risk: 'It can keep your medicine from being absorbed.',
 };
 
 export const BLEEDING_RISK: Contraindication = {
@@ -105,7 +119,7 @@ export const BLEEDING_RISK: Contraindication = {
 export const OBSTRUCTION_RISKS: Contraindication[] = [
   {
     traits: ['warning:difficulty_swallowing'],
-    risk: 'It swells in water and can stick on the way down.',
+    risk: 'Added fiber swells in water and can stick on the way down.',
   },
   {
     traits: ['condition:ibd'],
@@ -116,9 +130,9 @@ export const OBSTRUCTION_RISKS: Contraindication[] = [
 export const DAIRY_RISKS: Contraindication[] = [
   {
     traits: ['diet:milk_allergy'],
-    risk: 'It involves dairy, and less lactose does not make milk safe for you.',
+    risk: 'Even with less lactose, milk is not safe for you.',
   },
-  { traits: ['diet:vegan'], risk: 'It only applies if you eat dairy.' },
+  { traits: ['diet:vegan'], risk: 'There is no dairy in it to test.' },
 ];
 
 export const UNDEREATING_RISKS: Contraindication[] = [
@@ -132,7 +146,7 @@ export const UNDEREATING_RISKS: Contraindication[] = [
   },
 ];
 
-export const RESTRICTION_RISKS: Contraindication[] = [
+export const PORTION_LIMIT_RISKS: Contraindication[] = [
   ...UNDEREATING_RISKS,
   {
     traits: [
@@ -140,8 +154,13 @@ export const RESTRICTION_RISKS: Contraindication[] = [
       'warning:night_pain',
       'warning:difficulty_swallowing',
       'doctor_visit',
+      'severe_pain_logged',
     ],
     risk: 'A doctor should look into that before you cut back on any food.',
   },
+];
+
+export const RESTRICTION_RISKS: Contraindication[] = [
+  ...PORTION_LIMIT_RISKS,
   { traits: PREGNANCY, risk: 'A full, varied diet matters more right now.' },
 ];

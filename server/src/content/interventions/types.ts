@@ -42,11 +42,17 @@ export interface Intervention {
   focusAreaKeys: FocusAreaKey[];
   /** The intake remedies of which it is a variant. */
   remedyKeys?: Remedy[];
+  /** Another intervention of which it is a variant. Variants never run together, and fail together. */
+  variantOfKey?: string;
   /** The metric for a user whose matched traits name none. */
   targetMetric: TargetMetric;
   indications: Indication[];
   /** Traits that raise its rank and may be cited, but do not justify it alone. */
   supportingTraits?: Trait[];
+  /** With this trait, no review removes it. */
+  requiredByTrait?: Trait;
+  /** With this trait, it is not selected. It may still follow a restriction. */
+  deferredByTrait?: Trait;
   contraindications: Contraindication[];
   /** Interventions that are never in the plan beside it. Declaring one side is enough. */
   incompatibleKeys?: string[];
@@ -67,6 +73,8 @@ export interface Intervention {
   isTimeLimited?: boolean;
   /** Marks a restriction, and names the intervention that must follow it. */
   reintroductionKey?: string;
+  /** Replaces `reintroductionKey` when check-ins show that the restriction did not help. */
+  unhelpfulReintroductionKey?: string;
   evidenceGrade: EvidenceGrade;
   sourceKey: SourceKey;
 }

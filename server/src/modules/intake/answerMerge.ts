@@ -43,90 +43,95 @@ function listContraindicatingSymptoms({
 
 /** Takes both answers from one intake, since a mixed pair could raise a flag that neither has. */
 function mergeAgeAndDuration(
-  current: IntakeAnswers,
-  incoming: IntakeAnswers,
+  currentAnswers: IntakeAnswers,
+  newAnswers: IntakeAnswers,
 ): Partial<IntakeAnswers> {
   const { ageBand, symptomDuration } =
-    incoming.ageBand === 'over_50' && !hasNewSymptomsOver50(current)
-      ? incoming
-      : current;
+    newAnswers.ageBand === 'over_50' && !hasNewSymptomsOver50(currentAnswers)
+      ? newAnswers
+      : currentAnswers;
   return { ageBand, symptomDuration };
 }
 
-function mergeGoalText(currentText: string, incomingText: string): string {
-  const incomingRank = URGENCY_RANK[triageText(incomingText).urgency];
+function mergeGoalText(currentText: string, newText: string): string {
+  const newRank = URGENCY_RANK[triageText(newText).urgency];
   const currentRank = URGENCY_RANK[triageText(currentText).urgency];
-  return incomingRank > URGENCY_RANK.none && incomingRank >= currentRank
-    ? incomingText
+  return newRank > URGENCY_RANK.none && newRank >= currentRank
+    ? newText
     : currentText;
 }
 
 function mergeFailedRemedies(
-  current: IntakeAnswers,
-  incoming: IntakeAnswers,
+  currentAnswers: IntakeAnswers,
+  newAnswers: IntakeAnswers,
 ): Partial<IntakeAnswers> {
-  const failedRemedies = listFailedRemedies(incoming);
+  const failedRemedies = listFailedRemedies(newAnswers);
   return {
     triedRemedies: mergeSelections(
       REMEDIES,
-      current.triedRemedies,
+      currentAnswers.triedRemedies,
       failedRemedies,
     ),
-    helpfulRemedies: current.helpfulRemedies.filter(
+    helpfulRemedies: currentAnswers.helpfulRemedies.filter(
       remedy => !failedRemedies.includes(remedy),
     ),
     worseningRemedies: mergeSelections(
       REMEDIES,
-      current.worseningRemedies,
-      incoming.worseningRemedies,
+      currentAnswers.worseningRemedies,
+      newAnswers.worseningRemedies,
     ),
     completedTrials: mergeSelections(
       REMEDIES,
-      current.completedTrials,
-      incoming.completedTrials.filter(remedy =>
+      currentAnswers.completedTrials,
+      newAnswers.completedTrials.filter(remedy =>
         failedRemedies.includes(remedy),
       ),
     ),
   };
 }
 
-/** Adds the red flags and exclusions of `incoming` to `current`, and keeps every other answer. */
+/** Adds the red flags and exclusions of `newAnswers` to `currentAnswers`, and keeps every other answer. */
 export function mergeSafetyAnswers(
-  current: IntakeAnswers,
-  incoming: IntakeAnswers,
+  currentAnswers: IntakeAnswers,
+  newAnswers: IntakeAnswers,
 ): IntakeAnswers {
   return {
-    ...current,
-    ...mergeAgeAndDuration(current, incoming),
-    ...mergeFailedRemedies(current, incoming),
+    ...currentAnswers,
+    ...mergeAgeAndDuration(currentAnswers, newAnswers),
+    ...mergeFailedRemedies(currentAnswers, newAnswers),
     symptoms: mergeSelections(
       SYMPTOMS,
-      current.symptoms,
-      listContraindicatingSymptoms(incoming),
+      currentAnswers.symptoms,
+      listContraindicatingSymptoms(newAnswers),
     ),
-    pain: incoming.pain >= SEVERE_PAIN_SCORE ? incoming.pain : current.pain,
+    pain:
+      newAnswers.pain >= SEVERE_PAIN_SCORE
+        ? newAnswers.pain
+        : currentAnswers.pain,
     warningSigns: mergeSelections(
       WARNING_SIGNS,
-      current.warningSigns,
-      incoming.warningSigns,
+      currentAnswers.warningSigns,
+      newAnswers.warningSigns,
     ),
     pregnancy:
-      incoming.pregnancy === 'no' ? current.pregnancy : incoming.pregnancy,
+      newAnswers.pregnancy === 'no'
+        ? currentAnswers.pregnancy
+        : newAnswers.pregnancy,
     conditions: mergeSelections(
       CONDITIONS,
-      current.conditions,
-      incoming.conditions,
+      currentAnswers.conditions,
+      newAnswers.conditions,
     ),
     prescriptionMedications: mergeSelections(
       MEDICATIONS,
-      current.prescriptionMedications,
-      incoming.prescriptionMedications,
+      currentAnswers.prescriptionMedications,
+      newAnswers.prescriptionMedications,
     ),
     dietaryRestrictions: mergeSelections(
       DIETARY_RESTRICTIONS,
-      current.dietaryRestrictions,
-      incoming.dietaryRestrictions,
+      currentAnswers.dietaryRestrictions,
+      newAnswers.dietaryRestrictions,
     ),
-    goalText: mergeGoalText(current.goalText, incoming.goalText),
+    goalText: mergeGoalText(currentAnswers.goalText, newAnswers.goalText),
   };
 }

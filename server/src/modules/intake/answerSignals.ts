@@ -18,6 +18,7 @@ import {
   SYMPTOM_OPTIONS,
 } from '../../content/questionOptions.ts';
 import {
+  hasHardStools,
   isFiberIncreaseUnsafe,
   isFluidIncreaseUnsafe,
   isRestrictionUnsafe,
@@ -61,21 +62,21 @@ function listSymptomLabels(
     .map(symptom => SYMPTOM_OPTIONS[symptom].label);
 }
 
-function listPressureSymptoms(answers: IntakeAnswers): ('bloating' | 'gas')[] {
+function listBloatingOrGas(answers: IntakeAnswers): ('bloating' | 'gas')[] {
   return (['bloating', 'gas'] as const).filter(
     symptom =>
       answers.symptoms.includes(symptom) || answers[symptom] >= MODERATE_SCORE,
   );
 }
 
-function listMarkedPressureSymptoms(answers: IntakeAnswers): string[] {
-  return listPressureSymptoms(answers).filter(
+function listMarkedBloatingOrGas(answers: IntakeAnswers): string[] {
+  return listBloatingOrGas(answers).filter(
     symptom => answers[symptom] >= MARKED_SCORE,
   );
 }
 
-function listPressureSignals(answers: IntakeAnswers): Signal[] {
-  const symptoms = listPressureSymptoms(answers);
+function listBloatingOrGasSignals(answers: IntakeAnswers): Signal[] {
+  const symptoms = listBloatingOrGas(answers);
   const labels = symptoms.map(symptom =>
     capitalizeText(
       answers[symptom] > 0 ? `${symptom} ${answers[symptom]}/10` : symptom,
@@ -83,10 +84,10 @@ function listPressureSignals(answers: IntakeAnswers): Signal[] {
   );
   return [
     ...symptoms.map(key => ({ key, isPresent: true })),
-    { key: 'pressure', isPresent: symptoms.length > 0, labels },
+    { key: 'bloating_or_gas', isPresent: symptoms.length > 0, labels },
     {
-      key: 'marked_pressure',
-      isPresent: listMarkedPressureSymptoms(answers).length > 0,
+      key: 'marked_bloating_or_gas',
+      isPresent: listMarkedBloatingOrGas(answers).length > 0,
       labels,
     },
   ];
@@ -113,12 +114,12 @@ function listDiscomfortSignals(answers: IntakeAnswers): Signal[] {
   ];
 }
 
-/** Slow, loose and alternating are mutually exclusive: conflicting answers count as alternating. */
+/** Hard, loose and alternating are mutually exclusive: conflicting answers count as alternating. */
 function listBowelSignals(answers: IntakeAnswers): Signal[] {
   const { symptoms, stoolPattern } = answers;
-  const isSlow = symptoms.includes('constipation') || stoolPattern === 'hard';
+  const isHard = hasHardStools(answers);
   const isLoose = symptoms.includes('loose_stools') || stoolPattern === 'loose';
-  const isAlternating = stoolPattern === 'mixed' || (isSlow && isLoose);
+  const isAlternating = stoolPattern === 'mixed' || (isHard && isLoose);
   const symptomLabels = listSymptomLabels(answers, [
     'constipation',
     'loose_stools',
@@ -126,9 +127,9 @@ function listBowelSignals(answers: IntakeAnswers): Signal[] {
   const labels = [...symptomLabels, ...STOOL_PATTERN_LABELS[stoolPattern]];
   return [
     { key: 'bowel_symptom', isPresent: symptomLabels.length > 0 },
-    { key: 'slow_bowel', isPresent: isSlow && !isAlternating, labels },
-    { key: 'loose_bowel', isPresent: isLoose && !isAlternating, labels },
-    { key: 'alternating_bowel', isPresent: isAlternating, labels },
+    { key: 'hard_stools', isPresent: isHard && !isAlternating, labels },
+    { key: 'loose_stools', isPresent: isLoose && !isAlternating, labels },
+    { key: 'alternating_stools', isPresent: isAlternating, labels },
   ];
 }
 
@@ -190,6 +191,11 @@ function listSafetySignals(answers: IntakeAnswers): Signal[] {
       isPresent: answers.pregnancy === 'pregnant',
       labels: ['Pregnant'],
     },
+    {
+      key: 'antibiotic',
+      isPresent: answers.prescriptionMedications.includes('antibiotic'),
+      labels: ['Antibiotic'],
+    },
     { key: 'doctor_visit', isPresent: requiresDoctorVisit(answers) },
     { key: 'fiber_unsafe', isPresent: isFiberIncreaseUnsafe(answers) },
     { key: 'fluids_unsafe', isPresent: isFluidIncreaseUnsafe(answers) },
@@ -211,10 +217,10 @@ function formatFoods(phrases: string[]): string {
 function buildTerms(answers: IntakeAnswers): AnswerTerms {
   const { symptoms } = answers;
   return {
-    pressure: formatList(listPressureSymptoms(answers)),
-    markedPressure: formatList(listMarkedPressureSymptoms(answers)),
+    bloatingOrGas: formatList(listBloatingOrGas(answers)),
+    markedBloatingOrGas: formatList(listMarkedBloatingOrGas(answers)),
     pain: symptoms.includes('cramps') ? 'cramps' : 'belly pain',
-    slowBowel: symptoms.includes('constipation')
+    hardStools: symptoms.includes('constipation')
       ? 'constipation'
       : 'hard stools',
     foods: formatFoods(listFoodPhrases(answers)),
@@ -223,7 +229,7 @@ function buildTerms(answers: IntakeAnswers): AnswerTerms {
 
 export function deriveSignals(answers: IntakeAnswers): AnswerSignals {
   const presentSignals = [
-    ...listPressureSignals(answers),
+    ...listBloatingOrGasSignals(answers),
     ...listDiscomfortSignals(answers),
     ...listBowelSignals(answers),
     ...listRoutineSignals(answers),

@@ -1,9 +1,24 @@
 import type {
+  DietaryRestriction,
   IntakeAnswers,
   SuspectedFood,
 } from '../../content/intakeAnswers.ts';
 import { requiresDoctorVisit } from './redFlags.ts';
 import { listFailedRemedies } from './remedyOutcomes.ts';
+
+const LEGUME_TEST_EXCLUSIONS: DietaryRestriction[] = [
+  'vegan',
+  'vegetarian',
+  'nut_allergy',
+  'soy_allergy',
+];
+
+export function hasHardStools({
+  symptoms,
+  stoolPattern,
+}: IntakeAnswers): boolean {
+  return symptoms.includes('constipation') || stoolPattern === 'hard';
+}
 
 export function isRestrictionUnsafe(answers: IntakeAnswers): boolean {
   return (
@@ -29,7 +44,7 @@ export function isFluidIncreaseUnsafe({ conditions }: IntakeAnswers): boolean {
   );
 }
 
-/** Lists the suspected foods that the user can eat, and whose removal has not already failed. */
+/** Lists the suspected foods that are safe to test, and whose removal has not already failed. */
 export function listTestableFoods(answers: IntakeAnswers): SuspectedFood[] {
   const { dietaryRestrictions, conditions } = answers;
   const failedRemedies = listFailedRemedies(answers);
@@ -45,10 +60,12 @@ export function listTestableFoods(answers: IntakeAnswers): SuspectedFood[] {
       failedRemedies.includes('gluten_free') ||
       hasLowFodmapFailed,
     onion_garlic: hasLowFodmapFailed,
-    legumes: hasLowFodmapFailed,
+    legumes:
+      hasLowFodmapFailed ||
+      LEGUME_TEST_EXCLUSIONS.some(key => dietaryRestrictions.includes(key)),
     fruit: hasLowFodmapFailed,
-    sweeteners: hasLowFodmapFailed,
-    fatty: false,
+    sweeteners: hasLowFodmapFailed || hasHardStools(answers),
+    fatty: conditions.includes('liver_or_gallbladder'),
     spicy: false,
   };
   return answers.suspectedFoods.filter(food => !isExcluded[food]);

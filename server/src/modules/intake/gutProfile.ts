@@ -1,4 +1,4 @@
-import { capitalizeText, formatList } from '../../common/text.ts';
+import { formatList } from '../../common/text.ts';
 import {
   DURATION_PHRASES,
   STOOL_PATTERN_PHRASES,
@@ -13,6 +13,7 @@ import {
   type AnswerSignals,
 } from './answerSignals.ts';
 import type { GutProfile } from './intakeResult.schemas.ts';
+import { formatSentence } from './sentences.ts';
 
 /** Lists the selected symptoms, then those that were only rated. */
 export function listSymptomPhrases(
@@ -63,7 +64,7 @@ export function buildGutProfile(
   ];
   const patternClauses = listPatternClauses(answers);
   if (patternClauses.length > 0) {
-    sentences.push(`${capitalizeText(patternClauses.join(', and '))}.`);
+    sentences.push(formatSentence(...patternClauses));
   }
   sentences.push(
     signals.labelsBySignal.has('doctor_visit')

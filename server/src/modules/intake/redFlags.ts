@@ -16,6 +16,7 @@ import {
 import { NOTICE_WORDING } from '../../content/triage/notices.ts';
 import { buildTextNotice } from '../triage/textNotice.ts';
 import { triageText } from '../triage/triageText.ts';
+import { joinClauses } from './sentences.ts';
 
 export type RedFlagAnswers = Pick<
   IntakeAnswers,
@@ -93,17 +94,13 @@ export function listMedicalClauses(answers: RedFlagAnswers): string[] {
   ];
 }
 
-/** Completes "You told us that …". It is empty when no precaution applies. */
+/** Completes "You told us …". It is empty when no precaution applies. */
 function describePrecautions(answers: RedFlagAnswers): string {
   const clauses = listMedicalClauses(answers);
   if (answers.pregnancy !== 'no') {
     clauses.unshift(`are ${answers.pregnancy}`);
   }
-  const statements = clauses.map(clause => `you ${clause}`);
-  // The comma separates the statements from the lists inside them.
-  return statements.length === 2
-    ? statements.join(', and ')
-    : formatList(statements);
+  return joinClauses(clauses.map(clause => `you ${clause}`));
 }
 
 /** Names the answers that `notice`, which has the highest level, does not name yet. */
@@ -149,7 +146,7 @@ function buildPrecautionNotice(answers: RedFlagAnswers): DoctorNotice | null {
   return {
     level: 'precaution',
     title,
-    message: `You told us that ${precautions}. ${advice}`,
+    message: `You told us ${precautions}. ${advice}`,
   };
 }
 

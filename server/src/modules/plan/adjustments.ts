@@ -1,10 +1,10 @@
 import { getIntervention } from '../../content/interventions/index.ts';
-import { listRedFlags } from '../intake/redFlags.ts';
 import type { Assessment } from './assessment.ts';
 import { TRAIT_WEIGHTS } from './intakeTraits.ts';
 import {
   addReportedItem,
-  endItem,
+  endReportedItem,
+  hasRedFlag,
   listCurrentItems,
   recordChange,
   updateItem,
@@ -14,6 +14,7 @@ import {
   compareItem,
   countActiveDays,
   createCandidateItem,
+  isExemptFromRemoval,
   MAX_ITEM_COUNT,
 } from './planItems.ts';
 import {
@@ -38,12 +39,12 @@ function findRetirableHabit(
   assessments: Assessment[],
 ): Assessment | undefined {
   const habits = assessments.filter(({ item, verdict }) => {
-    const { isTimeLimited, phases } = getIntervention(item.interventionKey);
+    const { phases } = getIntervention(item.interventionKey);
     return (
       item.kind !== 'supplement' &&
       verdict !== 'clearly_helpful' &&
       !item.citedTraits.some(trait => trait.startsWith('tag:')) &&
-      !isTimeLimited &&
+      !isExemptFromRemoval(item, draft) &&
       phases.length > 1 &&
       countActiveDays(item, draft) >= MIN_ESTABLISHED_DAYS
     );
@@ -58,16 +59,14 @@ function retireHabit(
   { item }: Assessment,
   explanation: string,
 ): PlanDraft {
-  return recordChange(
-    endItem(draft, item, { result: 'retired', explanation }),
-    item,
-    'completed',
+  return endReportedItem(draft, item, 'completed', {
+    result: 'retired',
     explanation,
-  );
+  });
 }
 
 /** Adds `candidate`, and retires a habit first when the plan is full. */
-function addPriorityItem(
+function addCandidateWithinLimit(
   draft: PlanDraft,
   assessments: Assessment[],
   candidate: Candidate | undefined,
@@ -87,13 +86,13 @@ function addPriorityItem(
     : addReportedItem(retireHabit(draft, habit, explanation), item);
 }
 
-/** Adds an item for a context tag that clearly goes with worse days and that no item cites yet. */
-export const addFindingItem: Adjustment = (draft, assessments) =>
-  addPriorityItem(
+/** Adds an item for a priority trait that no item cites yet, such as a tag that clearly goes with worse days. */
+export const addPriorityItem: Adjustment = (draft, assessments) =>
+  addCandidateWithinLimit(
     draft,
     assessments,
     rankSpecificCandidates(draft).find(
-      ({ mainTrait }) => mainTrait.weight === TRAIT_WEIGHTS.finding,
+      ({ mainTrait }) => mainTrait.weight === TRAIT_WEIGHTS.priority,
     ),
   );
 
@@ -107,11 +106,11 @@ export const addPhaseItem: Adjustment = (draft, assessments) => {
     ({ intervention: { key, kind, phases } }) =>
       phases.length === 1 && kind === 'nutrition' && !(key in state.outcomes),
   );
-  return addPriorityItem(draft, assessments, candidate);
+  return addCandidateWithinLimit(draft, assessments, candidate);
 };
 
 export const addBestItem: Adjustment = (draft, assessments) =>
-  addPriorityItem(draft, assessments, rankSpecificCandidates(draft)[0]);
+  addCandidateWithinLimit(draft, assessments, rankSpecificCandidates(draft)[0]);
 
 /** Adds an item when the user follows the plan and symptoms have not improved. */
 export const expandPlan: Adjustment = (draft, assessments) => {
@@ -127,13 +126,17 @@ export const expandPlan: Adjustment = (draft, assessments) => {
 
 /** Under a red flag, the amount of a supplement is left to the user's clinician. */
 export const increaseAmount: Adjustment = (draft, assessments) => {
-  const hasRedFlag = listRedFlags(draft.state.answers).length > 0;
   for (const { item, verdict, observation } of assessments) {
     const { increasedAmount } = getIntervention(item.interventionKey);
     const canIncrease =
-      !item.isAmountIncreased && !(hasRedFlag && item.kind === 'supplement');
-    if (verdict === 'stalled' && canIncrease && increasedAmount !== undefined) {
-      const explanation = `${observation} There is room to improve, so the next step is ${increasedAmount.toLowerCase()}.`;
+      !item.isAmountIncreased &&
+      !(hasRedFlag(draft.state) && item.kind === 'supplement');
+    if (
+      verdict === 'unchanged' &&
+      canIncrease &&
+      increasedAmount !== undefined
+    ) {
+      const explanation = `${observation} With no clear change yet, the next step is ${increasedAmount.toLowerCase()}.`;
       return recordChange(
         updateItem(draft, item, { isAmountIncreased: true }),
         item,
@@ -188,9 +191,9 @@ export function applyFirstAdjustment(
     currentIds.includes(item.id),
   );
   for (const applyAdjustment of adjustments) {
-    const adjusted = applyAdjustment(draft, currentAssessments);
-    if (adjusted !== null) {
-      return adjusted;
+    const adjustedDraft = applyAdjustment(draft, currentAssessments);
+    if (adjustedDraft !== null) {
+      return adjustedDraft;
     }
   }
   return draft;

@@ -1,5 +1,5 @@
 import { getIntervention } from '../../content/interventions/index.ts';
-import { listRedFlags } from '../intake/redFlags.ts';
+import { formatSentence } from '../intake/sentences.ts';
 import { explainExclusion } from './exclusions.ts';
 import { measureUsage, type ItemUsage } from './itemUsage.ts';
 import {
@@ -8,15 +8,17 @@ import {
   isMarkedlyWorse,
   type Comparison,
 } from './measurements.ts';
-import type { PlanDraft } from './planDraft.ts';
-import { compareItem, countActiveDays, listItemCheckIns } from './planItems.ts';
+import { hasRedFlag, type PlanDraft } from './planDraft.ts';
+import {
+  compareItem,
+  isExemptFromRemoval,
+  listItemCheckIns,
+} from './planItems.ts';
 import type { PlanItem } from './planTypes.ts';
-import { formatSentence } from './reasons.ts';
 
 const MIN_ASSESSABLE_DAYS = 5;
 /** Early side effects of a supplement usually pass within this many days. */
 const ADAPTATION_DAYS = 14;
-const MAX_UNSTARTED_DAYS = 56;
 /** A gain that is too small to report still keeps an item from being judged ineffective. */
 const MIN_PARTIAL_GAIN = 0.5;
 
@@ -25,8 +27,8 @@ export type Verdict =
   | 'harmful'
   | 'clearly_helpful'
   | 'improved'
-  | 'unproven'
-  | 'stalled'
+  | 'inconclusive'
+  | 'unchanged'
   | 'worsened'
   | 'ineffective'
   | 'inconsistent'
@@ -35,13 +37,20 @@ export type Verdict =
 export interface Assessment {
   item: PlanItem;
   verdict: Verdict;
-  /** The facts behind `verdict`, as sentences for the user. */
+  /** The facts behind `verdict`, as sentences for the user. The review's summary has the scores. */
   observation: string;
 }
 
-type Judgment = Omit<Assessment, 'item'>;
+export function isHelpful(verdict: Verdict): boolean {
+  return verdict === 'improved' || verdict === 'clearly_helpful';
+}
 
-function judgeSafety(item: PlanItem, { traits }: PlanDraft): Judgment | null {
+type AssessmentResult = Omit<Assessment, 'item'>;
+
+function assessSafety(
+  item: PlanItem,
+  { traits }: PlanDraft,
+): AssessmentResult | null {
   const observation = explainExclusion(
     getIntervention(item.interventionKey),
     traits,
@@ -51,10 +60,10 @@ function judgeSafety(item: PlanItem, { traits }: PlanDraft): Judgment | null {
     : { verdict: 'contraindicated', observation };
 }
 
-function judgeFinding(
+function assessFinding(
   item: PlanItem,
   { observations }: PlanDraft,
-): Judgment | null {
+): AssessmentResult | null {
   const finding = observations.findings.find(({ factor, correlatedFactors }) =>
     [factor, ...correlatedFactors].some(
       ({ interventionKey }) => interventionKey === item.interventionKey,
@@ -76,18 +85,14 @@ function judgeFinding(
     : null;
 }
 
-function judgeUntrackedSupplement(item: PlanItem, draft: PlanDraft): Judgment {
-  if (countActiveDays(item, draft) >= MAX_UNSTARTED_DAYS) {
-    return { verdict: 'unused', observation: 'It is not on your Today list.' };
-  }
-  const observation =
-    listRedFlags(draft.state.answers).length > 0
-      ? 'It is not on your Today list. Add it if your clinician says it is fine for you.'
-      : 'It is not on your Today list, so there is nothing to judge.';
-  return { verdict: 'unproven', observation };
+function assessUntrackedSupplement({ state }: PlanDraft): AssessmentResult {
+  const observation = hasRedFlag(state)
+    ? 'It is not on your Today list. Add it if your clinician says it is fine for you.'
+    : 'It is not on your Today list, so there is nothing to judge.';
+  return { verdict: 'inconclusive', observation };
 }
 
-function judgeResponse(
+function assessResponse(
   comparison: Comparison,
   { hasCompletedTrial }: ItemUsage,
 ): Verdict {
@@ -95,12 +100,12 @@ function judgeResponse(
     return 'improved';
   }
   if (comparison.isMild) {
-    return 'unproven';
+    return 'inconclusive';
   }
   if (hasCompletedTrial && comparison.severityChange > -MIN_PARTIAL_GAIN) {
     return 'ineffective';
   }
-  return comparison.trend === 'steady' ? 'stalled' : 'worsened';
+  return comparison.trend === 'steady' ? 'unchanged' : 'worsened';
 }
 
 /** Returns the symptom that has risen most since the supplement `item` started. */
@@ -127,11 +132,11 @@ function describeUsage(
   return `you ${kind === 'supplement' ? 'took it' : 'did this'} on ${formatDayShare(completedCount, expectedCount)}`;
 }
 
-function judgeSymptoms(
+function assessSymptoms(
   item: PlanItem,
   usage: ItemUsage,
   draft: PlanDraft,
-): Judgment {
+): AssessmentResult {
   const usageClause = describeUsage(item, usage);
   const comparison = compareItem(item, draft);
   const sideEffect = findPossibleSideEffect(item, draft);
@@ -141,55 +146,54 @@ function judgeSymptoms(
       comparison?.trend !== 'improved';
     return {
       verdict: isHarmful ? 'harmful' : 'worsened',
-      observation: formatSentence([usageClause, sideEffect.clause]),
+      observation: formatSentence(usageClause, sideEffect.clause),
     };
   }
-  if (comparison === null) {
-    return { verdict: 'unproven', observation: formatSentence([usageClause]) };
-  }
-  const verdict = judgeResponse(comparison, usage);
-  return verdict === 'stalled' && sideEffect
+  const verdict = comparison
+    ? assessResponse(comparison, usage)
+    : 'inconclusive';
+  return verdict === 'unchanged' && sideEffect
     ? {
         verdict: 'worsened',
-        observation: formatSentence([usageClause, sideEffect.clause]),
+        observation: formatSentence(usageClause, sideEffect.clause),
       }
-    : {
-        verdict,
-        observation: formatSentence([usageClause, comparison.clause]),
-      };
+    : { verdict, observation: formatSentence(usageClause) };
 }
 
-function judgeProgress(item: PlanItem, draft: PlanDraft): Judgment {
+function assessProgress(item: PlanItem, draft: PlanDraft): AssessmentResult {
   const usage = measureUsage(item, draft);
   if (usage === null) {
-    return judgeUntrackedSupplement(item, draft);
+    return assessUntrackedSupplement(draft);
   }
   if (
     Math.min(usage.activeDayCount, usage.expectedCount) < MIN_ASSESSABLE_DAYS
   ) {
-    return { verdict: 'unproven', observation: 'It is too early to tell.' };
+    return { verdict: 'inconclusive', observation: 'It is too early to tell.' };
   }
   const usageClause = describeUsage(item, usage);
-  if (getIntervention(item.interventionKey).isTimeLimited) {
-    return { verdict: 'unproven', observation: formatSentence([usageClause]) };
+  if (isExemptFromRemoval(item, draft)) {
+    return {
+      verdict: 'inconclusive',
+      observation: formatSentence(usageClause),
+    };
   }
   if (!usage.isConsistent) {
     return {
       verdict:
         usage.activeDayCount >= ADAPTATION_DAYS ? 'unused' : 'inconsistent',
-      observation: formatSentence([
+      observation: formatSentence(
         `${usageClause}, so we cannot tell what it does for you`,
-      ]),
+      ),
     };
   }
-  return judgeSymptoms(item, usage, draft);
+  return assessSymptoms(item, usage, draft);
 }
 
 export function assessItem(item: PlanItem, draft: PlanDraft): Assessment {
   return {
     item,
-    ...(judgeSafety(item, draft) ??
-      judgeFinding(item, draft) ??
-      judgeProgress(item, draft)),
+    ...(assessSafety(item, draft) ??
+      assessFinding(item, draft) ??
+      assessProgress(item, draft)),
   };
 }

@@ -1,6 +1,7 @@
 import { CONTEXT_TAGS, type ContextTagKey } from '../../content/contextTags.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { TARGET_METRICS } from '../../content/interventions/types.ts';
+import { SEVERE_PAIN_SCORE } from '../../content/redFlags.ts';
 import { METRICS } from '../checkIns/weeklyMeans.ts';
 import type { Finding } from '../insights/findings.ts';
 import {
@@ -21,6 +22,7 @@ import {
   MIN_CHECK_IN_COUNT,
   TRAITS_BY_METRIC,
   type CheckInScores,
+  type Measurement,
 } from './measurements.ts';
 
 const MIN_STOOL_DAY_SHARE = 0.5;
@@ -58,6 +60,17 @@ function listResolvedEntries(
     );
 }
 
+function describeMean({ metric, value }: Measurement): string {
+  return `your ${metric} averaged ${value} in your check-ins`;
+}
+
+function listSeverePainEntries(checkIns: CheckInScores[]): TraitEntry[] {
+  const pain = measureCheckIns(checkIns, 'pain');
+  return pain !== null && pain.value >= SEVERE_PAIN_SCORE
+    ? [createTraitEntry('severe_pain_logged', describeMean(pain))]
+    : [];
+}
+
 function listScoreEntries(checkIns: CheckInScores[]): TraitEntry[] {
   return METRICS.flatMap(metric => {
     const measurement = measureCheckIns(checkIns, metric);
@@ -66,7 +79,7 @@ function listScoreEntries(checkIns: CheckInScores[]): TraitEntry[] {
       : createScoreEntries(
           metric,
           getSeverity(measurement),
-          `your ${metric} averaged ${measurement.value} in your check-ins`,
+          describeMean(measurement),
         );
   });
 }
@@ -112,7 +125,7 @@ function listFindingEntries(findings: Finding[]): TraitEntry[] {
       createTraitEntry(
         `tag:${key}`,
         `your check-ins link ${CONTEXT_TAGS[key].phrase} with your rougher days`,
-        TRAIT_WEIGHTS.finding,
+        TRAIT_WEIGHTS.priority,
       ),
     );
 }
@@ -123,23 +136,31 @@ function listTrendEntries(
   checkIns: CheckInScores[],
 ): TraitEntry[] {
   const comparisons = compareWithIntake(answers, checkIns);
-  const improved = comparisons.find(({ trend }) => trend === 'improved');
-  const worsened = comparisons.find(({ trend }) => trend === 'worsened');
-  if (improved !== undefined) {
-    return worsened
-      ? []
-      : [
-          createTraitEntry(
-            'trend:improved',
-            improved.clause,
-            TRAIT_WEIGHTS.complaint,
-          ),
-        ];
+  const improvement = comparisons.find(({ trend }) => trend === 'improved');
+  const deterioration = comparisons.find(({ trend }) => trend === 'worsened');
+  if (improvement && deterioration) {
+    return [];
   }
-  const persistent =
-    worsened ?? comparisons.find(comparison => !comparison.isMild);
-  return persistent
-    ? [createTraitEntry('trend:not_improved', persistent.clause)]
+  if (improvement) {
+    return [
+      createTraitEntry(
+        'trend:improved',
+        improvement.clause,
+        TRAIT_WEIGHTS.complaint,
+      ),
+    ];
+  }
+  if (deterioration) {
+    return [
+      createTraitEntry('trend:not_improved', deterioration.clause),
+      createTraitEntry('trend:worsened', deterioration.clause),
+    ];
+  }
+  const persistentComplaint = comparisons.find(
+    comparison => !comparison.isMild,
+  );
+  return persistentComplaint
+    ? [createTraitEntry('trend:not_improved', persistentComplaint.clause)]
     : [];
 }
 
@@ -147,7 +168,6 @@ function listTrendEntries(
 export function deriveCurrentTraits(
   answers: IntakeAnswers,
   checkIns: CheckInScores[],
-
   findings: Finding[],
 ): UserTraits {
   const intakeTraits = deriveIntakeTraits(answers);
@@ -155,6 +175,7 @@ export function deriveCurrentTraits(
     ...intakeTraits,
     ...listResolvedEntries(intakeTraits, checkIns),
     ...listScoreEntries(checkIns),
+    ...listSeverePainEntries(checkIns),
     ...listStoolEntries(checkIns),
     ...listTagEntries(checkIns),
     ...listFindingEntries(findings),

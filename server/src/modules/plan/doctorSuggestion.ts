@@ -1,5 +1,6 @@
 import type { DoctorNotice } from '../../common/schemas.ts';
 import { formatList } from '../../common/text.ts';
+import { formatSentence } from '../intake/sentences.ts';
 import { listUnmeasuredSymptoms, MIN_CHECK_IN_COUNT } from './measurements.ts';
 import { MONTH_WINDOW } from './observations.ts';
 import type { PlanDraft } from './planDraft.ts';
@@ -7,6 +8,13 @@ import type { PlanDraft } from './planDraft.ts';
 const MIN_MARKED_BLOATING_SCORE = 6;
 /** NICE CG122 advises tests for bloating on more than 12 days a month, especially from age 50. */
 const MAX_BLOATED_DAYS_PER_MONTH = 12;
+
+function explainSeverePain({ traits }: PlanDraft): string | null {
+  const pain = traits.get('severe_pain_logged');
+  return pain === undefined
+    ? null
+    : `${formatSentence(pain.clause)} Please see a doctor in the next few days.`;
+}
 
 function explainFrequentBloating({
   state,
@@ -17,21 +25,21 @@ function explainFrequentBloating({
   ).length;
   return state.answers.ageBand === 'over_50' &&
     dayCount > MAX_BLOATED_DAYS_PER_MONTH
-    ? `You logged strong bloating on ${dayCount} days ${MONTH_WINDOW.phrase}. After 50, bloating that often is worth having a doctor check soon.`
+    ? `You logged strong bloating on ${dayCount} days ${MONTH_WINDOW.phrase}. After 50, that should be checked soon.`
     : null;
 }
 
 function explainLackOfProgress({ state, traits }: PlanDraft): string | null {
   const trend = traits.get('trend:not_improved');
   return state.phase !== 'foundation' && trend !== undefined
-    ? `It has been ${state.reviewedWeekCount} weeks, and ${trend.clause}. A doctor can look for causes that daily habits will not change. Your check-ins are useful to bring along.`
+    ? `After ${state.reviewedWeekCount} weeks, ${trend.clause}. A doctor can look for other causes.`
     : null;
 }
 
 function explainUnmeasuredSymptoms({ state }: PlanDraft): string | null {
   const symptoms = listUnmeasuredSymptoms(state.answers);
   return symptoms.length > 0
-    ? `You started this plan with ${formatList(symptoms)}. If that is no better by now, it is time to have a doctor take a look.`
+    ? `If you still have ${formatList(symptoms)}, it is time to have that checked.`
     : null;
 }
 
@@ -41,6 +49,7 @@ export function buildDoctorSuggestion(
   isPhaseChange: boolean,
 ): DoctorNotice | null {
   const message =
+    explainSeverePain(draft) ??
     explainFrequentBloating(draft) ??
     explainLackOfProgress(draft) ??
     (isPhaseChange ? explainUnmeasuredSymptoms(draft) : null);

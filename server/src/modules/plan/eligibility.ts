@@ -7,8 +7,9 @@ import {
 } from '../../content/interventions/index.ts';
 import type { Intervention } from '../../content/interventions/types.ts';
 import { explainExclusion } from './exclusions.ts';
+import { MIN_CHECK_IN_COUNT } from './measurements.ts';
 import { findActiveEntry } from './observations.ts';
-import { listCurrentItems, type PlanDraft } from './planDraft.ts';
+import { hasRedFlag, listCurrentItems, type PlanDraft } from './planDraft.ts';
 import type { OutcomeResult, PlanState } from './planTypes.ts';
 
 const MAX_SUPPLEMENT_COUNT = 2;
@@ -22,13 +23,13 @@ const FAILED_RESULTS: OutcomeResult[] = [
 
 function areVariants(first: Intervention, second: Intervention): boolean {
   return (
-    first.remedyKeys?.some(key => second.remedyKeys?.includes(key)) ?? false
+    (first.variantOfKey ?? first.key) === (second.variantOfKey ?? second.key) ||
+    (first.remedyKeys ?? []).some(key => second.remedyKeys?.includes(key))
   );
 }
 
 function areIncompatible(first: Intervention, second: Intervention): boolean {
   return (
-    first.key === second.key ||
     areVariants(first, second) ||
     [first, second].every(({ key }) => FOOD_TEST_KEYS.includes(key)) ||
     (first.incompatibleKeys ?? []).includes(second.key) ||
@@ -36,7 +37,7 @@ function areIncompatible(first: Intervention, second: Intervention): boolean {
   );
 }
 
-function isRuledOutByOutcome(
+function isExcludedByOutcome(
   intervention: Intervention,
   { outcomes }: PlanState,
 ): boolean {
@@ -71,14 +72,29 @@ function listInterventionsInUse(state: PlanState): Intervention[] {
   ];
 }
 
-/** A second supplement waits until the first one is on Today. */
-function canAddSupplement({ state, today, observations }: PlanDraft): boolean {
+/** Under a red flag, a suggestion that never reached Today is not followed by another. */
+function hasDeclinedSupplements(state: PlanState): boolean {
+  return (
+    hasRedFlag(state) &&
+    Object.values(state.outcomes).some(({ result }) => result === 'untracked')
+  );
+}
+
+/** A second supplement waits until the first one is on Today and check-ins can show its effect. */
+function canAddSupplement({
+  state,
+  today,
+  observations,
+  checkIns,
+}: PlanDraft): boolean {
   const { supplementChangeDate } = state;
   const supplements = listCurrentItems(state).filter(
     ({ kind }) => kind === 'supplement',
   );
   return (
+    !hasDeclinedSupplements(state) &&
     supplements.length < MAX_SUPPLEMENT_COUNT &&
+    (supplements.length === 0 || checkIns.length >= MIN_CHECK_IN_COUNT) &&
     supplements.every(
       ({ id }) => findActiveEntry(observations, id) !== undefined,
     ) &&
@@ -93,12 +109,14 @@ export function isEligible(
   draft: PlanDraft,
 ): boolean {
   const { state, traits } = draft;
+  const { deferredByTrait } = intervention;
   return (
     intervention.phases.includes(state.phase) &&
+    (deferredByTrait === undefined || !traits.has(deferredByTrait)) &&
     (intervention.kind !== 'supplement' || canAddSupplement(draft)) &&
     explainExclusion(intervention, traits) === null &&
     !isAlreadyWorking(intervention, state) &&
-    !isRuledOutByOutcome(intervention, state) &&
+    !isExcludedByOutcome(intervention, state) &&
     !listInterventionsInUse(state).some(other =>
       areIncompatible(intervention, other),
     )

@@ -25,6 +25,7 @@ const OUTCOME_SUMMARIES: Partial<Record<OutcomeResult, string>> = {
   worsened: 'you felt worse on it',
   ineffective: 'no help after a fair try',
   contraindicated: 'no longer a good fit',
+  untracked: 'not on your Today list',
 };
 
 function explainOmittedRemedy(
@@ -141,10 +142,10 @@ export function listExcludedItems(
   traits: UserTraits,
 ): ExcludedItem[] {
   const remedies = listOmittedRemedies(state, traits);
-  const ended = listEndedInterventions(state).filter(
+  const endedItems = listEndedInterventions(state).filter(
     item => !remedies.some(({ key }) => key === item.key),
   );
-  const triedItems = [...remedies, ...ended];
+  const triedItems = [...remedies, ...endedItems];
   return [
     ...triedItems,
     ...listContraindicatedInterventions(traits, triedItems),

@@ -1,4 +1,3 @@
-import { capitalizeText } from '../../common/text.ts';
 import type { Remedy } from '../../content/intakeAnswers.ts';
 import { REMEDY_GUIDANCE } from '../../content/interventions/remedies.ts';
 import type {
@@ -6,6 +5,7 @@ import type {
   Trait,
 } from '../../content/interventions/traits.ts';
 import type { Intervention } from '../../content/interventions/types.ts';
+import { formatSentence } from '../intake/sentences.ts';
 import type { UserTraits } from './intakeTraits.ts';
 
 /** Returns the first of `candidates` that the user has, as a sentence. */
@@ -15,7 +15,7 @@ function findTraitSentence(
 ): string | null {
   const trait = candidates.find(candidate => traits.has(candidate));
   const evidence = trait && traits.get(trait);
-  return evidence ? `${capitalizeText(evidence.clause)}.` : null;
+  return evidence ? formatSentence(evidence.clause) : null;
 }
 
 /** Explains the first of `contraindications` that applies, or returns null. */

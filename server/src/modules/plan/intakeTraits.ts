@@ -22,7 +22,7 @@ import { requiresDoctorVisit } from '../intake/redFlags.ts';
 import { getRemedyOutcome } from '../intake/remedyOutcomes.ts';
 import { getSeverity, measureIntake } from './measurements.ts';
 
-/** A `resolved` trait still excludes interventions, but no longer justifies one. */
+/** A `resolved` trait still excludes interventions, but no longer justifies one. A review adds an item for a `priority` trait first. */
 export const TRAIT_WEIGHTS = {
   resolved: 0,
   general: 0.25,
@@ -30,7 +30,7 @@ export const TRAIT_WEIGHTS = {
   complaint: 2,
   behavior: 2.25,
   pastAttempt: 2.5,
-  finding: 5,
+  priority: 5,
 };
 
 const MIN_NOTABLE_SEVERITY = {
@@ -124,7 +124,7 @@ function listComplaintEntries(answers: IntakeAnswers): TraitEntry[] {
     ...symptoms.map(key =>
       createTraitEntry(
         `symptom:${key}`,
-        `you deal with ${SYMPTOM_PHRASES[key]}`,
+        `you have ${SYMPTOM_PHRASES[key]}`,
         complaint,
       ),
     ),
@@ -158,6 +158,15 @@ function listHistoryEntries(answers: IntakeAnswers): TraitEntry[] {
     ...(pregnancy === 'no'
       ? []
       : [createTraitEntry(`pregnancy:${pregnancy}`, `you are ${pregnancy}`)]),
+    ...(pregnancy === 'pregnant' && answers.lifestyleFactors.includes('alcohol')
+      ? [
+          createTraitEntry(
+            'alcohol_in_pregnancy',
+            `you are pregnant and ${LIFESTYLE_PHRASES.alcohol}`,
+            TRAIT_WEIGHTS.priority,
+          ),
+        ]
+      : []),
     ...(requiresDoctorVisit(answers)
       ? [
           createTraitEntry(

@@ -29,7 +29,7 @@ export interface ItemUsage extends Adherence {
 
 function calculateAdherence(
   { kind }: PlanItem,
-  tracked: TrackedItem,
+  trackedItem: TrackedItem,
   window: ObservationWindow,
   { observations, schedule, today }: PlanDraft,
 ): Adherence {
@@ -39,8 +39,8 @@ function calculateAdherence(
     today,
   };
   return kind === 'supplement'
-    ? calculateSupplementAdherence(tracked, observations.dailyLogs, period)
-    : calculateHabitAdherence(tracked, observations.dailyLogs, period);
+    ? calculateSupplementAdherence(trackedItem, observations.dailyLogs, period)
+    : calculateHabitAdherence(trackedItem, observations.dailyLogs, period);
 }
 
 /** Returns null for a supplement that is not on Today. */
@@ -48,29 +48,39 @@ export function measureUsage(
   item: PlanItem,
   draft: PlanDraft,
 ): ItemUsage | null {
-  const tracked =
+  const trackedItem =
     item.kind === 'supplement'
       ? findActiveEntry(draft.observations, item.id)
       : item;
-  if (tracked === undefined) {
+  if (trackedItem === undefined) {
     return null;
   }
   const { isOccasional, trialDays } = getIntervention(item.interventionKey);
   const minShare = isOccasional
     ? MIN_OCCASIONAL_DAY_SHARE
     : MIN_LOGGED_DAY_SHARE;
-  const recent = calculateAdherence(item, tracked, draft.window, draft);
-  const monthly = calculateAdherence(item, tracked, MONTH_WINDOW, draft);
-  const activeDayCount = countActiveDays(tracked, draft);
+  const windowAdherence = calculateAdherence(
+    item,
+    trackedItem,
+    draft.window,
+    draft,
+  );
+  const monthAdherence = calculateAdherence(
+    item,
+    trackedItem,
+    MONTH_WINDOW,
+    draft,
+  );
+  const activeDayCount = countActiveDays(trackedItem, draft);
   return {
-    ...recent,
+    ...windowAdherence,
     activeDayCount,
     isConsistent:
-      recent.completedCount >=
+      windowAdherence.completedCount >=
       Math.max(1, minShare * listItemCheckIns(item, draft).length),
     hasCompletedTrial:
       activeDayCount >= trialDays &&
-      monthly.completedCount >=
+      monthAdherence.completedCount >=
         minShare * Math.min(trialDays, MONTH_WINDOW.dayCount),
   };
 }

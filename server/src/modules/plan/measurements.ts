@@ -14,6 +14,7 @@ import {
 } from '../../content/interventions/types.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { calculateMean } from '../checkIns/weeklyMeans.ts';
+import { MAX_SCORE } from '../intake/scores.ts';
 
 export const MIN_CHECK_IN_COUNT = 3;
 export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
@@ -24,7 +25,6 @@ export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
   stool: [...CONSTIPATION, ...LOOSE_STOOLS, 'stool:mixed'],
 };
 
-const MAX_SCORE = 10;
 const MAX_MILD_SEVERITY = 3;
 const MIN_SCORE_CHANGE = 1;
 const MIN_MARKED_CHANGE = 2;
@@ -53,8 +53,11 @@ export interface Measurement {
   value: number;
 }
 
+export type Trend = 'improved' | 'steady' | 'worsened';
+
 export interface Comparison {
-  trend: 'improved' | 'steady' | 'worsened';
+  metric: TargetMetric;
+  trend: Trend;
   /** Positive when the metric got worse. */
   severityChange: number;
   isMild: boolean;
@@ -65,19 +68,28 @@ export interface Comparison {
 export function countStoolDays(checkIns: CheckInScores[]): {
   hardCount: number;
   looseCount: number;
+  regularCount: number;
   totalCount: number;
 } {
   const stoolTypes = checkIns.flatMap(({ stoolType, hasNoBowelMovement }) =>
     hasNoBowelMovement ? MAX_HARD_STOOL_TYPE : (stoolType ?? []),
   );
+  const hardCount = stoolTypes.filter(
+    type => type <= MAX_HARD_STOOL_TYPE,
+  ).length;
+  const looseCount = stoolTypes.filter(
+    type => type >= MIN_LOOSE_STOOL_TYPE,
+  ).length;
+  const totalCount = stoolTypes.length;
   return {
-    hardCount: stoolTypes.filter(type => type <= MAX_HARD_STOOL_TYPE).length,
-    looseCount: stoolTypes.filter(type => type >= MIN_LOOSE_STOOL_TYPE).length,
-    totalCount: stoolTypes.length,
+    hardCount,
+    looseCount,
+    totalCount,
+    regularCount: totalCount - hardCount - looseCount,
   };
 }
 
-function roundToTenth(value: number): number {
+export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
@@ -140,14 +152,18 @@ export function listUnmeasuredSymptoms({ symptoms }: IntakeAnswers): Symptom[] {
   );
 }
 
-function getTrend(
-  metric: TargetMetric,
-  severityChange: number,
-): Comparison['trend'] {
-  if (
-    Math.abs(severityChange) <
-    (metric === 'stool' ? MIN_STOOL_CHANGE : MIN_SCORE_CHANGE)
-  ) {
+function getSeverityChange(
+  baseline: Measurement,
+  current: Measurement,
+): number {
+  return roundToTenth(getSeverity(current) - getSeverity(baseline));
+}
+
+export function getTrend(baseline: Measurement, current: Measurement): Trend {
+  const severityChange = getSeverityChange(baseline, current);
+  const minChange =
+    current.metric === 'stool' ? MIN_STOOL_CHANGE : MIN_SCORE_CHANGE;
+  if (Math.abs(severityChange) < minChange) {
     return 'steady';
   }
   return severityChange < 0 ? 'improved' : 'worsened';
@@ -160,62 +176,36 @@ export function formatDayShare(dayCount: number, totalCount: number): string {
     : `${dayCount} of ${totalCount} days`;
 }
 
-function describeStools(checkIns: CheckInScores[]): string {
-  const { hardCount, looseCount, totalCount } = countStoolDays(checkIns);
-  const regularCount = totalCount - hardCount - looseCount;
-  if (regularCount === 0) {
-    return `your stools have not been well formed on the ${totalCount} days you logged`;
+function describeChange(baseline: Measurement, current: Measurement): string {
+  const { metric, value } = current;
+  const trend = getTrend(baseline, current);
+  if (metric !== 'stool') {
+    const direction = value < baseline.value ? 'down' : 'up';
+    return trend === 'steady'
+      ? `your ${metric} is still around ${Math.round(value)} out of ${MAX_SCORE}`
+      : `your ${metric} is ${direction} from ${baseline.value} to ${value}`;
   }
-  const qualifier = regularCount < totalCount / 2 ? 'only ' : '';
-  return `your stools have been well formed on ${qualifier}${formatDayShare(regularCount, totalCount)}`;
-}
-
-function describeScore(
-  { metric, value }: Measurement,
-  currentValue: number,
-  trend: Comparison['trend'],
-): string {
-  return trend === 'steady'
-    ? `your ${metric} is little changed at ${currentValue}`
-    : `your ${metric} is ${currentValue < value ? 'down' : 'up'} from ${value} to ${currentValue}`;
-}
-
-function compareCheckIns(
-  baseline: Measurement,
-  checkIns: CheckInScores[],
-): Comparison | null {
-  const current = measureCheckIns(checkIns, baseline.metric);
-  if (current === null) {
-    return null;
+  if (trend === 'steady') {
+    return `your stools are still ${isMild(current) ? 'mostly well formed' : 'irregular'}`;
   }
-  const severityChange = roundToTenth(
-    getSeverity(current) - getSeverity(baseline),
-  );
-  const trend = getTrend(baseline.metric, severityChange);
-  return {
-    trend,
-    severityChange,
-    isMild: isMild(current),
-    clause:
-      baseline.metric === 'stool'
-        ? describeStools(checkIns)
-        : describeScore(baseline, current.value, trend),
-  };
+  return `your stools are well formed ${trend === 'improved' ? 'more' : 'less'} often`;
 }
 
-/**
- * Returns null when `checkIns` are too few to measure the metric of `baseline`. A gain in
- * the latest week counts even when the mean of a longer window hides it.
- */
+/** Compares the last 7 of `checkIns` with `baseline`. Returns null when they are too few to measure. */
 export function compareWithBaseline(
   baseline: Measurement,
   checkIns: CheckInScores[],
 ): Comparison | null {
-  const overall = compareCheckIns(baseline, checkIns);
-  const latest = compareCheckIns(baseline, checkIns.slice(-daysInWeek));
-  return overall?.trend === 'steady' && latest?.trend === 'improved'
-    ? { ...latest, clause: `lately ${latest.clause}` }
-    : overall;
+  const current = measureCheckIns(checkIns.slice(-daysInWeek), baseline.metric);
+  return (
+    current && {
+      metric: current.metric,
+      trend: getTrend(baseline, current),
+      severityChange: getSeverityChange(baseline, current),
+      isMild: isMild(current),
+      clause: describeChange(baseline, current),
+    }
+  );
 }
 
 export function isMarkedlyWorse({

@@ -5,9 +5,9 @@ import {
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
+import type { TrackedItem } from '../dailyLogs/adherence.ts';
 import type { DailyLog } from '../dailyLogs/dailyLog.schemas.ts';
 import type { Finding } from '../insights/findings.ts';
-import type { SupplementEntry } from '../supplements/supplement.schemas.ts';
 import type { CheckInScores } from './measurements.ts';
 
 /** A number of days up to yesterday, and how a sentence names them. */
@@ -29,11 +29,16 @@ export const MONTH_WINDOW: ObservationWindow = {
   phrase: 'in the past month',
 };
 
+/** A supplement entry that is on Today. */
+export interface ActiveEntry extends TrackedItem {
+  planItemId: string | null;
+}
+
 /** What the user logged in `MONTH_WINDOW`. */
 export interface Observations {
   checkIns: CheckInScores[];
   dailyLogs: DailyLog[];
-  activeEntries: SupplementEntry[];
+  activeEntries: ActiveEntry[];
   /** Findings with high confidence only. */
   findings: Finding[];
 }
@@ -65,6 +70,6 @@ export function filterCheckIns(
 export function findActiveEntry(
   { activeEntries }: Observations,
   itemId: string,
-): SupplementEntry | undefined {
+): ActiveEntry | undefined {
   return activeEntries.find(({ planItemId }) => planItemId === itemId);
 }

@@ -1,11 +1,11 @@
 import { getIntervention } from '../../content/interventions/index.ts';
 import {
   addBestItem,
-  addFindingItem,
   addPhaseItem,
+  addPriorityItem,
   applyFirstAdjustment,
 } from './adjustments.ts';
-import type { Assessment } from './assessment.ts';
+import { isHelpful, type Assessment } from './assessment.ts';
 import { updateItem, type PlanDraft } from './planDraft.ts';
 import { compareItem } from './planItems.ts';
 import { findRunningTrial } from './trials.ts';
@@ -23,16 +23,15 @@ function refreshReason(
   const indication = getIntervention(item.interventionKey).indications.find(
     ({ traits }) => traits.includes(mainTrait),
   );
-  const isWorking = verdict === 'improved' || verdict === 'clearly_helpful';
   if (
-    !isWorking ||
+    !isHelpful(verdict) ||
     comparison?.trend !== 'improved' ||
     indication === undefined
   ) {
     return draft;
   }
   return updateItem(draft, item, {
-    reason: `This stays because things have improved since you started it: ${comparison.clause}. ${indication.benefit}`,
+    reason: `Since you started this, ${comparison.clause}. ${indication.benefit}`,
   });
 }
 
@@ -41,16 +40,22 @@ export function regenerateItems(
   draft: PlanDraft,
   assessments: Assessment[],
 ): PlanDraft {
-  const refreshed = assessments.reduce(refreshReason, draft);
-  if (findRunningTrial(refreshed.state) !== undefined) {
-    return refreshed;
+  const draftWithNewReasons = assessments.reduce(refreshReason, draft);
+  if (findRunningTrial(draftWithNewReasons.state) !== undefined) {
+    return draftWithNewReasons;
   }
-  const pruned = listUnhelpfulItems(refreshed, assessments)
-    .slice(0, MAX_STOPPED_ITEM_COUNT)
-    .reduce(stopUnhelpfulItem, refreshed);
-  return applyFirstAdjustment(pruned, assessments, [
+  const stoppedItemCount = draft.state.pendingChanges.filter(
+    ({ action }) => action === 'stopped',
+  ).length;
+  const draftWithoutUnhelpfulItems = listUnhelpfulItems(
+    draftWithNewReasons,
+    assessments,
+  )
+    .slice(0, Math.max(MAX_STOPPED_ITEM_COUNT - stoppedItemCount, 0))
+    .reduce(stopUnhelpfulItem, draftWithNewReasons);
+  return applyFirstAdjustment(draftWithoutUnhelpfulItems, assessments, [
     addPhaseItem,
-    addFindingItem,
+    addPriorityItem,
     addBestItem,
   ]);
 }

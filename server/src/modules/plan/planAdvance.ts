@@ -46,17 +46,16 @@ export function advancePlan(
     : state.phase;
   const isPhaseChange = phase !== state.phase;
 
-  const draft = createDraft(
+  let draft = createDraft(
     { ...state, answers, phase, doctorNotice: buildDoctorNotice(answers) },
     inputs,
     isPhaseChange ? PHASE_CHANGE_WINDOW : WEEK_WINDOW,
   );
-  const unexpired = completeExpiredItems(draft);
-  const safe = isDeepStrictEqual(state.answers, answers)
-    ? unexpired
-    : removeExcludedItems(unexpired);
-  const advanced = isReviewDue
-    ? reviewPlan(updateState(safe, { reviewedWeekCount }), isPhaseChange)
-    : fillToMinimum(safe, addReportedItem);
-  return advanced.state;
+  draft = completeExpiredItems(draft);
+  if (!isDeepStrictEqual(state.answers, answers)) {
+    draft = removeExcludedItems(draft);
+  }
+  return isReviewDue
+    ? reviewPlan(updateState(draft, { reviewedWeekCount }), isPhaseChange).state
+    : fillToMinimum(draft, addReportedItem).state;
 }

@@ -14,7 +14,12 @@ import {
   type PlanDraft,
 } from './planDraft.ts';
 import { createCandidateItem, fillToMinimum } from './planItems.ts';
-import type { PlanItem, PlanSchedule, PlanState } from './planTypes.ts';
+import type {
+  OutcomeResult,
+  PlanItem,
+  PlanSchedule,
+  PlanState,
+} from './planTypes.ts';
 import { listSafetyRemovals, listWorkingRemedies } from './safetyUpdate.ts';
 import {
   rankCandidates,
@@ -24,6 +29,11 @@ import {
 import { createReintroduction } from './trials.ts';
 
 const INITIAL_ITEM_COUNT = 4;
+const VERSION_SPECIFIC_RESULTS: OutcomeResult[] = [
+  'retired',
+  'untracked',
+  'contraindicated',
+];
 
 function isHabit({ intervention }: Candidate): boolean {
   return intervention.kind !== 'supplement';
@@ -46,10 +56,10 @@ function addFirstSupplement(
   const supplements = rankCandidates(draft).filter(
     candidate => !isHabit(candidate),
   );
-  const continued = supplements.find(({ intervention }) =>
+  const previousSupplement = supplements.find(({ intervention }) =>
     previousItems.some(item => item.interventionKey === intervention.key),
   );
-  return addCandidate(draft, continued ?? supplements[0]);
+  return addCandidate(draft, previousSupplement ?? supplements[0]);
 }
 
 function addFocusAreaHabit(draft: PlanDraft, key: FocusAreaKey): PlanDraft {
@@ -68,18 +78,24 @@ function selectInitialItems(
   draft: PlanDraft,
   previousItems: PlanItem[],
 ): PlanDraft {
-  const focused = draft.state.focusAreaKeys.reduce(
+  const draftWithFocusItems = draft.state.focusAreaKeys.reduce(
     addFocusAreaHabit,
     addFirstSupplement(draft, previousItems),
   );
-  const extended =
-    focused.state.items.length < INITIAL_ITEM_COUNT
-      ? addCandidate(focused, rankSpecificCandidates(focused).find(isHabit))
-      : focused;
+  const draftWithExtraHabit =
+    draftWithFocusItems.state.items.length < INITIAL_ITEM_COUNT
+      ? addCandidate(
+          draftWithFocusItems,
+          rankSpecificCandidates(draftWithFocusItems).find(isHabit),
+        )
+      : draftWithFocusItems;
   const reintroductions = previousItems.flatMap(
     item => createReintroduction(item, draft) ?? [],
   );
-  return reintroductions.reduce(addItem, fillToMinimum(extended, addItem));
+  return reintroductions.reduce(
+    addItem,
+    fillToMinimum(draftWithExtraHabit, addItem),
+  );
 }
 
 /** Drops the outcomes that depended on the earlier answers or on the room in the earlier plan. */
@@ -88,17 +104,17 @@ function inheritOutcomes({ outcomes }: PlanState): PlanState['outcomes'] {
     Object.entries(outcomes).filter(([key, { result }]) =>
       result === 'completed'
         ? getIntervention(key).reintroductionKey !== undefined
-        : result !== 'retired' && result !== 'contraindicated',
+        : !VERSION_SPECIFIC_RESULTS.includes(result),
     ),
   );
 }
 
-/** Creates the Foundation state of a plan version. `previous` is the state of the version that it replaces. */
+/** Creates the Foundation state of a plan version. `previousState` is the state of the version that it replaces. */
 export function createPlanState(
   answers: IntakeAnswers,
   schedule: PlanSchedule,
   today: IsoDate,
-  previous?: PlanState,
+  previousState?: PlanState,
 ): PlanState {
   const emptyState: PlanState = {
     answers,
@@ -108,7 +124,7 @@ export function createPlanState(
     reviewedWeekCount: countCompletedWeeks(schedule, today),
     items: [],
     workingRemedies: [],
-    outcomes: previous ? inheritOutcomes(previous) : {},
+    outcomes: previousState ? inheritOutcomes(previousState) : {},
     supplementChangeDate: null,
     pendingChanges: [],
     latestReview: null,
@@ -123,13 +139,15 @@ export function createPlanState(
   const draft = updateState(emptyDraft, {
     workingRemedies: listWorkingRemedies(
       emptyDraft,
-      previous?.workingRemedies ?? [],
+      previousState?.workingRemedies ?? [],
     ),
-    safetyRemovals: previous ? listSafetyRemovals(previous, emptyDraft) : [],
+    safetyRemovals: previousState
+      ? listSafetyRemovals(previousState, emptyDraft)
+      : [],
   });
   const { state } = selectInitialItems(
     draft,
-    previous ? listCurrentItems(previous) : [],
+    previousState ? listCurrentItems(previousState) : [],
   );
   return {
     ...state,

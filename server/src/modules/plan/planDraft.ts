@@ -49,6 +49,10 @@ export function listCurrentItems({ items }: PlanState): PlanItem[] {
   return items.filter(({ endDate }) => endDate === null);
 }
 
+export function hasRedFlag({ doctorNotice }: PlanState): boolean {
+  return doctorNotice !== null;
+}
+
 export function createDraft(
   state: PlanState,
   inputs: PlanInputs,
@@ -144,4 +148,19 @@ export function recordChange(
 /** Adds `item` and lists it in the next review. */
 export function addReportedItem(draft: PlanDraft, item: PlanItem): PlanDraft {
   return recordChange(addItem(draft, item), item, 'added', item.reason);
+}
+
+/** Ends `item` and lists it in the next review. */
+export function endReportedItem(
+  draft: PlanDraft,
+  item: PlanItem,
+  action: PlanChange['action'],
+  outcome: Omit<Outcome, 'date'>,
+): PlanDraft {
+  return recordChange(
+    endItem(draft, item, outcome),
+    item,
+    action,
+    outcome.explanation,
+  );
 }

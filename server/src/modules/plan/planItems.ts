@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDaysToDate, type IsoDate } from '../../common/dates.ts';
+import { FOOD_TEST_KEYS } from '../../content/interventions/foodTests.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import { REFLUX, type Trait } from '../../content/interventions/traits.ts';
 import type {
@@ -32,7 +33,7 @@ const UNMEASURED_TRAITS: Trait[] = [
 ];
 const SIDE_EFFECT_METRICS: TargetMetric[] = ['bloating', 'gas', 'pain'];
 
-function measureNow(
+function measureCurrentValue(
   { state, checkIns }: PlanDraft,
   metric: TargetMetric,
 ): Measurement {
@@ -59,9 +60,9 @@ function measureBaseline(
   const targets = [
     ...citedTraits.flatMap(trait => findTraitMetric(trait) ?? []),
     targetMetric,
-  ].map(metric => measureNow(draft, metric));
+  ].map(metric => measureCurrentValue(draft, metric));
   const complaints = listMainComplaints(draft.state.answers).map(({ metric }) =>
-    measureNow(draft, metric),
+    measureCurrentValue(draft, metric),
   );
   return (
     [...targets, ...complaints].find(measurement => !isMild(measurement)) ??
@@ -86,7 +87,7 @@ export function createItem(
     baseline,
     sideEffectBaselines:
       kind === 'supplement'
-        ? SIDE_EFFECT_METRICS.map(metric => measureNow(draft, metric))
+        ? SIDE_EFFECT_METRICS.map(metric => measureCurrentValue(draft, metric))
         : [],
     isInitial: false,
     isAmountIncreased: false,
@@ -109,7 +110,7 @@ export function createCandidateItem(
   );
 }
 
-/** Adds the best habits through `addToDraft` until the plan has `MIN_ITEM_COUNT` items or no candidate is left. */
+/** Adds the best habits, other than food tests, through `addToDraft` until the plan has `MIN_ITEM_COUNT` items or no candidate is left. */
 export function fillToMinimum(
   draft: PlanDraft,
   addToDraft: (draft: PlanDraft, item: PlanItem) => PlanDraft,
@@ -118,7 +119,8 @@ export function fillToMinimum(
     return draft;
   }
   const candidate = rankCandidates(draft).find(
-    ({ intervention }) => intervention.kind !== 'supplement',
+    ({ intervention: { key, kind } }) =>
+      kind !== 'supplement' && !FOOD_TEST_KEYS.includes(key),
   );
   return candidate === undefined
     ? draft
@@ -134,6 +136,20 @@ export function getItemAmount({
 }: PlanItem): string {
   const { amount, increasedAmount = amount } = getIntervention(interventionKey);
   return isAmountIncreased ? increasedAmount : amount;
+}
+
+/** Returns whether `item` stays whatever the check-ins show, because it ends by itself or is required. */
+export function isExemptFromRemoval(
+  item: PlanItem,
+  { traits }: PlanDraft,
+): boolean {
+  const { isTimeLimited = false, requiredByTrait } = getIntervention(
+    item.interventionKey,
+  );
+  return (
+    isTimeLimited ||
+    (requiredByTrait !== undefined && traits.has(requiredByTrait))
+  );
 }
 
 /** Returns the plan days that `item` has completed, so paused days do not count. */

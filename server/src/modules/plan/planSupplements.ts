@@ -17,7 +17,7 @@ export interface PlanSupplement extends Pick<
 }
 
 export function listPlanSupplements(state: PlanState): PlanSupplement[] {
-  const suggested = listCurrentItems(state)
+  const suggestedSupplements = listCurrentItems(state)
     .filter(({ kind }) => kind === 'supplement')
     .map(item => ({
       planItemId: item.id,
@@ -27,20 +27,22 @@ export function listPlanSupplements(state: PlanState): PlanSupplement[] {
       dose: getItemAmount(item),
       slot: getIntervention(item.interventionKey).slot ?? 'morning',
     }));
-  const working = state.workingRemedies.flatMap(({ id, remedyKey }) => {
-    const { title, slot } = REMEDY_GUIDANCE[remedyKey];
-    return slot === null
-      ? []
-      : {
-          planItemId: id,
-          interventionKey: null,
-          remedyKey,
-          name: title,
-          dose: null,
-          slot,
-        };
-  });
-  return [...suggested, ...working];
+  const workingSupplements = state.workingRemedies.flatMap(
+    ({ id, remedyKey }) => {
+      const { title, slot } = REMEDY_GUIDANCE[remedyKey];
+      return slot === null
+        ? []
+        : {
+            planItemId: id,
+            interventionKey: null,
+            remedyKey,
+            name: title,
+            dose: null,
+            slot,
+          };
+    },
+  );
+  return [...suggestedSupplements, ...workingSupplements];
 }
 
 function isSameSubstance(

@@ -47,6 +47,7 @@ export type OutcomeResult =
   | 'contraindicated'
   | 'completed'
   | 'retired'
+  | 'untracked'
   | 'helpful'
   | 'required';
 

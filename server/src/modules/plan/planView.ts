@@ -32,7 +32,11 @@ import {
   getPlanDay,
   isPaused,
 } from './planClock.ts';
-import { listCurrentItems, listLoggableItems } from './planDraft.ts';
+import {
+  hasRedFlag,
+  listCurrentItems,
+  listLoggableItems,
+} from './planDraft.ts';
 import { getItemAmount, getLastDate } from './planItems.ts';
 import type {
   PlanItem,
@@ -49,13 +53,12 @@ interface ViewInputs {
   plan: StoredPlan;
   today: IsoDate;
   traits: UserTraits;
-  hasRedFlag: boolean;
   trackedItemIds: string[];
 }
 
 function buildItemView(
   item: PlanItem,
-  { plan, today, hasRedFlag, trackedItemIds }: ViewInputs,
+  { plan, today, trackedItemIds }: ViewInputs,
 ): PlanItemView {
   const { id, kind, title, summary, reason, startDate } = item;
   const {
@@ -92,7 +95,7 @@ function buildItemView(
       sourceName: source.name,
       sourceUrl: source.url,
     },
-    requiresClinician: hasRedFlag && kind === 'supplement',
+    requiresClinician: hasRedFlag(plan.state) && kind === 'supplement',
     isOnToday: trackedItemIds.includes(id),
     isNew: !item.isInitial && countDaysBetween(startDate, today) < daysInWeek,
   };
@@ -113,7 +116,7 @@ function buildHabit(item: PlanItem, plan: StoredPlan): PlanHabit {
 
 function buildWorkingItem(
   { id, remedyKey }: WorkingRemedy,
-  { traits, hasRedFlag, trackedItemIds }: ViewInputs,
+  { plan, traits, trackedItemIds }: ViewInputs,
 ): WorkingItem {
   const { title, pictureKey, slot, advice } = REMEDY_GUIDANCE[remedyKey];
   const isRequiredDiet = explainRequiredDiet(remedyKey, traits) !== null;
@@ -124,7 +127,7 @@ function buildWorkingItem(
     key: remedyKey,
     kind: slot === null ? 'nutrition' : 'supplement',
     reason: `You told us ${REMEDY_PHRASES[remedyKey]} helped. ${isRequiredDiet ? 'Your plan is built around it.' : advice}`,
-    requiresClinician: hasRedFlag && slot !== null,
+    requiresClinician: hasRedFlag(plan.state) && slot !== null,
     isOnToday: trackedItemIds.includes(id),
   };
 }
@@ -166,15 +169,8 @@ export function buildPlanView(
 ): Plan {
   const { state } = plan;
   const header = buildPlanHeader(plan, today);
-  const { doctorNotice } = state;
   const traits = deriveIntakeTraits(state.answers);
-  const inputs = {
-    plan,
-    today,
-    traits,
-    trackedItemIds,
-    hasRedFlag: doctorNotice !== null,
-  };
+  const inputs = { plan, today, traits, trackedItemIds };
   const dates = listDates({
     startDate: addDaysToDate(today, -1),
     endDate: addDaysToDate(today, UPCOMING_DAY_COUNT),
@@ -185,7 +181,7 @@ export function buildPlanView(
     days: dates.map(date => describePlanDay(plan, date)),
     weekTheme: getWeekTheme(state),
     pause: getPauseState(plan, today),
-    doctorNotice,
+    doctorNotice: state.doctorNotice,
     doctorSuggestion: state.doctorSuggestion,
     items: listCurrentItems(state).map(item => buildItemView(item, inputs)),
     habits: listLoggableItems(state, today)

@@ -1,4 +1,3 @@
-import { capitalizeText, formatList } from '../../common/text.ts';
 import { REMEDY_PHRASES } from '../../content/answerPhrases.ts';
 import {
   REFLUX,
@@ -10,10 +9,11 @@ import {
   type Intervention,
   type TargetMetric,
 } from '../../content/interventions/types.ts';
+import { formatSentence } from '../intake/sentences.ts';
 import type { UserTraits } from './intakeTraits.ts';
 import { TRAITS_BY_METRIC } from './measurements.ts';
 import type { PlanItem } from './planTypes.ts';
-import type { Candidate } from './selection.ts';
+import type { Candidate, MatchedTrait } from './selection.ts';
 
 const TOPICS = [REFLUX, STRESS, ...Object.values(TRAITS_BY_METRIC)];
 
@@ -36,12 +36,6 @@ function getCategory(trait: Trait): string {
   return trait.replace(/:.*/, '');
 }
 
-export function formatSentence(clauses: string[]): string {
-  const text =
-    clauses.length === 2 ? clauses.join(', and ') : formatList(clauses);
-  return `${capitalizeText(text)}.`;
-}
-
 function listRetrySentences(
   { remedyKeys = [], kind }: Intervention,
   traits: UserTraits,
@@ -53,23 +47,39 @@ function listRetrySentences(
   const isSameRemedy =
     kind === 'supplement' && remedyKey !== 'digestive_enzymes';
   return [
-    `You stopped ${REMEDY_PHRASES[remedyKey]} before four weeks, so ${isSameRemedy ? 'this gives it a fair try' : 'this is a smaller, more focused test'}.`,
+    `You tried ${REMEDY_PHRASES[remedyKey]} for less than four weeks, so ${isSameRemedy ? 'this time we allow long enough to tell' : 'this is a smaller, more focused test'}.`,
   ];
 }
 
-/** Prefers the user's rating or stool pattern to the bare name of the symptom. */
-function getMostSpecificClause({
+/** Prefers the user's rating or stool pattern to the bare name of the symptom, and any trait to `general`. */
+function getLeadingTrait({
   mainTrait,
   additionalTraits,
-}: Candidate): string {
+}: Candidate): MatchedTrait {
+  if (mainTrait.trait === 'general') {
+    return additionalTraits[0] ?? mainTrait;
+  }
   const rating = additionalTraits.find(
     ({ trait }) =>
       ['score', 'stool'].includes(getCategory(trait)) &&
       haveSameTopic(trait, mainTrait.trait),
   );
   return rating && getCategory(mainTrait.trait) === 'symptom'
-    ? rating.clause
-    : mainTrait.clause;
+    ? rating
+    : mainTrait;
+}
+
+/** Returns the heaviest trait that does not repeat the leading one. A trait that requires the item stands alone. */
+function findSecondTrait(candidate: Candidate): MatchedTrait | undefined {
+  const leadingTrait = getLeadingTrait(candidate).trait;
+  if (leadingTrait === candidate.intervention.requiredByTrait) {
+    return undefined;
+  }
+  return candidate.additionalTraits.find(
+    ({ trait }) =>
+      getCategory(trait) !== getCategory(leadingTrait) &&
+      !haveSameTopic(trait, leadingTrait),
+  );
 }
 
 /** Cites up to two of the user's own answers or check-in results, then says why the item follows from them. */
@@ -77,29 +87,26 @@ export function buildRationale(
   candidate: Candidate,
   traits: UserTraits,
 ): Rationale {
-  const { intervention, benefit, mainTrait, additionalTraits } = candidate;
-  const secondTraits = additionalTraits
-    .filter(
-      ({ trait }) =>
-        getCategory(trait) !== getCategory(mainTrait.trait) &&
-        !haveSameTopic(trait, mainTrait.trait),
-    )
-    .slice(0, 1);
-  const mainClause = getMostSpecificClause(candidate);
-  const behavior = secondTraits.find(
-    ({ trait }) => getCategory(trait) === 'lifestyle',
-  );
-  const citation = formatSentence([
-    mainClause,
-    ...secondTraits.map(({ clause }) => clause),
-  ]);
+  const { intervention, benefit, mainTrait } = candidate;
+  const leadingTrait = getLeadingTrait(candidate);
+  const secondTrait = findSecondTrait(candidate);
+  const otherTraits = secondTrait ? [secondTrait] : [];
+  // Several cards can share a symptom, so a behavior tells them apart better.
+  const summaryTrait =
+    secondTrait &&
+    getCategory(secondTrait.trait) === 'lifestyle' &&
+    findTraitMetric(leadingTrait.trait)
+      ? secondTrait
+      : leadingTrait;
   return {
-    summary: `Because ${behavior && findTraitMetric(mainTrait.trait) ? behavior.clause : mainClause}`,
+    summary: `Because ${summaryTrait.clause}`,
     reason: [
-      citation,
+      formatSentence(
+        ...[leadingTrait, ...otherTraits].map(({ clause }) => clause),
+      ),
       benefit,
       ...listRetrySentences(intervention, traits),
     ].join(' '),
-    citedTraits: [mainTrait, ...secondTraits].map(({ trait }) => trait),
+    citedTraits: [mainTrait, ...otherTraits].map(({ trait }) => trait),
   };
 }

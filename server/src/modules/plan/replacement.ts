@@ -61,18 +61,18 @@ function createSubstitute(draft: PlanDraft, item: PlanItem): PlanItem | null {
   return candidate === undefined ? null : createCandidateItem(draft, candidate);
 }
 
-/** Ends the current `item` for good, and adds the next best thing. */
+/** Ends the current `item` permanently, and adds the best substitute. */
 export function replaceItem(
   state: PlanState,
   item: PlanItem,
   reason: ReplacementReason,
   inputs: PlanInputs,
 ): PlanState {
-  const ended = endItem(createDraft(state, inputs), item, {
+  const draftWithoutItem = endItem(createDraft(state, inputs), item, {
     result: reason,
     explanation: EXPLANATIONS[reason],
   });
-  const draft = resetSupplementInterval(ended, item, reason);
+  const draft = resetSupplementInterval(draftWithoutItem, item, reason);
   if (item.withdrawnKey !== undefined) {
     return fillToMinimum(
       restoreSupplement(draft, item, 'going without it did not suit you'),

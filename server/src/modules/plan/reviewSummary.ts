@@ -1,13 +1,17 @@
 import { formatList } from '../../common/text.ts';
 import { PHASE_INTRODUCTIONS } from '../../content/interventions/reviewWording.ts';
+import { joinClauses } from '../intake/sentences.ts';
 import {
   compareWithIntake,
+  countStoolDays,
+  formatDayShare,
   isMarkedlyWorse,
   listUnmeasuredSymptoms,
   MIN_CHECK_IN_COUNT,
+  type CheckInScores,
+  type Comparison,
 } from './measurements.ts';
 import type { PlanDraft } from './planDraft.ts';
-import { formatSentence } from './reasons.ts';
 import { findRunningTrial } from './trials.ts';
 
 const CHECK_IN_COUNT_PHRASES = [
@@ -19,7 +23,38 @@ const CHECK_IN_COUNT_PHRASES = [
 function describeMissingCheckIns({ checkIns, window }: PlanDraft): string {
   const countPhrase =
     CHECK_IN_COUNT_PHRASES[checkIns.length] ?? 'few check-ins';
-  return `With ${countPhrase} ${window.phrase}, we cannot tell what is helping, so we have drawn no conclusions. Check in on ${MIN_CHECK_IN_COUNT} days this week and your next review can say more.`;
+  return `With ${countPhrase} ${window.phrase}, we cannot tell what is helping. Check in on ${MIN_CHECK_IN_COUNT} days this week and your next review can say more.`;
+}
+
+function describeScores(comparisons: Comparison[]): string[] {
+  const scores = comparisons.filter(({ metric }) => metric !== 'stool');
+  const clauses = scores
+    .filter(({ trend }) => trend !== 'steady')
+    .map(({ clause }) => clause);
+  const steadyMetrics = scores
+    .filter(({ trend }) => trend === 'steady')
+    .map(({ metric }) => metric);
+  if (steadyMetrics.length > 0) {
+    const verb = steadyMetrics.length === 1 ? 'is' : 'are';
+    clauses.push(`your ${formatList(steadyMetrics)} ${verb} about the same`);
+  }
+  return clauses.length === 0
+    ? []
+    : [`Compared with your intake, ${joinClauses(clauses)}.`];
+}
+
+function describeStools(checkIns: CheckInScores[]): string {
+  const { hardCount, looseCount, regularCount, totalCount } =
+    countStoolDays(checkIns);
+  if (regularCount > 0) {
+    return `Your stools were well formed on ${formatDayShare(regularCount, totalCount)}.`;
+  }
+  if (looseCount === 0) {
+    return 'Each day you logged, you had a hard stool or none.';
+  }
+  return hardCount === 0
+    ? 'Your stools were loose each day you logged.'
+    : 'Your stools swung between slow days and loose ones.';
 }
 
 function describeProgress({ state, checkIns, window }: PlanDraft): string[] {
@@ -27,14 +62,13 @@ function describeProgress({ state, checkIns, window }: PlanDraft): string[] {
   const unmeasuredSymptoms = listUnmeasuredSymptoms(state.answers);
   const sentences = [
     `You checked in ${checkIns.length} times ${window.phrase}.`,
+    ...describeScores(comparisons),
   ];
-  if (comparisons.length > 0) {
-    sentences.push(formatSentence(comparisons.map(({ clause }) => clause)));
+  if (comparisons.some(({ metric }) => metric === 'stool')) {
+    sentences.push(describeStools(checkIns));
   }
   if (comparisons.some(isMarkedlyWorse)) {
-    sentences.push(
-      'That is a rough stretch. If it does not ease, please see a doctor.',
-    );
+    sentences.push('That is a rough stretch, and worth raising with a doctor.');
   }
   if (unmeasuredSymptoms.length > 0) {
     sentences.push(

@@ -29,20 +29,22 @@ export function listRecentRemovals(
   );
 }
 
-/** Lists the recent removals of `previous`, and those of its items and working remedies that `draft` rules out. */
+/** Lists the recent removals of `previousState`, and those of its items and working remedies that `draft` rules out. */
 export function listSafetyRemovals(
-  previous: PlanState,
+  previousState: PlanState,
   { traits, today }: PlanDraft,
 ): SafetyRemoval[] {
-  const items = listCurrentItems(previous).map(({ id, interventionKey }) => {
-    const intervention = getIntervention(interventionKey);
-    return {
-      ...intervention,
-      id,
-      risk: explainExclusion(intervention, traits),
-    };
-  });
-  const remedies = previous.workingRemedies.map(({ id, remedyKey }) => ({
+  const items = listCurrentItems(previousState).map(
+    ({ id, interventionKey }) => {
+      const intervention = getIntervention(interventionKey);
+      return {
+        ...intervention,
+        id,
+        risk: explainExclusion(intervention, traits),
+      };
+    },
+  );
+  const remedies = previousState.workingRemedies.map(({ id, remedyKey }) => ({
     ...REMEDY_GUIDANCE[remedyKey],
     id,
     risk:
@@ -62,13 +64,13 @@ export function listSafetyRemovals(
             explanation: `${risk} We have taken this out of your plan.`,
           },
   );
-  return [...listRecentRemovals(previous, today), ...removals];
+  return [...listRecentRemovals(previousState, today), ...removals];
 }
 
-/** Lists the helpful remedies that are safe. One that is in `previous` keeps its id, and so its supplement entry. */
+/** Lists the helpful remedies that are safe. One that is in `previousRemedies` keeps its id, and so its supplement entry. */
 export function listWorkingRemedies(
   { state, traits }: PlanDraft,
-  previous: WorkingRemedy[],
+  previousRemedies: WorkingRemedy[],
 ): WorkingRemedy[] {
   return state.answers.helpfulRemedies
     .filter(
@@ -78,7 +80,7 @@ export function listWorkingRemedies(
     )
     .map(
       remedyKey =>
-        previous.find(remedy => remedy.remedyKey === remedyKey) ?? {
+        previousRemedies.find(remedy => remedy.remedyKey === remedyKey) ?? {
           id: randomUUID(),
           remedyKey,
         },
@@ -93,12 +95,14 @@ function removeExcludedItem(draft: PlanDraft, item: PlanItem): PlanDraft {
   if (explanation === null) {
     return draft;
   }
-  const ended = endItem(draft, item, {
+  const draftWithoutItem = endItem(draft, item, {
     result: 'contraindicated',
     explanation,
   });
   const reintroduction = createReintroduction(item, draft);
-  return reintroduction === null ? ended : addItem(ended, reintroduction);
+  return reintroduction === null
+    ? draftWithoutItem
+    : addItem(draftWithoutItem, reintroduction);
 }
 
 /** Removes what the answers of `draft` now rule out, and records each removal for the user. */

@@ -29,7 +29,7 @@ const OUTCOME_SCORES: Partial<Record<OutcomeResult, number>> = {
   retired: -10,
 };
 
-interface MatchedTrait extends TraitEvidence {
+export interface MatchedTrait extends TraitEvidence {
   trait: Trait;
 }
 
@@ -55,7 +55,9 @@ function matchTraits(
       ) {
         return [];
       }
-      const citationCount = citedTraits.filter(cited => cited === trait).length;
+      const citationCount = citedTraits.filter(
+        citedTrait => citedTrait === trait,
+      ).length;
       return {
         ...evidence,
         trait,

@@ -6,6 +6,7 @@ import {
   TRIAL_CONCLUSIONS,
   type TrialKind,
 } from '../../content/interventions/reviewWording.ts';
+import { formatSentence } from '../intake/sentences.ts';
 import { isEligible } from './eligibility.ts';
 import { explainExclusion } from './exclusions.ts';
 import { measureCheckIns } from './measurements.ts';
@@ -24,7 +25,6 @@ import {
   listItemCheckIns,
 } from './planItems.ts';
 import type { PlanItem, PlanSchedule, PlanState } from './planTypes.ts';
-import { formatSentence } from './reasons.ts';
 
 function getTrialKind({ interventionKey }: PlanItem): TrialKind | null {
   if (FOOD_TEST_KEYS.includes(interventionKey)) {
@@ -55,19 +55,24 @@ export function createReintroduction(
   item: PlanItem,
   draft: PlanDraft,
 ): PlanItem | null {
-  const { reintroductionKey } = getIntervention(item.interventionKey);
-  if (reintroductionKey === undefined || item.startDate >= draft.today) {
+  const { reintroductionKey, unhelpfulReintroductionKey = reintroductionKey } =
+    getIntervention(item.interventionKey);
+  const comparison = compareItem(item, draft);
+  const key =
+    comparison === null || comparison.trend === 'improved'
+      ? reintroductionKey
+      : unhelpfulReintroductionKey;
+  if (key === undefined || item.startDate >= draft.today) {
     return null;
   }
-  const reintroduction = getIntervention(reintroductionKey);
+  const reintroduction = getIntervention(key);
   if (explainExclusion(reintroduction, draft.traits) !== null) {
     return null;
   }
-  const comparison = compareItem(item, draft);
   const reason =
     comparison?.trend === 'improved'
       ? `Since you cut back, ${comparison.clause}. Adding food back in steps shows whether that was the reason, and how much you can enjoy.`
-      : 'Your time cutting back is over, and nothing should stay off your plate without a good reason. Going in steps shows how much sits well.';
+      : 'Your time cutting back is over, and nothing should stay off your plate without a good reason.';
   const baseline =
     item.baseline &&
     measureCheckIns(listItemCheckIns(item, draft), item.baseline.metric);
@@ -92,7 +97,7 @@ export function startWithdrawal(
   const name = item.title.toLowerCase();
   const rationale = {
     summary: 'Because you may no longer need it',
-    reason: `${formatSentence([improvementClause])} Two weeks without ${name} will show whether you still need it.`,
+    reason: `${formatSentence(improvementClause)} Two weeks without ${name} will show whether you still need it.`,
     citedTraits: item.citedTraits,
   };
   const baseline =
@@ -103,11 +108,11 @@ export function startWithdrawal(
     rationale,
     baseline,
   );
-  const ended = endItem(draft, item, {
+  const draftWithoutItem = endItem(draft, item, {
     result: 'retired',
     explanation: rationale.reason,
   });
-  return addReportedItem(ended, {
+  return addReportedItem(draftWithoutItem, {
     ...withdrawal,
     title: `A break from ${name}`,
     withdrawnKey: item.interventionKey,
@@ -127,7 +132,7 @@ export function restoreSupplement(
   ) {
     return draft;
   }
-  const reason = `${formatSentence([clause])} It is back in your plan, at the starting amount.`;
+  const reason = `${formatSentence(clause)} It is back in your plan, at the starting amount.`;
   const item = createItem(
     draft,
     getIntervention(withdrawnKey),
@@ -143,31 +148,40 @@ export function restoreSupplement(
 function explainCompletion(item: PlanItem, draft: PlanDraft): string {
   const trialKind = getTrialKind(item);
   if (trialKind === null) {
-    return `This was planned for ${getIntervention(item.interventionKey).trialDays} days, and they are up.`;
+    return `This was a ${getIntervention(item.interventionKey).trialDays}-day step, and it has run its course.`;
   }
   const comparison = compareItem(item, draft);
   const conclusions = TRIAL_CONCLUSIONS[trialKind];
   return comparison === null
     ? conclusions.unknown
-    : `${formatSentence([comparison.clause])} ${conclusions[comparison.trend]}`;
+    : `${formatSentence(comparison.clause)} ${conclusions[comparison.trend]}`;
 }
 
 function completeItem(draft: PlanDraft, item: PlanItem): PlanDraft {
   const explanation = explainCompletion(item, draft);
-  const ended = endItem(
+  const draftWithoutItem = endItem(
     draft,
     item,
     { result: 'completed', explanation },
     getLastDate(item, draft.schedule) ?? undefined,
   );
-  const completed = recordChange(ended, item, 'completed', explanation);
+  const reportedDraft = recordChange(
+    draftWithoutItem,
+    item,
+    'completed',
+    explanation,
+  );
   const reintroduction = createReintroduction(item, draft);
   if (reintroduction !== null) {
-    return addReportedItem(completed, reintroduction);
+    return addReportedItem(reportedDraft, reintroduction);
   }
   return compareItem(item, draft)?.trend === 'worsened'
-    ? restoreSupplement(completed, item, 'your check-ins slipped without it')
-    : completed;
+    ? restoreSupplement(
+        reportedDraft,
+        item,
+        'your check-ins slipped without it',
+      )
+    : reportedDraft;
 }
 
 /** Ends each time-limited item on its scheduled date. Its follow-up starts today, when the user can see it. */

@@ -1,7 +1,11 @@
 import type { Assessment } from './assessment.ts';
+import { findActiveEntry } from './observations.ts';
 import {
   addReportedItem,
   endItem,
+  endReportedItem,
+  hasRedFlag,
+  listCurrentItems,
   recordChange,
   type PlanDraft,
 } from './planDraft.ts';
@@ -11,6 +15,28 @@ import {
   MIN_ITEM_COUNT,
 } from './planItems.ts';
 import { findSubstitute, rankSpecificCandidates } from './selection.ts';
+
+const MAX_UNTRACKED_DAYS = 28;
+
+/** Ends each supplement that is not on Today after `MAX_UNTRACKED_DAYS`. It needs no check-ins. */
+export function removeUntrackedSupplements(draft: PlanDraft): PlanDraft {
+  const explanation = `It is not on your Today list, so it leaves your plan. You can still add it in Track${hasRedFlag(draft.state) ? ' if your clinician agrees' : ''}.`;
+  return listCurrentItems(draft.state)
+    .filter(
+      item =>
+        item.kind === 'supplement' &&
+        findActiveEntry(draft.observations, item.id) === undefined &&
+        countActiveDays(item, draft) >= MAX_UNTRACKED_DAYS,
+    )
+    .reduce(
+      (nextDraft, item) =>
+        endReportedItem(nextDraft, item, 'stopped', {
+          result: 'untracked',
+          explanation,
+        }),
+      draft,
+    );
+}
 
 /** An unused item is left alone while symptoms improve, since the user may follow it without logging. */
 export function listUnhelpfulItems(
@@ -44,9 +70,12 @@ function explainUnhelpfulItem({
   if (verdict === 'unused') {
     return `${observation} It makes way for something that may suit you better.`;
   }
-  return item.kind === 'supplement'
-    ? `${observation} It has had a fair try without a clear gain, so you can stop taking it.`
-    : `${observation} It has had a fair try, so it comes off your daily list. Keep it up only if it feels good.`;
+  const metric = item.baseline?.metric ?? 'symptoms';
+  const advice =
+    item.kind === 'supplement'
+      ? 'you can stop taking it'
+      : 'it comes off your daily list. Carry on if it suits you';
+  return `${observation} A fair try has not improved your ${metric === 'stool' ? 'stools' : metric}, so ${advice}.`;
 }
 
 export function stopUnhelpfulItem(
@@ -70,9 +99,9 @@ export function swapUnhelpfulItem(
   if (assessment === undefined) {
     return null;
   }
-  const ended = endUnhelpfulItem(draft, assessment);
+  const draftWithoutItem = endUnhelpfulItem(draft, assessment);
   const candidate = findSubstitute(
-    rankSpecificCandidates(ended),
+    rankSpecificCandidates(draftWithoutItem),
     assessment.item,
     draft.state,
   );
@@ -81,11 +110,14 @@ export function swapUnhelpfulItem(
       ? stopUnhelpfulItem(draft, assessment)
       : null;
   }
-  const swapped = recordChange(
-    ended,
+  const reportedDraft = recordChange(
+    draftWithoutItem,
     assessment.item,
     'swapped',
     explainUnhelpfulItem(assessment),
   );
-  return addReportedItem(swapped, createCandidateItem(ended, candidate));
+  return addReportedItem(
+    reportedDraft,
+    createCandidateItem(draftWithoutItem, candidate),
+  );
 }

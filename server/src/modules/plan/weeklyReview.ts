@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { PHASES } from '../../content/phases.ts';
 import {
-  addFindingItem,
   addPhaseItem,
+  addPriorityItem,
   applyFirstAdjustment,
   expandPlan,
   increaseAmount,
   simplifyPlan,
   withdrawSupplement,
 } from './adjustments.ts';
-import { assessItem, type Assessment, type Verdict } from './assessment.ts';
+import {
+  assessItem,
+  isHelpful,
+  type Assessment,
+  type Verdict,
+} from './assessment.ts';
 import { buildDoctorSuggestion } from './doctorSuggestion.ts';
 import { MIN_CHECK_IN_COUNT } from './measurements.ts';
 import { regenerateItems } from './phaseChange.ts';
@@ -25,11 +30,14 @@ import {
 import { fillToMinimum } from './planItems.ts';
 import { buildReviewSummary } from './reviewSummary.ts';
 import { createReintroduction, findRunningTrial } from './trials.ts';
-import { swapUnhelpfulItem } from './unhelpfulItems.ts';
+import {
+  removeUntrackedSupplements,
+  swapUnhelpfulItem,
+} from './unhelpfulItems.ts';
 
 /** In order of priority. A review applies at most one. */
 const WEEKLY_ADJUSTMENTS = [
-  addFindingItem,
+  addPriorityItem,
   swapUnhelpfulItem,
   withdrawSupplement,
   addPhaseItem,
@@ -41,10 +49,9 @@ const WEEKLY_ADJUSTMENTS = [
 const KEEP_ADVICE: Partial<Record<Verdict, string>> = {
   clearly_helpful: 'This one is worth keeping.',
   improved: 'Keep going.',
-  stalled: 'It needs more time.',
-  worsened:
-    'We will look again next week. If it seems to be the cause, tap “Not for me”.',
-  ineffective: 'It stays for now, so that not too much changes at once.',
+  unchanged: 'It needs more time.',
+  worsened: 'If it seems to make things worse, tap “Not for me”.',
+  ineffective: 'No clear gain so far, but we change only a little at a time.',
   inconsistent: 'Try tying it to something you already do each day.',
 };
 
@@ -55,23 +62,23 @@ function stopUnsafeItem(
   if (verdict !== 'harmful' && verdict !== 'contraindicated') {
     return draft;
   }
-  const ended = endItem(draft, item, {
+  const draftWithoutItem = endItem(draft, item, {
     result: verdict === 'harmful' ? 'worsened' : verdict,
     explanation: observation,
   });
-  const stopped = recordChange(
-    ended,
+  const reportedDraft = recordChange(
+    draftWithoutItem,
     item,
     'stopped',
     `${observation} ${verdict === 'harmful' ? 'It may not be the cause, but it is best to stop.' : 'It is best to stop.'}`,
   );
   if (item.kind === 'supplement') {
-    return updateState(stopped, { supplementChangeDate: draft.today });
+    return updateState(reportedDraft, { supplementChangeDate: draft.today });
   }
   const reintroduction = createReintroduction(item, draft);
   return reintroduction === null
-    ? stopped
-    : addReportedItem(stopped, reintroduction);
+    ? reportedDraft
+    : addReportedItem(reportedDraft, reintroduction);
 }
 
 function keepUnchangedItem(
@@ -88,19 +95,19 @@ function keepUnchangedItem(
   ) {
     return draft;
   }
-  const kept = recordChange(
+  const reportedDraft = recordChange(
     draft,
     item,
     'kept',
     [observation, KEEP_ADVICE[verdict]].join(' ').trim(),
   );
-  const isHelpful = verdict === 'improved' || verdict === 'clearly_helpful';
-  return isHelpful && outcomes[item.interventionKey]?.result !== 'required'
-    ? recordOutcome(kept, item.interventionKey, {
+  return isHelpful(verdict) &&
+    outcomes[item.interventionKey]?.result !== 'required'
+    ? recordOutcome(reportedDraft, item.interventionKey, {
         result: 'helpful',
         explanation: observation,
       })
-    : kept;
+    : reportedDraft;
 }
 
 function adjustItems(draft: PlanDraft, assessments: Assessment[]): PlanDraft {
@@ -119,24 +126,24 @@ function reviewWithCheckIns(
   const assessments = listCurrentItems(draft.state).map(item =>
     assessItem(item, draft),
   );
-  const safe = assessments.reduce(stopUnsafeItem, draft);
-  const adjusted = isPhaseChange
-    ? regenerateItems(safe, assessments)
-    : adjustItems(safe, assessments);
+  const draftWithoutUnsafeItems = assessments.reduce(stopUnsafeItem, draft);
+  const adjustedDraft = isPhaseChange
+    ? regenerateItems(draftWithoutUnsafeItems, assessments)
+    : adjustItems(draftWithoutUnsafeItems, assessments);
   return assessments.reduce(
     keepUnchangedItem,
-    fillToMinimum(adjusted, addReportedItem),
+    fillToMinimum(adjustedDraft, addReportedItem),
   );
 }
 
-/** Judges no item. A new phase still gets its first step. */
+/** Assesses no item. A new phase still gets its first step. */
 function reviewWithoutCheckIns(
   draft: PlanDraft,
   isPhaseChange: boolean,
 ): PlanDraft {
   const assessments = listCurrentItems(draft.state).map((item): Assessment => ({
     item,
-    verdict: 'unproven',
+    verdict: 'inconclusive',
     observation: '',
   }));
   return fillToMinimum(
@@ -151,13 +158,17 @@ export function reviewPlan(
   isPhaseChange: boolean,
 ): PlanDraft {
   const hasEnoughCheckIns = draft.checkIns.length >= MIN_CHECK_IN_COUNT;
-  const reviewed = hasEnoughCheckIns
-    ? reviewWithCheckIns(draft, isPhaseChange)
-    : reviewWithoutCheckIns(draft, isPhaseChange);
-  const { phase, reviewedWeekCount, pendingChanges } = reviewed.state;
-  return updateState(reviewed, {
+  const reviewItems = hasEnoughCheckIns
+    ? reviewWithCheckIns
+    : reviewWithoutCheckIns;
+  const reviewedDraft = reviewItems(
+    removeUntrackedSupplements(draft),
+    isPhaseChange,
+  );
+  const { phase, reviewedWeekCount, pendingChanges } = reviewedDraft.state;
+  return updateState(reviewedDraft, {
     pendingChanges: [],
-    doctorSuggestion: buildDoctorSuggestion(reviewed, isPhaseChange),
+    doctorSuggestion: buildDoctorSuggestion(reviewedDraft, isPhaseChange),
     latestReview: {
       id: randomUUID(),
       weekNumber: reviewedWeekCount,
@@ -165,7 +176,7 @@ export function reviewPlan(
       title: isPhaseChange
         ? `Welcome to ${PHASES[phase].title}`
         : `Your week ${reviewedWeekCount} review`,
-      summary: buildReviewSummary(reviewed, isPhaseChange),
+      summary: buildReviewSummary(reviewedDraft, isPhaseChange),
       hasEnoughCheckIns,
       changes: pendingChanges,
     },

@@ -16,23 +16,23 @@ import {
 import { DIARY_SYMPTOMS, type DiarySymptom } from '../insights/diary.ts';
 import {
   countStoolDays,
-  getSeverity,
+  getTrend,
   measureCheckIns,
   measureIntake,
   MIN_CHECK_IN_COUNT,
+  roundToTenth,
   type Measurement,
+  type Trend,
 } from '../plan/measurements.ts';
 import { filterCheckIns } from '../plan/observations.ts';
 import type { MetricChange, PeriodSummary } from './trend.schemas.ts';
 import { getTrailingRange } from './trendRecords.ts';
 
-const MIN_SCORE_CHANGE = 1;
-/** A quarter of the days. */
-const MIN_STOOL_CHANGE = 2.5;
-
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
+const LABEL_BY_TREND: Record<Trend, TrendLabel> = {
+  improved: 'improving',
+  steady: 'steady',
+  worsened: 'worse',
+};
 
 function buildMetrics(
   getChange: (metric: Metric) => MetricChange,
@@ -96,31 +96,29 @@ export function labelChange(
   baseline: Measurement | null,
   current: Measurement | null,
 ): TrendLabel {
-  if (baseline === null || current === null) {
-    return 'not_enough_check_ins';
-  }
-  const increase = roundToTenth(getSeverity(current) - getSeverity(baseline));
-  const minChange =
-    current.metric === 'stool' ? MIN_STOOL_CHANGE : MIN_SCORE_CHANGE;
-  if (Math.abs(increase) < minChange) {
-    return 'steady';
-  }
-  return increase < 0 ? 'improving' : 'worse';
+  return baseline === null || current === null
+    ? 'not_enough_check_ins'
+    : LABEL_BY_TREND[getTrend(baseline, current)];
 }
 
+/** Until `today` has a check-in, the 7 days end yesterday, as those of a plan review do. */
 export function summarizeSinceIntake(
   checkIns: CheckIn[],
   answers: IntakeAnswers | undefined,
   today: IsoDate,
 ): PeriodSummary {
-  const range = getTrailingRange(today, daysInWeek);
+  const isTodayLogged = checkIns.some(({ date }) => date === today);
+  const range = getTrailingRange(
+    isTodayLogged ? today : addDaysToDate(today, -1),
+    daysInWeek,
+  );
   const recentCheckIns = filterCheckIns(checkIns, range);
-  const { hardCount, looseCount, totalCount } = countStoolDays(recentCheckIns);
+  const { regularCount, totalCount } = countStoolDays(recentCheckIns);
   return {
     ...range,
     checkInCount: recentCheckIns.length,
     stoolAnswerCount: totalCount,
-    regularStoolDayCount: totalCount - hardCount - looseCount,
+    regularStoolDayCount: regularCount,
     metrics: buildMetrics(metric => {
       const baseline = answers ? measureIntake(answers, metric) : null;
       return {
