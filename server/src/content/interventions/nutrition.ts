@@ -516,11 +516,6 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
         benefit:
           'An empty stomach often makes queasiness worse, and plain food takes the edge off.',
       },
-      {
-        traits: ['general'],
-        benefit:
-          'Something small and plain gives your gut a gentle start to the day.',
-      },
     ],
     supportingTraits: ['timing:morning', 'lifestyle:skipped_meals'],
     contraindications: [],

@@ -18,7 +18,7 @@ import {
 } from './measurements.ts';
 import { filterCheckIns } from './observations.ts';
 import { getLastDateOfPlanDay, getPlanDay } from './planClock.ts';
-import { listCurrentItems, type PlanDraft } from './planDraft.ts';
+import { listCurrentItems, updateState, type PlanDraft } from './planDraft.ts';
 import type { PlanItem, PlanSchedule, StoredPlan } from './planTypes.ts';
 import { buildRationale, findTraitMetric, type Rationale } from './reasons.ts';
 import { rankCandidates, type Candidate } from './selection.ts';
@@ -110,7 +110,32 @@ export function createCandidateItem(
   );
 }
 
-/** Adds the best habits, other than food tests, through `addToDraft` until the plan has `MIN_ITEM_COUNT` items or no candidate is left. */
+function findBestHabit(draft: PlanDraft): Candidate | undefined {
+  return rankCandidates(draft).find(
+    ({ intervention: { key, kind } }) =>
+      kind !== 'supplement' && !FOOD_TEST_KEYS.includes(key),
+  );
+}
+
+/** Deletes the first `ineffective` outcome that excludes an otherwise eligible habit, if there is one. */
+function clearIneffectiveHabit(draft: PlanDraft): PlanDraft {
+  const entries = Object.entries(draft.state.outcomes);
+  const retryDrafts = entries
+    .filter(([, { result }]) => result === 'ineffective')
+    .map(([clearedKey]) =>
+      updateState(draft, {
+        outcomes: Object.fromEntries(
+          entries.filter(([key]) => key !== clearedKey),
+        ),
+      }),
+    );
+  return retryDrafts.find(findBestHabit) ?? draft;
+}
+
+/**
+ * Adds the best habits through `addToDraft` until the plan has `MIN_ITEM_COUNT` items. When
+ * no candidate is left, a habit that was ineffective gets a second trial.
+ */
 export function fillToMinimum(
   draft: PlanDraft,
   addToDraft: (draft: PlanDraft, item: PlanItem) => PlanDraft,
@@ -118,14 +143,12 @@ export function fillToMinimum(
   if (listCurrentItems(draft.state).length >= MIN_ITEM_COUNT) {
     return draft;
   }
-  const candidate = rankCandidates(draft).find(
-    ({ intervention: { key, kind } }) =>
-      kind !== 'supplement' && !FOOD_TEST_KEYS.includes(key),
-  );
+  const baseDraft = findBestHabit(draft) ? draft : clearIneffectiveHabit(draft);
+  const candidate = findBestHabit(baseDraft);
   return candidate === undefined
     ? draft
     : fillToMinimum(
-        addToDraft(draft, createCandidateItem(draft, candidate)),
+        addToDraft(baseDraft, createCandidateItem(baseDraft, candidate)),
         addToDraft,
       );
 }

@@ -81,5 +81,7 @@ export function replaceItem(
   }
   const substitute =
     createReintroduction(item, draft) ?? createSubstitute(draft, item);
-  return substitute === null ? draft.state : addItem(draft, substitute).state;
+  return substitute === null
+    ? fillToMinimum(draft, addItem).state
+    : addItem(draft, substitute).state;
 }
