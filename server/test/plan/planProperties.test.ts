@@ -10,8 +10,8 @@ import {
   listTestableFoods,
 } from '../../src/modules/intake/focusAreaSafety.ts';
 import { listRedFlags } from '../../src/modules/intake/redFlags.ts';
-import { explainExclusion } from '../../src/modules/plan/exclusions.ts';
-import { deriveIntakeTraits } from '../../src/modules/plan/intakeTraits.ts';
+import { explainExclusion } from '../../src/modules/plan/selection/exclusions.ts';
+import { deriveIntakeTraits } from '../../src/modules/plan/traits/intakeTraits.ts';
 import { intakeAnswersArbitrary } from '../support/intakeArbitraries.ts';
 import {
   listContraindicatedKeys,

@@ -17,9 +17,9 @@ import {
 import { findFoodMentions } from '../foods/foodMentions.ts';
 import { judgeFood } from '../foods/judgeFood.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
-import { explainExclusion } from '../plan/exclusions.ts';
-import { deriveIntakeTraits } from '../plan/intakeTraits.ts';
 import type { Plan, PlanItemView } from '../plan/plan.schemas.ts';
+import { explainExclusion } from '../plan/selection/exclusions.ts';
+import { deriveIntakeTraits } from '../plan/traits/intakeTraits.ts';
 import {
   buildCautionCheck,
   type CautionProfile,

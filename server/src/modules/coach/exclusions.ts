@@ -6,9 +6,9 @@ import { INTERVENTIONS } from '../../content/interventions/index.ts';
 import { LISTED_SUPPLEMENTS } from '../../content/supplementCautions.ts';
 import { describeRestrictionRisk, findHazard } from '../foods/foodSafety.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
-import { explainContraindication } from '../plan/exclusions.ts';
-import { deriveIntakeTraits } from '../plan/intakeTraits.ts';
 import type { Plan } from '../plan/plan.schemas.ts';
+import { explainContraindication } from '../plan/selection/exclusions.ts';
+import { deriveIntakeTraits } from '../plan/traits/intakeTraits.ts';
 import {
   buildCautionCheck,
   type CautionProfile,

@@ -8,7 +8,7 @@ import {
 import type { TrackedItem } from '../dailyLogs/adherence.ts';
 import type { DailyLog } from '../dailyLogs/dailyLog.schemas.ts';
 import type { Finding } from '../insights/findings.ts';
-import type { CheckInScores } from './measurements.ts';
+import type { CheckInScores } from './traits/measurements.ts';
 
 /** A number of days up to yesterday, and how a sentence names them. */
 export interface ObservationWindow {

@@ -12,9 +12,9 @@ import {
 } from './planDraft.ts';
 import { fillToMinimum } from './planItems.ts';
 import type { PlanSchedule, PlanState } from './planTypes.ts';
-import { removeExcludedItems } from './safetyUpdate.ts';
-import { completeExpiredItems, listExpiredItems } from './trials.ts';
-import { reviewPlan } from './weeklyReview.ts';
+import { completeExpiredItems, listExpiredItems } from './review/trials.ts';
+import { reviewPlan } from './review/weeklyReview.ts';
+import { removeExcludedItems } from './selection/safetyUpdate.ts';
 
 export function isUpdateDue(
   state: PlanState,

@@ -20,13 +20,16 @@ import type {
   PlanSchedule,
   PlanState,
 } from './planTypes.ts';
-import { listSafetyRemovals, listWorkingRemedies } from './safetyUpdate.ts';
+import { createReintroduction } from './review/trials.ts';
 import {
   rankCandidates,
   rankSpecificCandidates,
   type Candidate,
-} from './selection.ts';
-import { createReintroduction } from './trials.ts';
+} from './selection/candidateRanking.ts';
+import {
+  listSafetyRemovals,
+  listWorkingRemedies,
+} from './selection/safetyUpdate.ts';
 
 const INITIAL_ITEM_COUNT = 4;
 const VERSION_SPECIFIC_RESULTS: OutcomeResult[] = [

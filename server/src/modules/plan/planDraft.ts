@@ -1,8 +1,5 @@
 import { addDaysToDate, type IsoDate } from '../../common/dates.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
-import { deriveCurrentTraits } from './checkInTraits.ts';
-import type { UserTraits } from './intakeTraits.ts';
-import type { CheckInScores } from './measurements.ts';
 import {
   filterCheckIns,
   getWindowRange,
@@ -17,6 +14,9 @@ import type {
   PlanSchedule,
   PlanState,
 } from './planTypes.ts';
+import { deriveCurrentTraits } from './traits/checkInTraits.ts';
+import type { UserTraits } from './traits/intakeTraits.ts';
+import type { CheckInScores } from './traits/measurements.ts';
 
 export interface PlanInputs {
   schedule: PlanSchedule;

@@ -7,6 +7,19 @@ import type {
   Intervention,
   TargetMetric,
 } from '../../content/interventions/types.ts';
+import { filterCheckIns } from './observations.ts';
+import { getLastDateOfPlanDay, getPlanDay } from './planClock.ts';
+import { listCurrentItems, updateState, type PlanDraft } from './planDraft.ts';
+import type { PlanItem, PlanSchedule, StoredPlan } from './planTypes.ts';
+import {
+  rankCandidates,
+  type Candidate,
+} from './selection/candidateRanking.ts';
+import {
+  buildRationale,
+  findTraitMetric,
+  type Rationale,
+} from './selection/reasons.ts';
 import {
   compareWithBaseline,
   isMild,
@@ -15,13 +28,7 @@ import {
   measureIntake,
   type Comparison,
   type Measurement,
-} from './measurements.ts';
-import { filterCheckIns } from './observations.ts';
-import { getLastDateOfPlanDay, getPlanDay } from './planClock.ts';
-import { listCurrentItems, updateState, type PlanDraft } from './planDraft.ts';
-import type { PlanItem, PlanSchedule, StoredPlan } from './planTypes.ts';
-import { buildRationale, findTraitMetric, type Rationale } from './reasons.ts';
-import { rankCandidates, type Candidate } from './selection.ts';
+} from './traits/measurements.ts';
 
 export const MIN_ITEM_COUNT = 3;
 export const MAX_ITEM_COUNT = 5;

@@ -6,13 +6,13 @@ import type { IntakeAnswers, Remedy } from '../../content/intakeAnswers.ts';
 import type { Trait } from '../../content/interventions/traits.ts';
 import type { InterventionKind } from '../../content/interventions/types.ts';
 import type { PhaseKey } from '../../content/phases.ts';
-import type { Measurement } from './measurements.ts';
 import type {
   PlanChange,
   PlanReview,
   ReplacementReason,
   SafetyRemoval,
 } from './plan.schemas.ts';
+import type { Measurement } from './traits/measurements.ts';
 
 export interface PlanItemDetails {
   interventionKey: string;

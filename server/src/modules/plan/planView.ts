@@ -14,9 +14,6 @@ import {
   SOURCES,
 } from '../../content/interventions/sources.ts';
 import { PHASE_KEYS } from '../../content/phases.ts';
-import { listExcludedItems } from './excludedItems.ts';
-import { explainRequiredDiet } from './exclusions.ts';
-import { deriveIntakeTraits, type UserTraits } from './intakeTraits.ts';
 import type {
   Plan,
   PlanHabit,
@@ -44,8 +41,11 @@ import type {
   StoredPlan,
   WorkingRemedy,
 } from './planTypes.ts';
-import { listRecentRemovals } from './safetyUpdate.ts';
-import { findRunningTrial } from './trials.ts';
+import { findRunningTrial } from './review/trials.ts';
+import { listExcludedItems } from './selection/excludedItems.ts';
+import { explainRequiredDiet } from './selection/exclusions.ts';
+import { listRecentRemovals } from './selection/safetyUpdate.ts';
+import { deriveIntakeTraits, type UserTraits } from './traits/intakeTraits.ts';
 
 const UPCOMING_DAY_COUNT = 14;
 

@@ -9,8 +9,11 @@ import {
 } from './planDraft.ts';
 import { createCandidateItem, fillToMinimum } from './planItems.ts';
 import type { PlanItem, PlanState } from './planTypes.ts';
-import { findSubstitute, rankCandidates } from './selection.ts';
-import { createReintroduction, restoreSupplement } from './trials.ts';
+import { createReintroduction, restoreSupplement } from './review/trials.ts';
+import {
+  findSubstitute,
+  rankCandidates,
+} from './selection/candidateRanking.ts';
 
 const EXPLANATIONS: Record<ReplacementReason, string> = {
   side_effect:

@@ -2,14 +2,14 @@ import { countDaysBetween, isDateInRange } from '../../common/dates.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import type { TargetMetric } from '../../content/interventions/types.ts';
 import { isHabitDone, isSupplementTaken } from '../dailyLogs/adherence.ts';
+import { filterCheckIns } from '../plan/observations.ts';
 import {
   countStoolDays,
   measureCheckIns,
   measureIntake,
   type CheckInScores,
   type Measurement,
-} from '../plan/measurements.ts';
-import { filterCheckIns } from '../plan/observations.ts';
+} from '../plan/traits/measurements.ts';
 import { describeItem, MIN_ACTIVE_DAY_COUNT } from './itemWording.ts';
 import { getMainMetric, labelChange } from './periodSummaries.ts';
 import {

@@ -3,7 +3,7 @@ import { countDaysBetween, type IsoDate } from '../../common/dates.ts';
 import { capitalizeText } from '../../common/text.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import { formatRemainingCheckIns } from '../insights/patternWording.ts';
-import { MIN_CHECK_IN_COUNT } from '../plan/measurements.ts';
+import { MIN_CHECK_IN_COUNT } from '../plan/traits/measurements.ts';
 import type { TrackedRemedy } from './trackedRemedies.ts';
 import type { ItemMeasurement, ItemTrend } from './trend.schemas.ts';
 

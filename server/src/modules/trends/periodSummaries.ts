@@ -14,6 +14,7 @@ import {
   type TrendLabel,
 } from '../checkIns/weeklyMeans.ts';
 import { DIARY_SYMPTOMS, type DiarySymptom } from '../insights/diary.ts';
+import { filterCheckIns } from '../plan/observations.ts';
 import {
   countStoolDays,
   getTrend,
@@ -23,8 +24,7 @@ import {
   roundToTenth,
   type Measurement,
   type Trend,
-} from '../plan/measurements.ts';
-import { filterCheckIns } from '../plan/observations.ts';
+} from '../plan/traits/measurements.ts';
 import type { MetricChange, PeriodSummary } from './trend.schemas.ts';
 import { getTrailingRange } from './trendRecords.ts';
 

@@ -1,4 +1,6 @@
-import { getIntervention } from '../../content/interventions/index.ts';
+import { getIntervention } from '../../../content/interventions/index.ts';
+import { updateItem, type PlanDraft } from '../planDraft.ts';
+import { compareItem } from '../planItems.ts';
 import {
   addBestItem,
   addPhaseItem,
@@ -6,8 +8,6 @@ import {
   applyFirstAdjustment,
 } from './adjustments.ts';
 import { isHelpful, type Assessment } from './assessment.ts';
-import { updateItem, type PlanDraft } from './planDraft.ts';
-import { compareItem } from './planItems.ts';
 import { findRunningTrial } from './trials.ts';
 import { listUnhelpfulItems, stopUnhelpfulItem } from './unhelpfulItems.ts';
 

@@ -1,16 +1,16 @@
 import { daysInWeek } from 'date-fns/constants';
-import { countDaysBetween } from '../../common/dates.ts';
-import { FOOD_TEST_KEYS } from '../../content/interventions/foodTests.ts';
+import { countDaysBetween } from '../../../common/dates.ts';
+import { FOOD_TEST_KEYS } from '../../../content/interventions/foodTests.ts';
 import {
   getIntervention,
   INTERVENTIONS,
-} from '../../content/interventions/index.ts';
-import type { Intervention } from '../../content/interventions/types.ts';
+} from '../../../content/interventions/index.ts';
+import type { Intervention } from '../../../content/interventions/types.ts';
+import { findActiveEntry } from '../observations.ts';
+import { hasRedFlag, listCurrentItems, type PlanDraft } from '../planDraft.ts';
+import type { OutcomeResult, PlanState } from '../planTypes.ts';
+import { MIN_CHECK_IN_COUNT } from '../traits/measurements.ts';
 import { explainExclusion } from './exclusions.ts';
-import { MIN_CHECK_IN_COUNT } from './measurements.ts';
-import { findActiveEntry } from './observations.ts';
-import { hasRedFlag, listCurrentItems, type PlanDraft } from './planDraft.ts';
-import type { OutcomeResult, PlanState } from './planTypes.ts';
 
 const MAX_SUPPLEMENT_COUNT = 2;
 const REPEATABLE_RESULTS: OutcomeResult[] = ['retired', 'helpful', 'required'];

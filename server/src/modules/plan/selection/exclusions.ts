@@ -1,12 +1,12 @@
-import type { Remedy } from '../../content/intakeAnswers.ts';
-import { REMEDY_GUIDANCE } from '../../content/interventions/remedies.ts';
+import type { Remedy } from '../../../content/intakeAnswers.ts';
+import { REMEDY_GUIDANCE } from '../../../content/interventions/remedies.ts';
 import type {
   Contraindication,
   Trait,
-} from '../../content/interventions/traits.ts';
-import type { Intervention } from '../../content/interventions/types.ts';
-import { formatSentence } from '../intake/sentences.ts';
-import type { UserTraits } from './intakeTraits.ts';
+} from '../../../content/interventions/traits.ts';
+import type { Intervention } from '../../../content/interventions/types.ts';
+import { formatSentence } from '../../intake/sentences.ts';
+import type { UserTraits } from '../traits/intakeTraits.ts';
 
 /** Returns the first of `candidates` that the user has, as a sentence. */
 function findTraitSentence(

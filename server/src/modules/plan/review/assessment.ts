@@ -1,20 +1,20 @@
-import { getIntervention } from '../../content/interventions/index.ts';
-import { formatSentence } from '../intake/sentences.ts';
-import { explainExclusion } from './exclusions.ts';
-import { measureUsage, type ItemUsage } from './itemUsage.ts';
+import { getIntervention } from '../../../content/interventions/index.ts';
+import { formatSentence } from '../../intake/sentences.ts';
+import { hasRedFlag, type PlanDraft } from '../planDraft.ts';
+import {
+  compareItem,
+  isExemptFromRemoval,
+  listItemCheckIns,
+} from '../planItems.ts';
+import type { PlanItem } from '../planTypes.ts';
+import { explainExclusion } from '../selection/exclusions.ts';
 import {
   compareWithBaseline,
   formatDayShare,
   isMarkedlyWorse,
   type Comparison,
-} from './measurements.ts';
-import { hasRedFlag, type PlanDraft } from './planDraft.ts';
-import {
-  compareItem,
-  isExemptFromRemoval,
-  listItemCheckIns,
-} from './planItems.ts';
-import type { PlanItem } from './planTypes.ts';
+} from '../traits/measurements.ts';
+import { measureUsage, type ItemUsage } from './itemUsage.ts';
 
 const MIN_ASSESSABLE_DAYS = 5;
 /** Early side effects of a supplement usually pass within this many days. */

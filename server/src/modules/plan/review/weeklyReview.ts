@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { PHASES } from '../../content/phases.ts';
+import { PHASES } from '../../../content/phases.ts';
+import {
+  addReportedItem,
+  endItem,
+  listCurrentItems,
+  recordChange,
+  recordOutcome,
+  updateState,
+  type PlanDraft,
+} from '../planDraft.ts';
+import { fillToMinimum } from '../planItems.ts';
+import { MIN_CHECK_IN_COUNT } from '../traits/measurements.ts';
 import {
   addPhaseItem,
   addPriorityItem,
@@ -16,18 +27,7 @@ import {
   type Verdict,
 } from './assessment.ts';
 import { buildDoctorSuggestion } from './doctorSuggestion.ts';
-import { MIN_CHECK_IN_COUNT } from './measurements.ts';
 import { regenerateItems } from './phaseChange.ts';
-import {
-  addReportedItem,
-  endItem,
-  listCurrentItems,
-  recordChange,
-  recordOutcome,
-  updateState,
-  type PlanDraft,
-} from './planDraft.ts';
-import { fillToMinimum } from './planItems.ts';
 import { buildReviewSummary } from './reviewSummary.ts';
 import { createReintroduction, findRunningTrial } from './trials.ts';
 import {

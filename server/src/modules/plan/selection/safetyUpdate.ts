@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { countDaysBetween, type IsoDate } from '../../common/dates.ts';
-import { getIntervention } from '../../content/interventions/index.ts';
-import { REMEDY_GUIDANCE } from '../../content/interventions/remedies.ts';
-import {
-  explainExclusion,
-  explainFailedRemedy,
-  explainUnsafeRemedy,
-} from './exclusions.ts';
-import type { SafetyRemoval } from './plan.schemas.ts';
+import { countDaysBetween, type IsoDate } from '../../../common/dates.ts';
+import { getIntervention } from '../../../content/interventions/index.ts';
+import { REMEDY_GUIDANCE } from '../../../content/interventions/remedies.ts';
+import type { SafetyRemoval } from '../plan.schemas.ts';
 import {
   addItem,
   endItem,
   listCurrentItems,
   updateState,
   type PlanDraft,
-} from './planDraft.ts';
-import type { PlanItem, PlanState, WorkingRemedy } from './planTypes.ts';
-import { createReintroduction } from './trials.ts';
+} from '../planDraft.ts';
+import type { PlanItem, PlanState, WorkingRemedy } from '../planTypes.ts';
+import { createReintroduction } from '../review/trials.ts';
+import {
+  explainExclusion,
+  explainFailedRemedy,
+  explainUnsafeRemedy,
+} from './exclusions.ts';
 
 const REMOVAL_NOTICE_DAYS = 14;
 

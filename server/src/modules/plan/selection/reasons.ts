@@ -1,19 +1,19 @@
-import { REMEDY_PHRASES } from '../../content/answerPhrases.ts';
+import { REMEDY_PHRASES } from '../../../content/answerPhrases.ts';
 import {
   REFLUX,
   STRESS,
   type Trait,
-} from '../../content/interventions/traits.ts';
+} from '../../../content/interventions/traits.ts';
 import {
   TARGET_METRICS,
   type Intervention,
   type TargetMetric,
-} from '../../content/interventions/types.ts';
-import { formatSentence } from '../intake/sentences.ts';
-import type { UserTraits } from './intakeTraits.ts';
-import { TRAITS_BY_METRIC } from './measurements.ts';
-import type { PlanItem } from './planTypes.ts';
-import type { Candidate, MatchedTrait } from './selection.ts';
+} from '../../../content/interventions/types.ts';
+import { formatSentence } from '../../intake/sentences.ts';
+import type { PlanItem } from '../planTypes.ts';
+import type { UserTraits } from '../traits/intakeTraits.ts';
+import { TRAITS_BY_METRIC } from '../traits/measurements.ts';
+import type { Candidate, MatchedTrait } from './candidateRanking.ts';
 
 const TOPICS = [REFLUX, STRESS, ...Object.values(TRAITS_BY_METRIC)];
 

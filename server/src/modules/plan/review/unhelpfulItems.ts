@@ -1,5 +1,4 @@
-import type { Assessment } from './assessment.ts';
-import { findActiveEntry } from './observations.ts';
+import { findActiveEntry } from '../observations.ts';
 import {
   addReportedItem,
   endItem,
@@ -8,13 +7,17 @@ import {
   listCurrentItems,
   recordChange,
   type PlanDraft,
-} from './planDraft.ts';
+} from '../planDraft.ts';
 import {
   countActiveDays,
   createCandidateItem,
   MIN_ITEM_COUNT,
-} from './planItems.ts';
-import { findSubstitute, rankSpecificCandidates } from './selection.ts';
+} from '../planItems.ts';
+import {
+  findSubstitute,
+  rankSpecificCandidates,
+} from '../selection/candidateRanking.ts';
+import type { Assessment } from './assessment.ts';
 
 const MAX_UNTRACKED_DAYS = 28;
 

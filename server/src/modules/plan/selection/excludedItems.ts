@@ -1,19 +1,19 @@
-import type { Remedy } from '../../content/intakeAnswers.ts';
+import type { Remedy } from '../../../content/intakeAnswers.ts';
 import {
   getIntervention,
   INTERVENTIONS,
-} from '../../content/interventions/index.ts';
-import { REMEDY_GUIDANCE } from '../../content/interventions/remedies.ts';
-import type { Intervention } from '../../content/interventions/types.ts';
+} from '../../../content/interventions/index.ts';
+import { REMEDY_GUIDANCE } from '../../../content/interventions/remedies.ts';
+import type { Intervention } from '../../../content/interventions/types.ts';
+import type { ExcludedItem } from '../plan.schemas.ts';
+import type { OutcomeResult, PlanState } from '../planTypes.ts';
+import type { UserTraits } from '../traits/intakeTraits.ts';
 import {
   explainContraindication,
   explainFailedRemedy,
   explainRequiredDiet,
   explainUnsafeRemedy,
 } from './exclusions.ts';
-import type { UserTraits } from './intakeTraits.ts';
-import type { ExcludedItem } from './plan.schemas.ts';
-import type { OutcomeResult, PlanState } from './planTypes.ts';
 
 const CONTRAINDICATED_SUMMARY = 'not a good fit with your answers';
 

@@ -1,5 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
-import type { IntakeAnswers, Symptom } from '../../content/intakeAnswers.ts';
+import type { IntakeAnswers, Symptom } from '../../../content/intakeAnswers.ts';
 import {
   BLOATING,
   CONSTIPATION,
@@ -7,14 +7,14 @@ import {
   LOOSE_STOOLS,
   PAIN,
   type Trait,
-} from '../../content/interventions/traits.ts';
+} from '../../../content/interventions/traits.ts';
 import {
   TARGET_METRICS,
   type TargetMetric,
-} from '../../content/interventions/types.ts';
-import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
-import { calculateMean } from '../checkIns/weeklyMeans.ts';
-import { MAX_SCORE } from '../intake/scores.ts';
+} from '../../../content/interventions/types.ts';
+import type { CheckIn } from '../../checkIns/checkIn.schemas.ts';
+import { calculateMean } from '../../checkIns/weeklyMeans.ts';
+import { MAX_SCORE } from '../../intake/scores.ts';
 
 export const MIN_CHECK_IN_COUNT = 3;
 export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {

@@ -1,19 +1,19 @@
-import { getIntervention } from '../../content/interventions/index.ts';
+import { getIntervention } from '../../../content/interventions/index.ts';
 import {
   calculateHabitAdherence,
   calculateSupplementAdherence,
   type Adherence,
   type TrackedItem,
-} from '../dailyLogs/adherence.ts';
+} from '../../dailyLogs/adherence.ts';
 import {
   findActiveEntry,
   getWindowRange,
   MONTH_WINDOW,
   type ObservationWindow,
-} from './observations.ts';
-import type { PlanDraft } from './planDraft.ts';
-import { countActiveDays, listItemCheckIns } from './planItems.ts';
-import type { PlanItem } from './planTypes.ts';
+} from '../observations.ts';
+import type { PlanDraft } from '../planDraft.ts';
+import { countActiveDays, listItemCheckIns } from '../planItems.ts';
+import type { PlanItem } from '../planTypes.ts';
 
 const MIN_LOGGED_DAY_SHARE = 0.5;
 const MIN_OCCASIONAL_DAY_SHARE = 0.1;

@@ -1,15 +1,12 @@
-import type { IsoDate } from '../../common/dates.ts';
-import { FOOD_TEST_KEYS } from '../../content/interventions/foodTests.ts';
-import { getIntervention } from '../../content/interventions/index.ts';
-import { SUPPLEMENT_WITHDRAWAL_KEY } from '../../content/interventions/lifestyle.ts';
+import type { IsoDate } from '../../../common/dates.ts';
+import { FOOD_TEST_KEYS } from '../../../content/interventions/foodTests.ts';
+import { getIntervention } from '../../../content/interventions/index.ts';
+import { SUPPLEMENT_WITHDRAWAL_KEY } from '../../../content/interventions/lifestyle.ts';
 import {
   TRIAL_CONCLUSIONS,
   type TrialKind,
-} from '../../content/interventions/reviewWording.ts';
-import { formatSentence } from '../intake/sentences.ts';
-import { isEligible } from './eligibility.ts';
-import { explainExclusion } from './exclusions.ts';
-import { measureCheckIns } from './measurements.ts';
+} from '../../../content/interventions/reviewWording.ts';
+import { formatSentence } from '../../intake/sentences.ts';
 import {
   addReportedItem,
   endItem,
@@ -17,14 +14,17 @@ import {
   recordChange,
   recordOutcome,
   type PlanDraft,
-} from './planDraft.ts';
+} from '../planDraft.ts';
 import {
   compareItem,
   createItem,
   getLastDate,
   listItemCheckIns,
-} from './planItems.ts';
-import type { PlanItem, PlanSchedule, PlanState } from './planTypes.ts';
+} from '../planItems.ts';
+import type { PlanItem, PlanSchedule, PlanState } from '../planTypes.ts';
+import { isEligible } from '../selection/eligibility.ts';
+import { explainExclusion } from '../selection/exclusions.ts';
+import { measureCheckIns } from '../traits/measurements.ts';
 
 function getTrialKind({ interventionKey }: PlanItem): TrialKind | null {
   if (FOOD_TEST_KEYS.includes(interventionKey)) {

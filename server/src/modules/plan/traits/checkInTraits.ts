@@ -1,9 +1,12 @@
-import { CONTEXT_TAGS, type ContextTagKey } from '../../content/contextTags.ts';
-import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
-import { TARGET_METRICS } from '../../content/interventions/types.ts';
-import { SEVERE_PAIN_SCORE } from '../../content/redFlags.ts';
-import { METRICS } from '../checkIns/weeklyMeans.ts';
-import type { Finding } from '../insights/findings.ts';
+import {
+  CONTEXT_TAGS,
+  type ContextTagKey,
+} from '../../../content/contextTags.ts';
+import type { IntakeAnswers } from '../../../content/intakeAnswers.ts';
+import { TARGET_METRICS } from '../../../content/interventions/types.ts';
+import { SEVERE_PAIN_SCORE } from '../../../content/redFlags.ts';
+import { METRICS } from '../../checkIns/weeklyMeans.ts';
+import type { Finding } from '../../insights/findings.ts';
 import {
   createScoreEntries,
   createTraitEntry,

@@ -1,6 +1,4 @@
-import { getIntervention } from '../../content/interventions/index.ts';
-import type { Assessment } from './assessment.ts';
-import { TRAIT_WEIGHTS } from './intakeTraits.ts';
+import { getIntervention } from '../../../content/interventions/index.ts';
 import {
   addReportedItem,
   endReportedItem,
@@ -9,19 +7,21 @@ import {
   recordChange,
   updateItem,
   type PlanDraft,
-} from './planDraft.ts';
+} from '../planDraft.ts';
 import {
   compareItem,
   countActiveDays,
   createCandidateItem,
   isExemptFromRemoval,
   MAX_ITEM_COUNT,
-} from './planItems.ts';
+} from '../planItems.ts';
 import {
   rankCandidates,
   rankSpecificCandidates,
   type Candidate,
-} from './selection.ts';
+} from '../selection/candidateRanking.ts';
+import { TRAIT_WEIGHTS } from '../traits/intakeTraits.ts';
+import type { Assessment } from './assessment.ts';
 import { startWithdrawal } from './trials.ts';
 
 const MIN_ESTABLISHED_DAYS = 28;

@@ -1,6 +1,7 @@
-import { formatList } from '../../common/text.ts';
-import { PHASE_INTRODUCTIONS } from '../../content/interventions/reviewWording.ts';
-import { joinClauses } from '../intake/sentences.ts';
+import { formatList } from '../../../common/text.ts';
+import { PHASE_INTRODUCTIONS } from '../../../content/interventions/reviewWording.ts';
+import { joinClauses } from '../../intake/sentences.ts';
+import type { PlanDraft } from '../planDraft.ts';
 import {
   compareWithIntake,
   countStoolDays,
@@ -10,8 +11,7 @@ import {
   MIN_CHECK_IN_COUNT,
   type CheckInScores,
   type Comparison,
-} from './measurements.ts';
-import type { PlanDraft } from './planDraft.ts';
+} from '../traits/measurements.ts';
 import { findRunningTrial } from './trials.ts';
 
 const CHECK_IN_COUNT_PHRASES = [

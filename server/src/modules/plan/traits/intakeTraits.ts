@@ -1,4 +1,4 @@
-import { formatList } from '../../common/text.ts';
+import { formatList } from '../../../common/text.ts';
 import {
   CONDITION_PHRASES,
   DIETARY_RESTRICTION_PHRASES,
@@ -11,15 +11,15 @@ import {
   SYMPTOM_PHRASES,
   TIMING_PHRASES,
   WARNING_SIGN_PHRASES,
-} from '../../content/answerPhrases.ts';
+} from '../../../content/answerPhrases.ts';
 import type {
   IntakeAnswers,
   RemedyOutcome,
-} from '../../content/intakeAnswers.ts';
-import type { Trait } from '../../content/interventions/traits.ts';
-import { METRICS } from '../checkIns/weeklyMeans.ts';
-import { requiresDoctorVisit } from '../intake/redFlags.ts';
-import { getRemedyOutcome } from '../intake/remedyOutcomes.ts';
+} from '../../../content/intakeAnswers.ts';
+import type { Trait } from '../../../content/interventions/traits.ts';
+import { METRICS } from '../../checkIns/weeklyMeans.ts';
+import { requiresDoctorVisit } from '../../intake/redFlags.ts';
+import { getRemedyOutcome } from '../../intake/remedyOutcomes.ts';
 import { getSeverity, measureIntake } from './measurements.ts';
 
 /** A `resolved` trait still excludes interventions, but no longer justifies one. A review adds an item for a `priority` trait first. */

@@ -1,15 +1,15 @@
-import type { FocusAreaKey } from '../../content/focusAreas.ts';
+import type { FocusAreaKey } from '../../../content/focusAreas.ts';
 import {
   getIntervention,
   INTERVENTIONS,
-} from '../../content/interventions/index.ts';
-import type { EvidenceGrade } from '../../content/interventions/sources.ts';
-import type { Trait } from '../../content/interventions/traits.ts';
-import type { Intervention } from '../../content/interventions/types.ts';
+} from '../../../content/interventions/index.ts';
+import type { EvidenceGrade } from '../../../content/interventions/sources.ts';
+import type { Trait } from '../../../content/interventions/traits.ts';
+import type { Intervention } from '../../../content/interventions/types.ts';
+import { listCurrentItems, type PlanDraft } from '../planDraft.ts';
+import type { OutcomeResult, PlanItem, PlanState } from '../planTypes.ts';
+import { TRAIT_WEIGHTS, type TraitEvidence } from '../traits/intakeTraits.ts';
 import { isEligible } from './eligibility.ts';
-import { TRAIT_WEIGHTS, type TraitEvidence } from './intakeTraits.ts';
-import { listCurrentItems, type PlanDraft } from './planDraft.ts';
-import type { OutcomeResult, PlanItem, PlanState } from './planTypes.ts';
 
 /** Discounting a trait that an item already cites spreads the plan over the user's answers. */
 const CITED_TRAIT_FACTOR = 0.55;
