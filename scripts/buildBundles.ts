@@ -9,6 +9,7 @@ import {
 import path from 'node:path';
 
 const PLATFORMS = ['android', 'ios'];
+const MAX_TOTAL_BYTES = 5_450_000;
 const NON_RELEASE_MODULE_PATTERN =
   /^(dev|e2e|__tests__|server|node_modules[\\/]react-native-web)[\\/]/;
 const FONT_DIRECTORIES = [
@@ -113,4 +114,9 @@ for (const platform of PLATFORMS) {
   console.log(
     `${platform}: ${bytecodeBytes} bytes of bytecode, ${totalBytes} with assets and fonts`,
   );
+  if (totalBytes > MAX_TOTAL_BYTES) {
+    throw new Error(
+      `${platform} bytecode, assets and fonts must total at most ${MAX_TOTAL_BYTES} bytes, received ${totalBytes}`,
+    );
+  }
 }
