@@ -16,7 +16,7 @@ async function openCheckIn(handlers = {}, time = undefined) {
 }
 
 async function setScore(label, score) {
-  await fireEvent(screen.getByLabelText(label), 'valueChange', score);
+  await fireEvent(screen.getByLabelText(label), 'change', score);
 }
 
 async function answerRequiredFields() {

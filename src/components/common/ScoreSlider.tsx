@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
 import { MAX_SCORE } from '../../constants/metrics';
@@ -9,6 +9,7 @@ import { createStylesHook, useColors } from '../../hooks/useTheme';
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 8;
 const MARKER_WIDTH = 3;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScoreSliderProps {
   accessibilityLabel: string;
@@ -26,7 +27,10 @@ function getTrackOffset(score: number): `${number}%` {
   return `${(score / MAX_SCORE) * 100}%`;
 }
 
-/** A 0 to 10 slider. The transparent native slider takes the touches, and the track is drawn over it. */
+/**
+ * A 0 to 10 slider. The transparent native slider takes the touches, and the track is drawn over it.
+ * The container is the accessible control, because the native slider ignores `aria-*` props on iOS.
+ */
 export function ScoreSlider({
   accessibilityLabel,
   score,
@@ -39,30 +43,45 @@ export function ScoreSlider({
   const colors = useColors();
   const offset = getTrackOffset(score ?? 0);
 
+  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+    const step = event.nativeEvent.actionName === 'increment' ? 1 : -1;
+    onChange(Math.min(Math.max((score ?? 0) + step, 0), MAX_SCORE));
+  }
+
   return (
-    <View style={styles.container}>
-      <Slider
-        aria-label={accessibilityLabel}
-        aria-valuemin={0}
-        aria-valuemax={MAX_SCORE}
-        aria-valuenow={score ?? 0}
-        aria-valuetext={
-          score === null
-            ? 'Not answered'
-            : `${score} of ${MAX_SCORE}. ${scoreLabel}`
-        }
-        value={score ?? 0}
-        maximumValue={MAX_SCORE}
-        step={1}
-        tapToSeek
-        onValueChange={onChange}
-        // Touching an unanswered slider at 0 changes no value, but it is an answer.
-        onSlidingComplete={onChange}
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        thumbTintColor="transparent"
-        style={styles.slider}
-      />
+    <View
+      accessible
+      role="slider"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={MAX_SCORE}
+      aria-valuenow={score ?? 0}
+      aria-valuetext={
+        score === null
+          ? 'Not answered'
+          : `${score} of ${MAX_SCORE}. ${scoreLabel}`
+      }
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={styles.container}
+    >
+      <View aria-hidden>
+        <Slider
+          value={score ?? 0}
+          maximumValue={MAX_SCORE}
+          step={1}
+          tapToSeek
+          onValueChange={onChange}
+          // Touching an unanswered slider at 0 changes no value, but it is an answer.
+          onSlidingComplete={onChange}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor="transparent"
+          // Replaces the system's thumb, whose shadow stays visible on iOS.
+          thumbSize={THUMB_SIZE}
+          style={styles.slider}
+        />
+      </View>
       <View aria-hidden style={styles.track}>
         <View style={styles.thumbRange}>
           {score !== null && (
@@ -102,7 +121,6 @@ const useStyles = createStylesHook(colors => ({
   slider: { height: MIN_TOUCH_SIZE },
   track: {
     position: 'absolute',
-    zIndex: 2,
     width: '100%',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.border,
