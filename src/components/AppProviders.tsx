@@ -7,6 +7,7 @@ import {
 import { LocalDayProvider } from '../context/LocalDayContext';
 import { RuntimeContext } from '../context/RuntimeContext';
 import { SessionProvider } from '../context/SessionContext';
+import { SheetQueueProvider } from '../context/SheetQueueContext';
 import type { Runtime } from '../services/runtime';
 import { ToastProvider } from './common/ToastProvider';
 
@@ -24,7 +25,9 @@ export function AppProviders({
         <KeyboardProvider>
           <LocalDayProvider>
             <ToastProvider>
-              <SessionProvider>{children}</SessionProvider>
+              <SheetQueueProvider>
+                <SessionProvider>{children}</SessionProvider>
+              </SheetQueueProvider>
             </ToastProvider>
           </LocalDayProvider>
         </KeyboardProvider>

@@ -5,6 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
 import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
+import {
+  SheetQueueProvider,
+  useIsSheetPresented,
+} from '../../context/SheetQueueContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,11 +34,12 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isPresented = useIsSheetPresented(isOpen);
 
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -75,7 +80,8 @@ export function BottomSheet({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            {children}
+            {/* A nested sheet opens over this one, so it must not wait for it. */}
+            <SheetQueueProvider>{children}</SheetQueueProvider>
           </ScrollView>
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
