@@ -76,3 +76,20 @@ it('starts empty when the values are restored without their key', async () => {
 
   expect(restoredStorage.getValue(NOTE_KEY)).toBeNull();
 });
+
+it('keeps the other values when one record is corrupt', async () => {
+  const { storage, reopenStorage } = await createStorage();
+  await ciphertextStorage.setItem(NOTE_KEY.name, 'corrupt');
+  await storage.setValue(COUNT_KEY, 3);
+
+  expect((await reopenStorage()).getValue(COUNT_KEY)).toBe(3);
+});
+
+it('removes a corrupt record', async () => {
+  const { reopenStorage } = await createStorage();
+  await ciphertextStorage.setItem(NOTE_KEY.name, 'corrupt');
+
+  await reopenStorage();
+
+  expect(await ciphertextStorage.getAllKeys()).toEqual([]);
+});

@@ -32,3 +32,16 @@ it.each([
     expect(storage.getValue(key)).toBe(expectedValue);
   },
 );
+
+it('stays signed in after a restart when the session’s values were not removed', async () => {
+  const platform = createFakePlatform();
+  const { storage, sessionStore } = await startRuntime(platform);
+  await sessionStore.startSession(SESSION);
+  jest.spyOn(storage, 'removeValues').mockRejectedValue(new Error('EIO'));
+
+  await expect(sessionStore.endSession('signedOut')).rejects.toThrow('EIO');
+
+  expect((await startRuntime(platform)).sessionStore.getSession()).toEqual(
+    SESSION,
+  );
+});

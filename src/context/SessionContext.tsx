@@ -29,7 +29,11 @@ function QueryCacheProvider({ children }: PropsWithChildren): ReactElement {
     persister: createQueryPersister(storage, sessionStore),
     maxAge: Infinity,
     buster: APP_VERSION,
-    dehydrateOptions: { shouldDehydrateQuery: isQueryPersisted },
+    dehydrateOptions: {
+      shouldDehydrateQuery: isQueryPersisted,
+      // A restored mutation has no function to run, and would block the others in its scope.
+      shouldDehydrateMutation: () => false,
+    },
   }));
 
   return (

@@ -102,8 +102,14 @@ export async function openEncryptedStorage(
 
   const values = new Map<string, unknown>();
   for (const [name, ciphertext] of Object.entries(ciphertexts)) {
-    if (ciphertext !== null) {
-      values.set(name, JSON.parse(decryptText(encryptionKey, ciphertext)));
+    try {
+      values.set(
+        name,
+        JSON.parse(decryptText(encryptionKey, ciphertext ?? '')),
+      );
+    } catch {
+      // A corrupt record cannot be recovered, and must not block every later launch.
+      await ciphertextStorage.removeItem(name);
     }
   }
   return new EncryptedStorage(encryptionKey, values);

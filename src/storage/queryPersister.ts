@@ -8,6 +8,26 @@ const QUERY_CACHE_KEY: StorageKey<string | null> = {
   defaultValue: null,
 };
 
+/**
+ * Every cache event requests a write, such as each keystroke of a search, and encryption blocks
+ * the JavaScript thread. Structural sharing keeps the identity of data that did not change.
+ */
+function skipUnchangedWrites(persister: Persister): Persister {
+  let previousValues: unknown[] = [];
+
+  return {
+    ...persister,
+    persistClient(client) {
+      const values = client.clientState.queries.map(({ state }) => state.data);
+      const isUnchanged =
+        values.length === previousValues.length &&
+        values.every((value, index) => value === previousValues[index]);
+      previousValues = values;
+      return isUnchanged ? undefined : persister.persistClient(client);
+    },
+  };
+}
+
 /** Creates the persister of the current session's query cache. */
 export function createQueryPersister(
   storage: EncryptedStorage,
@@ -22,11 +42,12 @@ export function createQueryPersister(
     }
   }
 
-  return createAsyncStoragePersister({
+  const persister = createAsyncStoragePersister({
     storage: {
       getItem: () => storage.getValue(QUERY_CACHE_KEY),
       setItem: (_name, serializedCache) => storeCache(serializedCache),
       removeItem: () => storeCache(null),
     },
   });
+  return skipUnchangedWrites(persister);
 }

@@ -41,11 +41,12 @@ export class SessionStore extends ChangeNotifier {
     }
     this.session = null;
     this.endReason = reason;
-    await this.secureStore.removeSecret('session');
     await this.storage.removeValues('session/');
     if (reason !== 'expired') {
       await this.storage.removeValues(`account/${session.accountId}/`);
     }
+    // Last, so that an interrupted sign-out cannot leave this session's cache to the next account.
+    await this.secureStore.removeSecret('session');
     this.notifyListeners();
   }
 }
