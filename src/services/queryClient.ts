@@ -13,26 +13,23 @@ import { hasErrorCode, isTransientError } from './apiError';
 const STALE_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 1;
 
-/** Tells React Query when the device is online and when the app is in the foreground. */
-export function connectQueryManagers(apiUrl: string): void {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    // Any response proves the connection. A failing server is an error, not "offline".
-    reachabilityTest: () => Promise.resolve(true),
-    useNativeReachability: false,
-  });
+/**
+ * Tells React Query when the device is online and when the app is in the foreground.
+ * Offline means that there is no network. A network that cannot reach the server fails its requests instead.
+ */
+export function connectQueryManagers(): void {
+  // By default the library polls a Google URL.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(setOnline =>
-    // Both fields are null until they are known, which is not offline.
-    NetInfo.addEventListener(state =>
-      setOnline(
-        state.isConnected !== false && state.isInternetReachable !== false,
-      ),
-    ),
+    // `isConnected` is null until it is known, which is not offline.
+    NetInfo.addEventListener(state => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', status =>
-      setFocused(status === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', status => {
+      // iOS sends no network events to a suspended app.
+      void NetInfo.refresh();
+      setFocused(status === 'active');
+    });
     return () => subscription.remove();
   });
 }
@@ -55,7 +52,7 @@ export function createQueryClient(): QueryClient {
           failureCount < MAX_RETRY_COUNT && isTransientError(error),
       },
       // Offline, a mutation fails at once instead of waiting. Durable writes use the sync queue.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
   return queryClient;

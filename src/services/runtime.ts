@@ -24,7 +24,7 @@ export async function startRuntime(platform: Platform): Promise<Runtime> {
   const sessionStore = await openSessionStore(platform.secureStore, storage);
   const clock = new CorrectedClock(platform.clock, storage);
   configureApiClient(platform.apiUrl, sessionStore, clock);
-  connectQueryManagers(platform.apiUrl);
+  connectQueryManagers();
   startDeviceCleanup(platform, sessionStore);
   return { platform, storage, sessionStore, clock };
 }
