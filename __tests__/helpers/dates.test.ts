@@ -31,3 +31,11 @@ it('adds days across a year boundary', () => {
 it('formats a date with its weekday', () => {
   expect(formatDate('2027-01-15', 'full')).toBe('Friday, January 15');
 });
+
+it('reads hour 24, as Hermes on Android formats midnight, as hour 0', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+    .mockReturnValueOnce(() => '01/15/2027, 24:30');
+
+  expect(getLocalTime(new Date('2027-01-15T00:30:00Z'), 'UTC').hour).toBe(0);
+});

@@ -9,6 +9,8 @@ export interface LocalTime {
   minute: number;
 }
 
+const HOURS_IN_DAY = 24;
+
 const DATE_FORMATS = {
   /** Friday, January 15 */
   full: { weekday: 'long', month: 'long', day: 'numeric' },
@@ -57,7 +59,8 @@ export function getLocalTime(time: Date, timezone: string): LocalTime {
     .split(/\D+/);
   return {
     date: [year, month, day].join('-'),
-    hour: Number(hour),
+    // Hermes on Android treats `h23` as `h24`, which formats midnight as 24.
+    hour: Number(hour) % HOURS_IN_DAY,
     minute: Number(minute),
   };
 }
