@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -15,6 +15,12 @@ const TAB_HEIGHT = 58;
 const RAISED_BUTTON_SIZE = 56;
 const RAISED_OVERHANG = 16;
 const MAX_LABEL_FONT_SCALE = 1.2;
+
+/** iOS has no trait for `tab` or `tablist`: VoiceOver announces tabs only inside a `tabbar`. */
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios'
+    ? { accessibilityRole: 'tabbar', collapsable: false }
+    : { role: 'tablist' };
 
 const TAB_ICONS = {
   Today: 'sunny',
@@ -85,7 +91,7 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       onLayout={({ nativeEvent: { layout } }) =>
         reportLayout?.({
           width: layout.width,

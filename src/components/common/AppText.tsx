@@ -24,6 +24,8 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const variantStyle = TEXT_VARIANTS[variant];
+  // Literata's descenders extend below a heading's last line, and Android clips text by default.
+  const overflow = textProps.numberOfLines ? 'hidden' : 'visible';
 
   return (
     <Text
@@ -31,7 +33,11 @@ export function AppText({
         MAX_FONT_SCALE,
         MAX_SCALED_FONT_SIZE / variantStyle.fontSize,
       )}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      style={[
+        variantStyle,
+        { color: colors[color], textAlign: align, overflow },
+        style,
+      ]}
       {...textProps}
     />
   );

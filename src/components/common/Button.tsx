@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -48,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } =
     VARIANT_COLORS[isDisabled ? 'disabled' : variant];
 
@@ -65,7 +67,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} color={foreground} />}
+      {!isBusy && !hasLargeText && icon && (
+        <Icon name={icon} color={foreground} />
+      )}
       <AppText
         variant={isCompact ? 'bodyStrong' : 'button'}
         color={foreground}

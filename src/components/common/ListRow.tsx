@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
@@ -10,6 +11,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorName;
+  /** Decorative: omitted at large text sizes. */
   leading?: ReactNode;
   /** Defaults to a chevron on an enabled row with `onPress`. */
   trailing?: ReactNode;
@@ -26,9 +28,10 @@ export function ListRow({
   onPress,
   isDisabled = false,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <RowText
         title={title}
         subtitle={subtitle}

@@ -52,6 +52,7 @@ export function TextButton({
       <AppText
         variant={isSmall ? 'smallStrong' : 'bodyStrong'}
         color={foreground}
+        align="center"
         style={styles.label}
       >
         {label}
