@@ -1,14 +1,7 @@
-import { Platform } from 'react-native';
+import notifee, { AlarmType } from 'react-native-notify-kit';
+import { createNativeNotifications } from '../../src/platform/native/nativeNotifications';
 
 it('passes the library’s Android validation with an alarm that fires in Doze mode', async () => {
-  // The library reads the operating system when it loads.
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const { default: notifee, AlarmType } = jest.requireActual(
-    'react-native-notify-kit',
-  );
-  const { createNativeNotifications } = jest.requireActual(
-    '../../src/platform/native/nativeNotifications',
-  );
   const createTriggerNotification = jest.fn(async () => undefined);
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-15T09:00Z'));
   jest.spyOn(notifee, 'native', 'get').mockReturnValue({

@@ -5,27 +5,25 @@ import { AppProviders } from '../../src/components/AppProviders';
 import { startRuntime } from '../../src/services/runtime';
 import { createFakePlatform } from './fakePlatform';
 import { mockApi } from './mockApi';
+import { buildEntitlement } from './subscriptionBuilders';
 
 export const TEST_SESSION = {
   accountId: 'first-account',
   token: 'first-token',
 };
 
+export const TEST_ACCOUNT = {
+  id: TEST_SESSION.accountId,
+  email: 'member@example.com',
+  timezone: 'UTC',
+  createdAt: '2027-01-04T09:00:00Z',
+  consentAt: '2027-01-04T09:00:00Z',
+  hasIntake: true,
+};
+
 const SUBSCRIBER_HANDLERS = {
-  'GET /account': {
-    id: TEST_SESSION.accountId,
-    email: 'member@example.com',
-    timezone: 'UTC',
-    createdAt: '2027-01-04T09:00:00Z',
-    consentAt: '2027-01-04T09:00:00Z',
-    hasIntake: true,
-  },
-  'GET /entitlement': {
-    active: true,
-    productId: 'monthly',
-    expiresAt: '2027-02-03T09:00:00Z',
-    checkedAt: '2027-01-15T09:00:00Z',
-  },
+  'GET /account': TEST_ACCOUNT,
+  'GET /entitlement': buildEntitlement(),
 };
 
 /** By default a subscriber is signed in, at 2027-01-15T09:00:00Z. */

@@ -18,6 +18,9 @@ beforeEach(() =>
   require('../../src/storage/encryptedStorage').ciphertextStorage.clear(),
 );
 
+// Registers the `afterEach` that unmounts, which must run before the two below.
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });
+require('./queryTimerCleanup');
+require('./consoleGuard');
