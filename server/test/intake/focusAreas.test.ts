@@ -52,6 +52,29 @@ describe('ranking', () => {
     expect(listFocusAreaKeys(overrides)).toEqual(expectedKeys);
   });
 
+  it.each<AnswerCase<[string]>>([
+    [
+      {
+        symptoms: ['constipation', 'heartburn', 'nausea'],
+        pregnancy: 'pregnant',
+        lifestyleFactors: ['alcohol'],
+      },
+      'No amount of alcohol is known to be safe',
+    ],
+    [
+      {
+        symptoms: ['loose_stools', 'cramps'],
+        pain: 7,
+        prescriptionMedications: ['antibiotic'],
+      },
+      'a call to your doctor today',
+    ],
+  ])('ranks the safety advice for %j first', (overrides, expectedText) => {
+    expect(rankFocusAreas(buildAnswers(overrides))[0]?.reason).toContain(
+      expectedText,
+    );
+  });
+
   it.each(
     SYMPTOMS.flatMap(symptom =>
       STOOL_PATTERNS.map(stoolPattern => ({ symptom, stoolPattern })),

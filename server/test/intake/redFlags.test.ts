@@ -78,7 +78,7 @@ describe.each(RED_FLAG_CASES)('%j', (overrides, redFlag, level, phrase) => {
   });
 });
 
-it.each<AnswerCase>([
+describe.each<AnswerCase>([
   [{}],
   [{ pain: 7 }],
   [{ bloating: 10, gas: 10, energy: 0, stressLevel: 10 }],
@@ -86,11 +86,14 @@ it.each<AnswerCase>([
   [{ ageBand: '35_to_50', symptomDuration: 'under_6_months' }],
   [{ dietaryRestrictions: ['nut_allergy'] }],
   [{ goalText: 'Enjoy a blood orange' }],
-])('raises no red flag for %j', overrides => {
-  const answers = buildAnswers(overrides);
+])('%j', overrides => {
+  it('raises no red flag', () => {
+    expect(listRedFlags(buildAnswers(overrides))).toEqual([]);
+  });
 
-  expect(listRedFlags(answers)).toEqual([]);
-  expect(buildDoctorNotice(answers)).toBeNull();
+  it('has no notice', () => {
+    expect(buildDoctorNotice(buildAnswers(overrides))).toBeNull();
+  });
 });
 
 describe('notice for several red flags', () => {

@@ -78,6 +78,7 @@ const FORBIDDEN_KEYS_BY_ANSWER = {
       ...GINGER,
       'fermented_foods',
       'caffeine_limit',
+      'linseed',
       ...FOOD_RESTRICTIONS,
     ],
     breastfeeding: [...PEPPERMINT, 'caffeine_limit', ...FOOD_RESTRICTIONS],

@@ -10,6 +10,11 @@ import { buildPlanView } from '../../src/modules/plan/planView.ts';
 import { replaceItem } from '../../src/modules/plan/replacement.ts';
 import { buildAnswers } from '../support/intakeBuilders.ts';
 import { buildCheckIn } from '../support/trackingBuilders.ts';
+import { findByKey } from './planClient.ts';
+
+export const UNCHANGED_CHECK_IN = { stoolType: 1 };
+export const IMPROVED_CHECK_IN = { bloating: 2, stoolType: 4 };
+export const WORSENED_CHECK_IN = { bloating: 9, stoolType: 1 };
 
 const SCHEDULE = { startDate: '2027-01-01', endDate: null, pausedRanges: [] };
 
@@ -87,4 +92,15 @@ export function simulatePlan(overrides = {}) {
       });
     },
   };
+}
+
+export function findChange(simulation, key) {
+  return findByKey(simulation.getPlan().latestReview.changes, key);
+}
+
+export function listActions(simulation) {
+  return simulation
+    .getPlan()
+    .latestReview.changes.map(({ action }) => action)
+    .filter(action => action !== 'kept');
 }

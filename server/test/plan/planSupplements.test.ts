@@ -27,9 +27,12 @@ describe('a suggested supplement', () => {
     expect(await user.listSupplements()).toMatchObject([
       { planItemId: item.id, name: 'Psyllium husk', slot: 'morning' },
     ]);
-    expect(findByKey((await user.getPlan()).items, 'psyllium').isOnToday).toBe(
-      true,
-    );
+  });
+
+  it('is marked as on Today in the plan', async () => {
+    const { item } = await createPsylliumUser();
+
+    expect(item.isOnToday).toBe(true);
   });
 
   it('stays off Today under a red flag', async () => {

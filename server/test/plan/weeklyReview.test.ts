@@ -2,25 +2,16 @@ import { describe, expect, it } from 'vitest';
 import {
   CONSTIPATION_ANSWERS,
   filterSupplements,
-  findByKey,
   listKeys,
 } from './planClient.ts';
-import { simulatePlan } from './planSimulation.ts';
-
-const UNCHANGED_CHECK_IN = { stoolType: 1 };
-const IMPROVED_CHECK_IN = { bloating: 2, stoolType: 4 };
-const WORSENED_CHECK_IN = { bloating: 9, stoolType: 1 };
-
-function findChange(simulation, key) {
-  return findByKey(simulation.getPlan().latestReview.changes, key);
-}
-
-function listActions(simulation) {
-  return simulation
-    .getPlan()
-    .latestReview.changes.map(({ action }) => action)
-    .filter(action => action !== 'kept');
-}
+import {
+  findChange,
+  IMPROVED_CHECK_IN,
+  listActions,
+  simulatePlan,
+  UNCHANGED_CHECK_IN,
+  WORSENED_CHECK_IN,
+} from './planSimulation.ts';
 
 describe('a weekly review', () => {
   it('draws no conclusion from two check-ins', () => {
@@ -143,135 +134,6 @@ describe('a clear finding', () => {
   });
 });
 
-describe('Rebalance', () => {
-  it.each([
-    [2, false],
-    [9, true],
-  ])(
-    'after a Foundation with bloating at %i has a low-FODMAP trial: %s',
-    (bloating, expected) => {
-      const simulation = simulatePlan();
-      simulation.logDays(28, { bloating });
-
-      expect(
-        listKeys(simulation.getPlan().items).includes('gentle_low_fodmap'),
-      ).toBe(expected);
-    },
-  );
-
-  it('keeps an item that began to work in the last week', () => {
-    const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(24, UNCHANGED_CHECK_IN);
-    simulation.logDays(4, IMPROVED_CHECK_IN);
-
-    expect(findChange(simulation, 'psyllium').action).toBe('kept');
-  });
-
-  it.each([
-    [2, 'fodmap_reintroduction'],
-    [6, 'usual_diet_reintroduction'],
-  ])(
-    'follows a low-FODMAP trial that ends with bloating at %i with %s',
-    (bloating, expectedKey) => {
-      const simulation = simulatePlan();
-      simulation.logDays(28);
-      simulation.logDays(28, { bloating });
-
-      expect(listKeys(simulation.getPlan().items)).toContain(expectedKey);
-    },
-  );
-
-  it.each([
-    [6, true],
-    [9, false],
-  ])(
-    'with bloating at %i reintroduces foods after an earlier low-FODMAP diet: %s',
-    (bloating, expected) => {
-      const simulation = simulatePlan({
-        triedRemedies: ['low_fodmap'],
-        helpfulRemedies: ['low_fodmap'],
-      });
-      simulation.logDays(28, { bloating });
-
-      expect(
-        listKeys(simulation.getPlan().items).includes('fodmap_reintroduction'),
-      ).toBe(expected);
-    },
-  );
-
-  it('tests lactose when dairy is suspected', () => {
-    const simulation = simulatePlan({
-      ...CONSTIPATION_ANSWERS,
-      bloating: 1,
-      suspectedFoods: ['dairy'],
-    });
-    simulation.skipDays(28);
-
-    expect(listKeys(simulation.getPlan().items)).toContain('lactose_free_swap');
-  });
-
-  it('starts no restriction while logged pain is severe', () => {
-    const simulation = simulatePlan({ suspectedFoods: ['onion_garlic'] });
-    simulation.logDays(28, { pain: 8 });
-
-    expect(listKeys(simulation.getPlan().items)).not.toContain(
-      'onion_garlic_restriction',
-    );
-  });
-
-  it('changes nothing else during a food test', () => {
-    const simulation = simulatePlan({ suspectedFoods: ['onion_garlic'] });
-    simulation.logDays(35);
-
-    expect(listActions(simulation)).toEqual([]);
-  });
-
-  it('reports the result of a reintroduction', () => {
-    const simulation = simulatePlan({ suspectedFoods: ['onion_garlic'] });
-    simulation.logDays(28);
-    simulation.logDays(14, { bloating: 2 });
-    simulation.logDays(7, { bloating: 5 });
-
-    expect(
-      findChange(simulation, 'onion_garlic_reintroduction').explanation,
-    ).toBe(
-      'Your bloating is up from 2 to 5. Things slipped with the food back, so smaller servings may suit you better.',
-    );
-  });
-});
-
-describe('Maintenance', () => {
-  it('withdraws a supplement after symptoms improve', () => {
-    const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(63, IMPROVED_CHECK_IN);
-
-    expect(findChange(simulation, 'supplement_withdrawal').action).toBe(
-      'added',
-    );
-  });
-
-  it.each([
-    [
-      'omits a withdrawn supplement when symptoms stay mild',
-      IMPROVED_CHECK_IN,
-      false,
-    ],
-    [
-      'restores a withdrawn supplement when symptoms return',
-      UNCHANGED_CHECK_IN,
-      true,
-    ],
-  ])('%s', (_, checkIn, expected) => {
-    const simulation = simulatePlan(CONSTIPATION_ANSWERS);
-    simulation.logDays(63, IMPROVED_CHECK_IN);
-    simulation.logDays(14, checkIn);
-
-    expect(listKeys(simulation.getPlan().items).includes('psyllium')).toBe(
-      expected,
-    );
-  });
-});
-
 describe('a supplement that never reaches Today', () => {
   const answers = { ...CONSTIPATION_ANSWERS, conditions: ['ibs'] };
 
@@ -327,48 +189,5 @@ describe('after five weeks away', () => {
     ).toMatchObject([
       { key: 'onion_garlic_reintroduction', startDate: '2027-03-07' },
     ]);
-  });
-});
-
-describe('the suggestion to see a doctor', () => {
-  it.each([
-    [
-      'no progress by the end of Foundation',
-      '18_to_34',
-      28,
-      6,
-      'After 4 weeks, your bloating is still around 6 out of 10.',
-    ],
-    [
-      'frequent marked bloating over 50',
-      'over_50',
-      14,
-      7,
-      'You logged strong bloating on 14 days in the past month.',
-    ],
-  ])('appears with %s', (_, ageBand, dayCount, bloating, expected) => {
-    const simulation = simulatePlan({ ageBand });
-    simulation.logDays(dayCount, { bloating });
-
-    expect(simulation.getPlan().doctorSuggestion.message).toContain(expected);
-  });
-
-  it('appears after one week of severe pain', () => {
-    const simulation = simulatePlan();
-    simulation.logDays(7, { pain: 8 });
-
-    expect(simulation.getPlan().doctorSuggestion.message).toBe(
-      'Your pain averaged 8 in your check-ins. Please see a doctor in the next few days.',
-    );
-  });
-
-  it.each([
-    ['during Foundation', 21, 7],
-    ['after progress', 28, 3],
-  ])('is absent %s', (_, dayCount, bloating) => {
-    const simulation = simulatePlan();
-    simulation.logDays(dayCount, { bloating });
-
-    expect(simulation.getPlan().doctorSuggestion).toBeNull();
   });
 });

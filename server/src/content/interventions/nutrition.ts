@@ -9,6 +9,7 @@ import {
   createFluidRisk,
   createLooseStoolRisk,
   createPotassiumRisk,
+  createPregnancyRisk,
   createSodiumRisk,
   DAIRY_RISKS,
   GAS,
@@ -307,6 +308,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
       BLEEDING_RISK,
       ...OBSTRUCTION_RISKS,
       createLooseStoolRisk('Flaxseed'),
+      createPregnancyRisk('Daily flaxseed'),
       createFluidRisk('Adding flaxseed'),
       {
         traits: ['medication:opioid', 'medication:anticoagulant'],

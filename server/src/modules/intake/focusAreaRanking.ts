@@ -4,12 +4,8 @@ import {
   type FocusAreaKey,
 } from '../../content/focusAreas.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
-import {
-  deriveSignals,
-  listMatchingRules,
-  renderRuleText,
-  type AnswerSignals,
-} from './answerSignals.ts';
+import { deriveSignals, type AnswerSignals } from './answerSignals.ts';
+import { listMatchingRules, renderRuleText } from './ruleMatching.ts';
 
 const FOCUS_AREA_COUNT = 3;
 const MAX_ANSWER_LABELS = 3;

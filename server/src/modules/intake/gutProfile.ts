@@ -7,12 +7,9 @@ import {
 } from '../../content/answerPhrases.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { DOCTOR_VISIT_CLOSING, PROFILE_RULES } from '../../content/profiles.ts';
-import {
-  getFirstMatchingRule,
-  renderRuleText,
-  type AnswerSignals,
-} from './answerSignals.ts';
+import type { AnswerSignals } from './answerSignals.ts';
 import type { GutProfile } from './intakeResult.schemas.ts';
+import { getFirstMatchingRule, renderRuleText } from './ruleMatching.ts';
 import { formatSentence } from './sentences.ts';
 
 /** Lists the selected symptoms, then those that were only rated. */

@@ -3,17 +3,14 @@ import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { PHASE_KEYS, PHASES } from '../../content/phases.ts';
 import { PAYWALL_HEADLINE_RULES } from '../../content/profiles.ts';
 import { buildTextNotice } from '../triage/textNotice.ts';
-import {
-  deriveSignals,
-  getFirstMatchingRule,
-  renderRuleText,
-} from './answerSignals.ts';
+import { deriveSignals } from './answerSignals.ts';
 import { rankFocusAreas } from './focusAreaRanking.ts';
 import { buildGutProfile } from './gutProfile.ts';
 import type { IntakeResult } from './intakeResult.schemas.ts';
 import { buildDoctorStep, buildTipStep } from './nextStep.ts';
 import { describePastAttempts } from './pastAttempts.ts';
 import { buildDoctorNotice, listRedFlags } from './redFlags.ts';
+import { getFirstMatchingRule, renderRuleText } from './ruleMatching.ts';
 import { listScores } from './scores.ts';
 
 const PHASE_PREVIEWS = PHASE_KEYS.map(key => {

@@ -15,16 +15,13 @@ import {
   TIP_RULES,
   WARNING_SIGN_STATEMENTS,
 } from '../../content/nextSteps.ts';
-import {
-  getFirstMatchingRule,
-  renderRuleText,
-  type AnswerSignals,
-} from './answerSignals.ts';
+import type { AnswerSignals } from './answerSignals.ts';
 import { isStoolPatternInformative, listSymptomPhrases } from './gutProfile.ts';
 import type { NextStep } from './intakeResult.schemas.ts';
 import { formatRemedies } from './pastAttempts.ts';
 import { listMedicalClauses, listRedFlags } from './redFlags.ts';
 import { getRemedyOutcome } from './remedyOutcomes.ts';
+import { getFirstMatchingRule, renderRuleText } from './ruleMatching.ts';
 
 function listWarningStatements(answers: IntakeAnswers): string[] {
   const redFlags = listRedFlags(answers);

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addDaysToDate } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
-import { listRedFlags } from '../intake/redFlags.ts';
 import {
   endSupplementEntry,
   insertSupplementEntry,
   listActiveSupplementEntries,
   updateSupplementEntry,
 } from '../supplements/supplementEntry.repository.ts';
+import { hasRedFlag } from './planDraft.ts';
 import {
   findMatchingEntry,
   listPlanSupplements,
@@ -78,26 +78,28 @@ async function endOrphanedEntries(
   }
 }
 
-/** Applies the change from `previous` to `state` to Today. Under a red flag, no entry is created. */
+/** Applies the change from `previousState` to `state` to Today. Under a red flag, no entry is created. */
 export async function syncSupplementEntries(
   context: UserContext,
   state: PlanState,
-  previous?: PlanState,
+  previousState?: PlanState,
 ): Promise<void> {
   const supplements = listPlanSupplements(state);
-  const previousSupplements = previous ? listPlanSupplements(previous) : [];
-  const hasRedFlag = listRedFlags(state.answers).length > 0;
+  const previousSupplements = previousState
+    ? listPlanSupplements(previousState)
+    : [];
   for (const supplement of supplements) {
-    const earlier = previousSupplements.find(
+    const previousSupplement = previousSupplements.find(
       ({ planItemId }) => planItemId === supplement.planItemId,
     );
-    if (earlier === undefined) {
-      const requiresUserAction = hasRedFlag || supplement.remedyKey !== null;
+    if (previousSupplement === undefined) {
+      const requiresUserAction =
+        hasRedFlag(state) || supplement.remedyKey !== null;
       await (requiresUserAction
         ? linkExistingEntry(context, supplement)
         : trackSupplement(context, supplement));
-    } else if (earlier.dose !== supplement.dose) {
-      await updateDose(context, supplement, earlier.dose);
+    } else if (previousSupplement.dose !== supplement.dose) {
+      await updateDose(context, supplement, previousSupplement.dose);
     }
   }
   await endOrphanedEntries(context, supplements);

@@ -47,7 +47,7 @@ function listRetrySentences(
   const isSameRemedy =
     kind === 'supplement' && remedyKey !== 'digestive_enzymes';
   return [
-    `You tried ${REMEDY_PHRASES[remedyKey]} for less than four weeks, so ${isSameRemedy ? 'this time we allow long enough to tell' : 'this is a smaller, more focused test'}.`,
+    `You tried ${REMEDY_PHRASES[remedyKey]} for less than four weeks, so ${isSameRemedy ? 'we have not ruled that out' : 'this is a smaller, more focused test'}.`,
   ];
 }
 
