@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from './support/actions';
+import { signOut } from './support/accountActions';
+import { failPostRequests, openTab, pressButton } from './support/actions';
 import { generateEmail } from './support/backend';
 import { answerRequiredFields } from './support/checkIn';
 import {
@@ -16,7 +17,6 @@ import {
   saveWithEmail,
   signIn,
 } from './support/onboardingActions';
-import { failPostRequests, signOut } from './support/subscriptionActions';
 
 const PRIVATE_TEXTS = {
   goal: 'Enjoy my cousin wedding',
@@ -111,7 +111,7 @@ test('an export includes a check-in that was still queued', async ({
   await expect(page.getByText('1 entry is only on this phone')).toBeVisible();
 
   await restoreRequests();
-  const json = await readSharedFile(page, /^(Export the rest|Create export)$/);
+  const json = await readSharedFile(page, /^(Create it anyway|Create export)$/);
 
   expect(JSON.parse(json).checkIns).toMatchObject([
     { note: 'Crème brûlée after dinner' },
@@ -127,10 +127,8 @@ test('a free member shares the doctor summary from the banner', async ({
     await backend.createMember({ warningSigns: ['weight_loss'] }),
   );
 
-  const content = await readSharedFile(
-    page,
-    'Share a summary with your doctor',
-  );
+  await pressButton(page, 'Share a summary with your doctor');
+  const content = await readSharedFile(page, 'Create summary');
 
   expect(content).toMatch(/^%PDF-.*%%EOF\s*$/s);
 });

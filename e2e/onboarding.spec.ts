@@ -1,4 +1,4 @@
-import { openTab, pressButton } from './support/actions';
+import { getHeading, openTab, pressButton } from './support/actions';
 import { generateEmail } from './support/backend';
 import { expect, test } from './support/fixtures';
 import {
@@ -9,7 +9,6 @@ import {
   saveWithEmail,
   startIntake,
 } from './support/onboardingActions';
-import { getHeading } from './support/subscriptionActions';
 
 async function openRedoIntake(page) {
   await openTab(page, 'Settings');

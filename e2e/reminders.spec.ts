@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
-import { pressButton, setSlider } from './support/actions';
+import { signOut } from './support/accountActions';
+import { pressButton } from './support/actions';
+import { answerRequiredFields } from './support/checkIn';
 import { expect, test } from './support/fixtures';
 import {
   deliverNextNotification,
@@ -68,10 +70,7 @@ test('a check-in from a cold start press cancels that day’s reminder', async (
   await enableCheckInReminder(page);
 
   await page.goto('/?notification=checkIn/2027-01-04');
-  for (const name of ['Bloating', 'Gas', 'Pain', 'Energy']) {
-    await setSlider(page, name, 3);
-  }
-  await page.getByRole('radio', { name: 'Good' }).click();
+  await answerRequiredFields(page);
   await pressButton(page, 'Save check-in');
 
   await expectNextTime(page, '2027-01-05T20:30-05:00');
@@ -81,11 +80,7 @@ test('signing out leaves no reminder', async ({ page }) => {
   await enableCheckInReminder(page);
 
   await pressButton(page, 'Back');
-  await pressButton(page, /^Sign out/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await signOut(page);
 
   await expect.poll(() => listPendingNotifications(page)).toEqual([]);
 });

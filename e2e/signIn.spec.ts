@@ -1,4 +1,5 @@
-import { pressButton } from './support/actions';
+import { getPurchaseButton } from './support/accountActions';
+import { getHeading, pressButton } from './support/actions';
 import { generateEmail } from './support/backend';
 import { expect, test } from './support/fixtures';
 import {
@@ -9,11 +10,17 @@ import {
   requestCode,
   saveWithEmail,
   signIn,
+  startIntake,
 } from './support/onboardingActions';
-import { getHeading } from './support/subscriptionActions';
 
-function getPurchaseButton(page) {
-  return page.getByRole('button', { name: 'Start my plan' });
+/** Answers two questions, then goes back to Welcome. */
+async function abandonIntake(page, backend) {
+  await startIntake(page);
+  await answerQuestions(page, backend, { symptoms: ['heartburn'] }, 'gas');
+  for (const title of [/bloating/, /bothering/, /we begin/, /^Find out/]) {
+    await pressButton(page, 'Back');
+    await expect(getHeading(page, title)).toBeVisible();
+  }
 }
 
 test('takes a subscriber straight to the tabs', async ({
@@ -92,6 +99,41 @@ test('saves the intake of a new account without a second email step', async ({
   await pressButton(page, 'Save my result');
 
   await expect(getPurchaseButton(page)).toBeVisible();
+});
+
+test('resumes a partial draft in a new account', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await device.launchApp();
+  await abandonIntake(page, backend);
+
+  await signIn(page, backend, generateEmail());
+  await expect(
+    page.getByRole('checkbox', { name: /^Heartburn/ }),
+  ).toBeChecked();
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('slider')).toBeVisible();
+  await answerQuestions(page, backend);
+  await pressButton(page, 'Save my result');
+
+  await expect(getPurchaseButton(page)).toBeVisible();
+});
+
+test('ignores a partial draft in an account that has an intake', async ({
+  page,
+  device,
+  backend,
+}) => {
+  const { email, api } = await backend.createSubscriber();
+  await device.launchApp();
+  await abandonIntake(page, backend);
+
+  await signIn(page, backend, email);
+
+  await expect(page.getByRole('tab')).toHaveCount(5);
+  expect((await api.get('/export')).data.intakes).toHaveLength(1);
 });
 
 test('applies a new red flag to a plan that is kept', async ({

@@ -55,6 +55,15 @@ it.each([
   );
 });
 
+it('goes back from a review that was opened early to its question', () => {
+  const draft = buildDraft({ view: 'review', questionKey: 'ageBand' });
+
+  expect(openPreviousStep(QUESTIONS, draft)).toMatchObject({
+    view: 'question',
+    questionIndex: 3,
+  });
+});
+
 it('returns to the review after an edit', () => {
   const draft = buildDraft({ view: 'edit', questionKey: 'pain' });
 

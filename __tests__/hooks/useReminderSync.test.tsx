@@ -5,18 +5,23 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { useSubscriptionStatus } from '../../src/hooks/useEntitlement';
 import { useHasNotificationPermission } from '../../src/hooks/useNotificationPermission';
 import { useReminderSync } from '../../src/hooks/useReminderSync';
 import { useSyncQueue } from '../../src/hooks/useSyncQueue';
 import { createFakeNotifications } from '../support/fakePlatform';
+import { createErrorHandler } from '../support/mockApi';
 import { buildPauseState, buildPlan } from '../support/planBuilders';
 import {
   arrangeReminders,
   buildReminderSettings,
-  INACTIVE_ENTITLEMENT,
   SETTINGS_KEY,
 } from '../support/reminderBuilders';
 import { createProviders } from '../support/render';
+import {
+  buildEntitlement,
+  FREE_ENTITLEMENT,
+} from '../support/subscriptionBuilders';
 
 const appStateListeners = new Set();
 
@@ -46,12 +51,13 @@ async function renderReminderSync(options = {}) {
       return {
         hasPermission: useHasNotificationPermission(),
         syncQueue: useSyncQueue(),
+        status: useSubscriptionStatus(),
       };
     },
     { wrapper },
   );
   await waitFor(() => expect(result.current.hasPermission).toBeDefined());
-  return { ...context, ...context.platform, ...result.current };
+  return { ...context, ...context.platform, ...result.current, result };
 }
 
 function expectNextTime(notifications, time) {
@@ -139,9 +145,23 @@ it('leaves the pending notifications while the entitlement is unknown', async ()
   expect(notifications.replaceSchedule).not.toHaveBeenCalled();
 });
 
+it('leaves the pending notifications when the subscription cannot be confirmed', async () => {
+  const handleEntitlement = jest
+    .fn(createErrorHandler(429, { code: 'rate_limited' }))
+    .mockReturnValueOnce(buildEntitlement({ checkedAt: '2027-01-13T09:00Z' }));
+
+  const { notifications, result } = await renderReminderSync({
+    handlers: { 'GET /entitlement': handleEntitlement },
+    timeByKind: { checkIn: '20:30' },
+  });
+  await waitFor(() => expect(result.current.status).toBe('unverified'));
+
+  expect(notifications.replaceSchedule).not.toHaveBeenCalledWith([]);
+});
+
 describe('without a subscription', () => {
   const options = {
-    handlers: { 'GET /entitlement': INACTIVE_ENTITLEMENT },
+    handlers: { 'GET /entitlement': FREE_ENTITLEMENT },
     timeByKind: { checkIn: '20:30' },
   };
 

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createErrorHandler,
-  findHeading,
-  listRequestBodies,
-  pressControl,
-  renderWithDraft,
-} from '../support/onboarding';
+import { createErrorHandler, listRequestBodies } from '../support/mockApi';
 import {
   buildDraft,
   buildIntakeResult,
 } from '../support/questionnaireBuilders';
 import { TEST_SESSION } from '../support/render';
+import { renderWithDraft } from '../support/renderWithDraft';
+import {
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../support/screenActions';
 
 const CLAIM_HANDLERS = {
   'POST /intakes/claim': ({ body }) => ({
@@ -37,7 +37,7 @@ it('signs out of an account that cannot be loaded', async () => {
     'GET /account': createErrorHandler(429, { code: 'rate_limited' }),
   });
 
-  await pressControl('button', 'Sign out');
+  await pressButton('Sign out');
 
   expect(
     await screen.findByRole('button', { name: 'Start' }),
@@ -61,7 +61,7 @@ it.each([
   );
 
   await pressControl('radio', optionName);
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   await screen.findAllByRole('tab');
 
   expect(listRequestBodies(requests, 'POST /intakes/claim')).toMatchObject([
@@ -73,7 +73,7 @@ it('keeps the draft with its plan choice when the claim fails', async () => {
   const draft = buildDraft({ isSubmitted: true });
   const { getStoredDraft } = await renderSignedIn(draft);
 
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   await findHeading('Not saved yet');
 
   expect(getStoredDraft()).toEqual({
@@ -95,7 +95,7 @@ it('erases the draft after its claim succeeds', async () => {
 it('asks before a sign-out that would erase the draft', async () => {
   await renderSignedIn(buildDraft({ isSubmitted: true }));
 
-  await pressControl('button', 'Sign out');
+  await pressButton('Sign out');
 
   expect(await findHeading('Sign out?')).toBeOnTheScreen();
 });

@@ -1,8 +1,6 @@
 import { buildReminderSchedule } from '../../src/notifications/reminderSchedule';
-import {
-  buildReminderSettings,
-  buildSupplement,
-} from '../support/reminderBuilders';
+import { buildReminderSettings } from '../support/reminderBuilders';
+import { buildSupplement } from '../support/trackingBuilders';
 
 function buildSchedule({
   timeByKind = { morning: '08:00' },

@@ -44,3 +44,15 @@ export function mockApi(handlers: Record<string, unknown> = {}) {
   };
   return requests;
 }
+
+export function createErrorHandler(status, body) {
+  return () => {
+    throw new MockHttpError(status, body);
+  };
+}
+
+export function listRequestBodies(requests, route) {
+  return requests
+    .filter(request => request.route === route)
+    .map(request => request.body);
+}

@@ -3,15 +3,9 @@ import { openEncryptedStorage } from '../../src/storage/encryptedStorage';
 import { createFakeNotifications, createFakePlatform } from './fakePlatform';
 import { buildPlan } from './planBuilders';
 import { TEST_SESSION } from './render';
+import { buildSupplement } from './trackingBuilders';
 
 export const SETTINGS_KEY = getReminderSettingsKey(TEST_SESSION.accountId);
-
-export const INACTIVE_ENTITLEMENT = {
-  active: false,
-  productId: null,
-  expiresAt: null,
-  checkedAt: '2027-01-15T09:00:00Z',
-};
 
 /** Enables the reminders in `timeByKind`, such as `{ morning: '08:00' }`. */
 export function buildReminderSettings(timeByKind: Record<string, string>) {
@@ -21,26 +15,6 @@ export function buildReminderSettings(timeByKind: Record<string, string>) {
     settings[kind] = { isEnabled: true, time: { hour, minute } };
   }
   return settings;
-}
-
-export function buildSupplement(overrides = {}) {
-  return {
-    id: 'psyllium-entry',
-    planItemId: null,
-    interventionKey: null,
-    name: 'Psyllium husk',
-    dose: null,
-    slot: 'morning',
-    active: true,
-    startDate: '2027-01-04',
-    endDate: null,
-    cautionCheck: {
-      status: 'not_checked',
-      message: '',
-      requiresClinician: false,
-    },
-    ...overrides,
-  };
 }
 
 /** Returns `createProviders` options for a subscriber with stored reminders and one evening supplement. */

@@ -28,13 +28,3 @@ export const FREE_ENTITLEMENT = buildEntitlement({
   productId: null,
   expiresAt: null,
 });
-
-/** The part of a saved intake that the paywall reads. */
-export function buildPaywallIntake(notice = null) {
-  return {
-    result: {
-      paywallHeadline: 'Your plan for calmer evenings is ready',
-      notice,
-    },
-  };
-}

@@ -1,7 +1,11 @@
-import { openTab, pressButton } from '../support/actions';
+import {
+  failPostRequests,
+  getHeading,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { failPostRequests, getHeading } from '../support/subscriptionActions';
 
 const ANSWERS = {
   symptoms: ['bloating', 'constipation'],

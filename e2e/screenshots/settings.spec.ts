@@ -1,8 +1,12 @@
-import { openTab, pressButton } from '../support/actions';
+import {
+  failPostRequests,
+  getHeading,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { completeCheckIn } from '../support/checkIn';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { failPostRequests, getHeading } from '../support/subscriptionActions';
 
 const SHEET_ROW_NAMES = {
   redo: /^Redo intake/,

@@ -22,3 +22,15 @@ export async function setSlider(
   const offset = SLIDER_INSET + ((width - 2 * SLIDER_INSET) * score) / 10;
   await slider.click({ position: { x: offset, y: height / 2 } });
 }
+
+/** Fails every POST to a URL that matches `urlPattern`. Returns the function that ends the failure. */
+export async function failPostRequests(page: Page, urlPattern: string) {
+  await page.route(urlPattern, route =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
+  return () => page.unroute(urlPattern);
+}
+
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true });
+}

@@ -8,6 +8,7 @@ import type {
   SliderQuestion,
   SliderStep,
 } from '../types/api.generated';
+import { findTextError } from './textValidation';
 
 const UNANSWERED_LABEL = 'Not answered';
 
@@ -118,9 +119,7 @@ export function validateAnswer(
   answer: Answer,
 ): string | undefined {
   if (question.type === 'text') {
-    return getAnswerText(answer).trim().length > question.maxLength
-      ? `Keep this to ${question.maxLength} characters or fewer.`
-      : undefined;
+    return findTextError(getAnswerText(answer), question.maxLength);
   }
   if (answer !== undefined) {
     return undefined;

@@ -92,7 +92,10 @@ export function openPreviousStep(
     return openReview(draft);
   }
   if (draft.view === 'review') {
-    return openResult(questions, draft);
+    // A redo can open the review from any question, before it has shown a result.
+    return draft.maxStepShown < questions.length
+      ? openQuestion(draft, draft.questionIndex)
+      : openResult(questions, draft);
   }
   const previousIndex = questions
     .slice(0, draft.view === 'result' ? questions.length : draft.questionIndex)

@@ -6,18 +6,22 @@ import {
 } from '../notifications/reminderSchedule';
 import { useCheckIns } from './useCheckIns';
 import { useDailyLogs } from './useDailyLogs';
-import { useEntitlement, useIsSubscribed } from './useEntitlement';
+import { useEntitlement, useSubscriptionStatus } from './useEntitlement';
 import { useHasNotificationPermission } from './useNotificationPermission';
 import { usePlan } from './usePlan';
 import { useReminderSettings } from './useReminderSettings';
 import { useSupplements } from './useSupplements';
 
-/** Undefined until the entitlement and the permission are known. */
+/** Undefined while the subscription or the permission is unknown. */
 function useCanNotify(): boolean | undefined {
   const { data: entitlement } = useEntitlement();
-  const isSubscribed = useIsSubscribed();
+  const status = useSubscriptionStatus();
   const hasPermission = useHasNotificationPermission();
-  return entitlement && isSubscribed && hasPermission;
+
+  if (entitlement === undefined || status === 'unverified') {
+    return undefined;
+  }
+  return status === 'active' && hasPermission;
 }
 
 /**

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  createErrorHandler,
-  findHeading,
-  listRequestBodies,
-  pressControl,
-  renderWithDraft,
-} from '../../support/onboarding';
+import { createErrorHandler, listRequestBodies } from '../../support/mockApi';
+import { renderWithDraft } from '../../support/renderWithDraft';
+import { findHeading, pressButton } from '../../support/screenActions';
 
 async function submitEmail(email, handlers = {}) {
   const rendered = await renderWithDraft(null, {
@@ -14,9 +10,9 @@ async function submitEmail(email, handlers = {}) {
       ...handlers,
     },
   });
-  await pressControl('button', 'I already have an account');
+  await pressButton('I already have an account');
   await fireEvent.changeText(screen.getByLabelText('Email'), email);
-  await pressControl('button', 'Send code');
+  await pressButton('Send code');
   return rendered;
 }
 
@@ -76,7 +72,7 @@ it.each([
 it('accepts an earlier code after the daily limit', async () => {
   await submitRejectedEmail(429, { code: 'code_limit_reached' });
 
-  await pressControl('button', 'I already have a code');
+  await pressButton('I already have a code');
 
   expect(await findHeading('Check your email')).toBeOnTheScreen();
 });
@@ -122,7 +118,7 @@ it.each([
   const { platform } = await submitRejectedCode(status, errorCode);
   platform.clock.time = '2027-01-15T09:11:00Z';
 
-  await pressControl('button', 'Send a new code');
+  await pressButton('Send a new code');
   await screen.findByText('Send a new code in 60s');
 
   expect(screen.queryByText('Rejected.')).toBeNull();

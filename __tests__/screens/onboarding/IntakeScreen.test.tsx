@@ -1,23 +1,23 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import {
-  createErrorHandler,
-  findHeading,
-  listRequestBodies,
-  pressControl,
-  renderWithDraft,
-} from '../../support/onboarding';
+import { createErrorHandler, listRequestBodies } from '../../support/mockApi';
 import {
   buildDraft,
   buildIntakeResult,
   buildNotice,
 } from '../../support/questionnaireBuilders';
+import { renderWithDraft } from '../../support/renderWithDraft';
+import {
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../../support/screenActions';
 
 it('requires the disclaimer to be accepted', async () => {
   await renderWithDraft(null);
 
-  await pressControl('button', 'Start');
-  await pressControl('button', 'Continue');
+  await pressButton('Start');
+  await pressButton('Continue');
 
   expect(screen.getByText('Check “I understand” to continue.')).toBeVisible();
 });
@@ -37,7 +37,7 @@ it('treats an untouched slider as unanswered', async () => {
     buildDraft({ questionKey: 'pain', answers: { pain: undefined } }),
   );
 
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
   expect(
     await screen.findByText('Slide or tap to pick a number.'),
@@ -60,7 +60,7 @@ it('clears the other options when "None of these" is chosen', async () => {
 it('explains why it asks', async () => {
   await renderWithDraft(buildDraft({ questionKey: 'warningSigns' }));
 
-  await pressControl('button', /Why we ask/);
+  await pressButton(/Why we ask/);
 
   expect(screen.getByText('Only a doctor can tell.')).toBeOnTheScreen();
 });
@@ -83,9 +83,9 @@ it.each([
   async (buttonName, expectedTitle) => {
     await renderWithDraft(buildDraft({ questionKey: 'warningSigns' }));
     await pressControl('checkbox', /blood_in_stool/);
-    await pressControl('button', 'Continue');
+    await pressButton('Continue');
 
-    await pressControl('button', buttonName);
+    await pressButton(buttonName);
 
     expect(await findHeading(expectedTitle)).toBeOnTheScreen();
   },
@@ -97,7 +97,7 @@ it('erases the draft of a user under 18', async () => {
   );
 
   await pressControl('radio', /under_18/);
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   await findHeading('Made for adults');
 
   expect(getStoredDraft()).toBeNull();
@@ -108,7 +108,7 @@ it('sends no answer before the last question is finished', async () => {
     buildDraft({ questionKey: 'goalText' }),
   );
 
-  await pressControl('button', 'Travel with ease');
+  await pressButton('Travel with ease');
 
   expect(listRequestBodies(requests, 'POST /intakes/result')).toEqual([]);
 });
@@ -120,7 +120,7 @@ it('keeps a goal that is too long', async () => {
     screen.getByLabelText('goalText'),
     'a'.repeat(230),
   );
-  await pressControl('button', 'See my result');
+  await pressButton('See my result');
   await screen.findByText('Keep this to 200 characters or fewer.');
 
   expect(screen.getByText('230 of 200')).toBeOnTheScreen();
@@ -140,7 +140,7 @@ it('hides the result behind the notice for the goal text', async () => {
   await screen.findByText('Fever.');
   expect(screen.queryByText('Easily bloated')).toBeNull();
 
-  await pressControl('button', 'I understand');
+  await pressButton('I understand');
 
   expect(await findHeading('Easily bloated')).toBeOnTheScreen();
 });
@@ -167,7 +167,7 @@ it('retries a result that failed to load', async () => {
     handlers: { 'POST /intakes/result': handleResult },
   });
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await findHeading('Easily bloated')).toBeOnTheScreen();
 });

@@ -1,18 +1,14 @@
-import {
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { useReceiptSync } from '../../../src/hooks/useReceiptSync';
 import { PaywallScreen } from '../../../src/screens/paywall/PaywallScreen';
 import { PURCHASER_ID_KEY } from '../../../src/storage/purchaseKeys';
 import { createFakePlatform } from '../../support/fakePlatform';
-import { MockHttpError } from '../../support/mockApi';
+import { createErrorHandler, listRequestBodies } from '../../support/mockApi';
+import { buildIntakeResult } from '../../support/questionnaireBuilders';
 import { createProviders, TEST_SESSION } from '../../support/render';
+import { pressButton, pressControl } from '../../support/screenActions';
 import {
   buildEntitlement,
-  buildPaywallIntake,
   FREE_ENTITLEMENT,
   MONTHLY_PACKAGE,
   YEARLY_PACKAGE,
@@ -40,7 +36,7 @@ async function renderPaywall({
     platform,
     handlers: {
       'GET /entitlement': FREE_ENTITLEMENT,
-      'GET /intakes/current': buildPaywallIntake(),
+      'GET /intakes/current': { result: buildIntakeResult() },
       ...handlers,
     },
   });
@@ -48,22 +44,20 @@ async function renderPaywall({
   const navigation = { goBack: jest.fn() };
   await render(<SyncedPaywall navigation={navigation} />, { wrapper });
   const listSubmissions = () =>
-    requests
-      .filter(({ route }) => route === 'POST /entitlement')
-      .map(({ body }) => body);
+    listRequestBodies(requests, 'POST /entitlement');
   return { navigation, listSubmissions };
 }
 
 async function pressOfferButton(name: string) {
   await screen.findByText('$59.99');
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 }
 
 it('purchases the selected package', async () => {
   const purchase = jest.fn(async () => null);
   await renderPaywall({ billing: { purchase } });
 
-  await userEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  await pressControl('radio', /Monthly/);
   await pressOfferButton('Start my plan');
 
   await screen.findByRole('alert');
@@ -86,6 +80,7 @@ it('ignores a second press while the store sheet is open', async () => {
   await renderPaywall({ billing: { purchase } });
 
   await pressOfferButton('Start my plan');
+  await screen.findByRole('button', { busy: true });
   await pressOfferButton('Start my plan');
   closeStoreSheet(null);
 
@@ -119,6 +114,22 @@ it.each(['Start my plan', 'Restore'])(
   },
 );
 
+it.each([
+  [/You were not charged/, 'Start my plan', { purchase: async () => null }],
+  [/did not go through/, 'Start my plan', { purchase: rejectRequest }],
+  [/Nothing to restore/, 'Restore', { restore: async () => null }],
+  [/could not reach the store/, 'Restore', { restore: rejectRequest }],
+])(
+  'shows %s when "%s" obtains no receipt',
+  async (expectedMessage, buttonName, billing) => {
+    await renderPaywall({ billing });
+
+    await pressOfferButton(buttonName);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  },
+);
+
 it('has nothing to restore from an expired receipt', async () => {
   await renderPaywall({
     billing: { restore: resolvePurchase },
@@ -134,9 +145,7 @@ it('advises against a second payment when the server rejects the receipt', async
   await renderPaywall({
     billing: { purchase: resolvePurchase },
     handlers: {
-      'POST /entitlement': () => {
-        throw new MockHttpError(400, { code: 'receipt_invalid' });
-      },
+      'POST /entitlement': createErrorHandler(400, { code: 'receipt_invalid' }),
     },
   });
 

@@ -1,14 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { RemindersRow } from '../../../src/components/reminders/RemindersRow';
 import { RemindersScreen } from '../../../src/screens/settings/RemindersScreen';
 import { createFakeNotifications } from '../../support/fakePlatform';
-import {
-  arrangeReminders,
-  INACTIVE_ENTITLEMENT,
-} from '../../support/reminderBuilders';
+import { arrangeReminders } from '../../support/reminderBuilders';
 import { createProviders } from '../../support/render';
+import { pressButton, pressControl } from '../../support/screenActions';
+import { FREE_ENTITLEMENT } from '../../support/subscriptionBuilders';
 
-const FREE_MEMBER = { handlers: { 'GET /entitlement': INACTIVE_ENTITLEMENT } };
+const FREE_MEMBER = { handlers: { 'GET /entitlement': FREE_ENTITLEMENT } };
 
 async function renderReminders(options = {}, element = <RemindersScreen />) {
   const { wrapper, platform, runtime } = await createProviders(
@@ -16,10 +15,6 @@ async function renderReminders(options = {}, element = <RemindersScreen />) {
   );
   await render(element, { wrapper });
   return { ...platform, storage: runtime.storage };
-}
-
-async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function enableReminder(name) {
@@ -44,7 +39,7 @@ it('links to system settings after a denial', async () => {
   });
 
   await enableReminder('Check-in reminder');
-  await pressControl('button', 'Open phone settings');
+  await pressButton('Open phone settings');
 
   expect(notifications.openSystemSettings).toHaveBeenCalled();
 });
@@ -55,7 +50,7 @@ it('turns a reminder on at the time chosen in the dialog', async () => {
     onConfirm({ hour: 7, minute: 5 }),
   );
 
-  await pressControl('button', /^Check-in 8:30 PM/);
+  await pressButton(/^Check-in 8:30 PM/);
 
   expect(await screen.findByText('Tomorrow at 7:05 AM')).toBeOnTheScreen();
 });
@@ -79,15 +74,11 @@ it('reports a failed save', async () => {
 });
 
 it('offers a subscription to a free member', async () => {
-  const navigation = { navigate: jest.fn() };
-  await renderReminders(
-    FREE_MEMBER,
-    <RemindersScreen navigation={navigation} />,
-  );
+  await renderReminders(FREE_MEMBER);
 
-  await pressControl('button', 'See subscription options');
-
-  expect(navigation.navigate).toHaveBeenCalledWith('Paywall');
+  expect(
+    await screen.findByRole('button', { name: 'See subscriptions' }),
+  ).toBeOnTheScreen();
 });
 
 it.each([

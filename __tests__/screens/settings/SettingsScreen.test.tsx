@@ -1,27 +1,20 @@
-import {
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { useIsSignedIn } from '../../../src/context/SessionContext';
 import { EMPTY_QUEUE } from '../../../src/helpers/syncQueue';
 import { SettingsScreen } from '../../../src/screens/settings/SettingsScreen';
 import { getSyncQueueKey } from '../../../src/storage/syncQueueStore';
 import { createProviders, TEST_SESSION } from '../../support/render';
+import { pressButton } from '../../support/screenActions';
+import { buildSupplementLogWrite } from '../../support/trackingBuilders';
 
 const QUEUE_KEY = getSyncQueueKey(TEST_SESSION.accountId);
 
 /** No handler answers its sync request, so it stays unsent. */
-const UNSENT_WRITE = {
-  kind: 'supplementLog',
-  entryId: 'entry',
-  date: '2027-01-15',
-  taken: true,
+const UNSENT_WRITE = buildSupplementLogWrite({
   updatedAt: '2027-01-15T08:00:00Z',
   timezone: 'UTC',
-};
+});
 
 function SignedInSettings(props) {
   return useIsSignedIn() && <SettingsScreen {...props} />;
@@ -39,7 +32,7 @@ async function renderSettings({ handlers = {}, pendingWrites = [] } = {}) {
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
-    await userEvent.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
   }
 }
 
@@ -90,10 +83,34 @@ describe('export', () => {
       pendingWrites: [UNSENT_WRITE],
     });
 
-    await pressButtons(/Export data/, 'Create export', 'Export the rest');
+    await pressButtons(/Export data/, 'Create export', 'Create it anyway');
 
     await waitFor(() => expect(fileSharing.shareFile).toHaveBeenCalledTimes(1));
   });
+
+  it('shares nothing after the sheet is closed', async () => {
+    let resolveExport;
+    const response = new Promise(resolve => (resolveExport = resolve));
+    const { fileSharing } = await renderSettings({
+      handlers: { 'GET /export': () => response },
+    });
+    await pressButtons(/Export data/, 'Create export', 'Close');
+
+    await act(async () => resolveExport({}));
+
+    expect(fileSharing.shareFile).not.toHaveBeenCalled();
+  });
+});
+
+it('discloses the warnings in the doctor summary before it is created', async () => {
+  const { fileSharing } = await renderSettings({
+    handlers: { 'GET /doctor-summary': '%PDF-' },
+  });
+
+  await pressButtons(/Summary for your doctor/);
+
+  await screen.findByText(/chat or notes, including self-harm/);
+  expect(fileSharing.shareFile).not.toHaveBeenCalled();
 });
 
 describe('sign-out', () => {

@@ -43,7 +43,6 @@ export function CodeInput({
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-
         selectionColor="transparent"
         value={code}
         onChangeText={text => onChange(parseCodeInput(text, code))}

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../helpers/text';
-import { useIsSubscribed } from '../../hooks/useEntitlement';
+import { useSubscriptionStatus } from '../../hooks/useEntitlement';
 import {
   useHasBlockedReminders,
   useReminderSettings,
 } from '../../hooks/useReminderSettings';
 import { listEnabledKinds } from '../../notifications/reminderSettings';
-import { ListRow } from '../common/ListRow';
-import { IconTile } from '../common/Tile';
+import { SettingsRow } from '../settings/SettingsRow';
 
 function useReminderSummary(): string {
-  const isSubscribed = useIsSubscribed();
+  const status = useSubscriptionStatus();
   const hasBlockedReminders = useHasBlockedReminders();
   const enabledCount = listEnabledKinds(useReminderSettings()).length;
 
-  if (!isSubscribed) {
+  if (status === 'free' || status === 'expired') {
     return 'Included with a subscription';
   }
   if (hasBlockedReminders) {
@@ -32,10 +31,10 @@ export function RemindersRow(): ReactElement {
   const summary = useReminderSummary();
 
   return (
-    <ListRow
+    <SettingsRow
+      icon="notifications-outline"
       title="Reminders"
       subtitle={summary}
-      leading={<IconTile icon="notifications-outline" />}
       onPress={() => navigation.navigate('Reminders')}
     />
   );

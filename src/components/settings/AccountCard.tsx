@@ -18,23 +18,28 @@ import { Logo } from '../common/Logo';
 import { TextButton } from '../common/TextButton';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 
-const STATUS_TITLES: Record<SubscriptionStatus, string> = {
-  active: 'Subscribed',
-  free: 'Free account',
-  expired: 'Subscription ended',
-  pending: 'Confirming your purchase',
-  unverified: 'Not confirmed yet',
+const STATUS_TEXTS: Record<
+  SubscriptionStatus,
+  { title: string; detail: string }
+> = {
+  active: {
+    title: 'Subscribed',
+    detail: 'Your plan, coach and tracking are open',
+  },
+  free: { title: 'Free account', detail: 'Your result is saved for you' },
+  expired: {
+    title: 'Subscription ended',
+    detail: 'Everything you saved is still here',
+  },
+  pending: {
+    title: 'Confirming your purchase',
+    detail: 'There is no need to pay again',
+  },
+  unverified: {
+    title: 'Not confirmed yet',
+    detail: 'Reconnect to confirm your subscription',
+  },
 };
-
-function describeStatus(status: SubscriptionStatus, endDate: string): string {
-  return {
-    active: `Paid through ${endDate}`,
-    free: 'Your result is saved for you',
-    expired: `On ${endDate}. Nothing is lost.`,
-    pending: 'There is no need to pay again',
-    unverified: 'Reconnect to confirm your subscription',
-  }[status];
-}
 
 export function AccountCard(): ReactElement {
   const styles = useStyles();
@@ -44,9 +49,11 @@ export function AccountCard(): ReactElement {
   const status = useSubscriptionStatus();
   const email = useAccount().data?.email;
   const expiresAt = useEntitlement().data?.expiresAt;
-  const endDate = expiresAt
-    ? formatDate(getLocalTime(new Date(expiresAt), timezone).date, 'withYear')
-    : '';
+  const { title, detail } = STATUS_TEXTS[status];
+  const paidThroughDate =
+    status === 'active' && expiresAt
+      ? getLocalTime(new Date(expiresAt), timezone).date
+      : null;
 
   return (
     <HeroCard>
@@ -56,10 +63,12 @@ export function AccountCard(): ReactElement {
             {email}
           </AppText>
           <AppText role="heading" variant="title" color="heroText">
-            {STATUS_TITLES[status]}
+            {title}
           </AppText>
           <AppText variant="small" color="heroMuted">
-            {describeStatus(status, endDate)}
+            {paidThroughDate === null
+              ? detail
+              : `Paid through ${formatDate(paidThroughDate, 'withYear')}`}
           </AppText>
         </View>
         {!hasLargeText && <Logo size={56} />}

@@ -1,36 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useToast } from '../../context/ToastContext';
-import { useDataExport } from '../../hooks/useExport';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSyncQueue } from '../../hooks/useSyncQueue';
-import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { fetchDataExport } from '../../services/export.service';
 import { ACCOUNT_DATA_LABELS, DataList } from './DataList';
+import { FileExportSheet } from './FileExportSheet';
 import { SettingsRow } from './SettingsRow';
-import { UnsentEntriesBanner } from './UnsentEntriesBanner';
 
 export function ExportRow(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const dataExport = useDataExport();
-  const { unsentCount } = useSyncQueue();
-  const isOnline = useIsOnline();
-  const showToast = useToast();
-  const isIncomplete =
-    unsentCount > 0 &&
-    (dataExport.data === 'incomplete' ||
-      dataExport.variables?.canOmitUnsent === true);
-  const canOmitUnsent = isIncomplete && isOnline;
-
-  function closeSheet(): void {
-    setIsOpen(false);
-    dataExport.reset();
-  }
-
-  function handleOutcome(outcome: 'shared' | 'incomplete'): void {
-    if (outcome === 'shared') {
-      closeSheet();
-      showToast('Export created');
-    }
-  }
 
   return (
     <>
@@ -41,27 +16,17 @@ export function ExportRow(): ReactElement {
         subtitle="A copy of everything you saved"
         onPress={() => setIsOpen(true)}
       />
-      <ConfirmationSheet
+      <FileExportSheet
         isOpen={isOpen}
         title="Export your data"
         message="You get one JSON file. Anyone who has it can read it, so keep it somewhere private."
-        confirmLabel={canOmitUnsent ? 'Export the rest' : 'Create export'}
-        isBusy={dataExport.isPending}
-        error={dataExport.error}
-        onConfirm={() =>
-          dataExport.mutate({ canOmitUnsent }, { onSuccess: handleOutcome })
-        }
-        onClose={closeSheet}
+        confirmLabel="Create export"
+        successMessage="Export created"
+        fetchFile={fetchDataExport}
+        onClose={() => setIsOpen(false)}
       >
-        {isIncomplete ? (
-          <UnsentEntriesBanner
-            entryCount={unsentCount}
-            message="Sending failed, so an export now would be incomplete. Try again later to get everything."
-          />
-        ) : (
-          <DataList kind="included" labels={ACCOUNT_DATA_LABELS} />
-        )}
-      </ConfirmationSheet>
+        <DataList kind="included" labels={ACCOUNT_DATA_LABELS} />
+      </FileExportSheet>
     </>
   );
 }

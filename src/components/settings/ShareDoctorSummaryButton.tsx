@@ -1,24 +1,26 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useShareDoctorSummary } from '../../hooks/useExport';
 import { TextButton } from '../common/TextButton';
+import { DoctorSummarySheet } from './DoctorSummarySheet';
 
 /** For use inside a `DoctorFirstBanner`. Requires a session. */
 export function ShareDoctorSummaryButton(): ReactElement {
-  const { mutate: shareSummary, isPending } = useShareDoctorSummary();
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <TextButton
-      label="Share a summary"
-      accessibilityLabel="Share a summary with your doctor"
-      icon="share-outline"
-      color="text"
-      isSmall
-      isBusy={isPending}
-      onPress={shareSummary}
-      style={styles.button}
-    />
+    <>
+      <TextButton
+        label="Share a summary"
+        accessibilityLabel="Share a summary with your doctor"
+        icon="share-outline"
+        color="text"
+        isSmall
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      />
+      <DoctorSummarySheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
   );
 }
 

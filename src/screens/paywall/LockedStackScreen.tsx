@@ -9,13 +9,14 @@ import {
   isAwaitingServer,
   type SubscriptionStatus,
 } from '../../hooks/useEntitlement';
+import type { Offer } from './lockedTabs';
 
-const FREE_WORDING = {
+const DEFAULT_OFFER: Offer = {
   title: 'This opens with a subscription',
   message: 'It comes with your plan, your coach and daily tracking.',
 };
 
-const EXPIRED_WORDING = {
+const EXPIRED_OFFER: Offer = {
   title: 'Your subscription has ended',
   message:
     'Everything you saved is still here, and opens when you subscribe again.',
@@ -23,10 +24,13 @@ const EXPIRED_WORDING = {
 
 interface LockedStackScreenProps {
   status: SubscriptionStatus;
+  /** Shown to a member who has never subscribed. */
+  offer?: Offer;
 }
 
 export function LockedStackScreen({
   status,
+  offer = DEFAULT_OFFER,
 }: LockedStackScreenProps): ReactElement {
   const navigation = useNavigation();
 
@@ -49,7 +53,7 @@ export function LockedStackScreen({
     >
       <EmptyState
         icon="lock-closed-outline"
-        {...(status === 'expired' ? EXPIRED_WORDING : FREE_WORDING)}
+        {...(status === 'expired' ? EXPIRED_OFFER : offer)}
       />
     </Screen>
   );

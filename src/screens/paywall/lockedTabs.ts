@@ -8,7 +8,7 @@ import type { PictureKey, SavedIntake } from '../../types/api.generated';
 
 export type ProTabName = Exclude<keyof TabParamList, 'Settings'>;
 
-interface Offer {
+export interface Offer {
   title: string;
   message: string;
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
@@ -11,40 +9,27 @@ import { NextReminderCard } from '../../components/reminders/NextReminderCard';
 import { PermissionBanner } from '../../components/reminders/PermissionBanner';
 import { ReminderEditor } from '../../components/reminders/ReminderEditor';
 import { SUPPLEMENT_SLOTS } from '../../constants/supplementSlots';
-import { useIsSubscribed } from '../../hooks/useEntitlement';
+import { useSubscriptionStatus } from '../../hooks/useEntitlement';
 import { usePlan } from '../../hooks/usePlan';
 import { useHasBlockedReminders } from '../../hooks/useReminderSettings';
-import type { MainScreenProps } from '../../navigation/routes';
+import { LockedStackScreen } from '../paywall/LockedStackScreen';
 
-export function RemindersScreen({
-  navigation,
-}: MainScreenProps<'Reminders'>): ReactElement {
-  const isSubscribed = useIsSubscribed();
+const OFFER = {
+  title: 'Nudges on your time',
+  message:
+    'A subscription includes discreet reminders for your check-in and supplements.',
+};
+
+export function RemindersScreen(): ReactElement {
+  const status = useSubscriptionStatus();
   const hasBlockedReminders = useHasBlockedReminders();
   const isPlanPaused = usePlan().data?.status === 'paused';
-  const header = <StackHeader title="Reminders" />;
 
-  if (!isSubscribed) {
-    return (
-      <Screen
-        header={header}
-        footer={
-          <Button
-            label="See subscription options"
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        }
-      >
-        <EmptyState
-          icon="notifications-outline"
-          title="Nudges on your time"
-          message="A subscription includes discreet reminders for your check-in and supplements."
-        />
-      </Screen>
-    );
+  if (status !== 'active') {
+    return <LockedStackScreen status={status} offer={OFFER} />;
   }
   return (
-    <Screen header={header}>
+    <Screen header={<StackHeader title="Reminders" />}>
       {hasBlockedReminders ? <PermissionBanner /> : <NextReminderCard />}
       <ListCard>
         <ReminderEditor kind="checkIn" />

@@ -1,8 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
 import { INTAKE_DRAFT_KEY } from '../../src/storage/intakeDraft';
-import { MockHttpError } from './mockApi';
 import { buildIntakeResult, QUESTIONS } from './questionnaireBuilders';
 import { createProviders } from './render';
 
@@ -31,24 +30,4 @@ export async function renderWithDraft(
     requests,
     getStoredDraft: () => runtime.storage.getValue(INTAKE_DRAFT_KEY),
   };
-}
-
-export function createErrorHandler(status, body) {
-  return () => {
-    throw new MockHttpError(status, body);
-  };
-}
-
-export function listRequestBodies(requests, route) {
-  return requests
-    .filter(request => request.route === route)
-    .map(request => request.body);
-}
-
-export async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export function findHeading(name) {
-  return screen.findByRole('heading', { name });
 }
