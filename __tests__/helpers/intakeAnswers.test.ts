@@ -77,7 +77,7 @@ it.each([
 });
 
 it.each([
-  ['pain', undefined, 'Slide or tap to pick a number.'],
+  ['pain', undefined, 'Pick a number to continue.'],
   ['ageBand', undefined, 'Pick an answer to continue.'],
   ['goalText', 'a'.repeat(201), 'Keep this to 200 characters or fewer.'],
 ])(

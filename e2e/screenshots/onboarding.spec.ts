@@ -79,14 +79,12 @@ test('doctor first', async ({ page, device, backend }) => {
   await chooseOption(page, 'Blood in stool');
   await captureScreen(page, 'intake-red-flag');
   await pressButton(page, 'Continue');
-  await captureWhenVisible(page, 'You told us', 'intake-notice');
-
   await pressButton(page, 'I understand');
   await answerQuestions(page, backend, {}, 'conditions');
   await chooseOption(page, 'IBS');
   await chooseOption(page, 'Celiac disease');
   await pressButton(page, 'Continue');
-  await captureWhenVisible(page, 'You told us', 'intake-combined-notice');
+  await captureWhenVisible(page, 'You told us', 'intake-notice');
 
   await pressButton(page, 'I understand');
   await answerQuestions(page, backend, {

@@ -10,6 +10,7 @@ import { captureScreen } from '../support/screenshots';
 
 const SHEET_ROW_NAMES = {
   redo: /^Redo intake/,
+  summary: /^Summary for your doctor/,
   export: /^Export data/,
   'sign-out': 'Sign out',
   delete: 'Delete account',

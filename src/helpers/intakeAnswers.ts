@@ -125,7 +125,7 @@ export function validateAnswer(
     return undefined;
   }
   if (question.type === 'slider') {
-    return 'Slide or tap to pick a number.';
+    return 'Pick a number to continue.';
   }
   return question.noneLabel === null
     ? 'Pick an answer to continue.'

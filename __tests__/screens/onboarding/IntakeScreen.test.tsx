@@ -40,7 +40,7 @@ it('treats an untouched slider as unanswered', async () => {
   await pressButton('Continue');
 
   expect(
-    await screen.findByText('Slide or tap to pick a number.'),
+    await screen.findByText('Pick a number to continue.'),
   ).toBeOnTheScreen();
 });
 
@@ -77,7 +77,7 @@ it("opens the previous question on Android's back button", async () => {
 
 it.each([
   ['I understand', 'ageBand'],
-  ['Back to the question', 'warningSigns'],
+  ['Close', 'warningSigns'],
 ])(
   'follows "%s" on a notice with the %s question',
   async (buttonName, expectedTitle) => {

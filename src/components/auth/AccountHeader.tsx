@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { useAccount } from '../../hooks/useAccount';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { Logo } from '../common/Logo';
 import { SignOutButton } from './SignOutButton';
-
-/** Keeps enough of the address visible to recognize it. */
-const MAX_ADDRESS_FONT_SCALE = 1.3;
 
 /** The header of a signed-in screen that has no screen to go back to. */
 export function AccountHeader(): ReactElement {
@@ -23,14 +21,14 @@ export function AccountHeader(): ReactElement {
           variant="small"
           color="textMuted"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           Signed in as
         </AppText>
         <AppText
           variant="smallStrong"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           ellipsizeMode="middle"
         >
           {account?.email}

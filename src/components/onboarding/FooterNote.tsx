@@ -1,8 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { AppText } from '../common/AppText';
-
-/** The footer does not scroll, so its text grows less than the content's. */
-const MAX_FONT_SCALE = 1.3;
 
 export const EDUCATION_NOTE = 'For education only. This is not a diagnosis.';
 
@@ -13,7 +11,7 @@ export function FooterNote({ children }: PropsWithChildren): ReactElement {
       variant="small"
       color="textMuted"
       align="center"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
     >
       {children}
     </AppText>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { AppText } from '../common/AppText';
 import { ProgressMeter } from '../common/ProgressMeter';
 import { StackHeader } from '../common/StackHeader';
@@ -21,10 +22,18 @@ export function IntakeProgressHeader({
     <StackHeader>
       <View accessible style={styles.progress}>
         <View style={styles.labels}>
-          <AppText variant="smallStrong" color="primary">
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            variant="smallStrong"
+            color="primary"
+          >
             {sectionTitle}
           </AppText>
-          <AppText variant="small" color="textMuted">
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            variant="small"
+            color="textMuted"
+          >
             Step {stepNumber} of {stepCount}
           </AppText>
         </View>

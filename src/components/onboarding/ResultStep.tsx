@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { getAnswerText } from '../../helpers/intakeAnswers';
 import {
   acknowledgeNotice,
@@ -8,7 +7,9 @@ import {
 } from '../../helpers/intakeDraft';
 import { openQuestion, openReview } from '../../helpers/intakeNavigation';
 import { buildGoalTextNotice } from '../../helpers/intakeNotices';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { IntakeResult } from '../../types/api.generated';
+import { IconButton } from '../common/IconButton';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
 import { StackHeader } from '../common/StackHeader';
@@ -16,6 +17,20 @@ import { TextButton } from '../common/TextButton';
 import { DoctorNoticeSheet } from './DoctorNoticeSheet';
 import { ResultContent, ResultSkeleton } from './ResultContent';
 import type { StepProps } from './stepProps';
+
+const REVIEW_LABEL = 'Change answers';
+
+function ReviewButton({ onPress }: { onPress: () => void }): ReactElement {
+  return useHasLargeText() ? (
+    <IconButton
+      icon="create-outline"
+      accessibilityLabel={REVIEW_LABEL}
+      onPress={onPress}
+    />
+  ) : (
+    <TextButton icon="create-outline" label={REVIEW_LABEL} onPress={onPress} />
+  );
+}
 
 interface ResultStepProps extends StepProps {
   resultQuery: UseQueryResult<IntakeResult>;
@@ -63,12 +78,7 @@ export function ResultStep({
     <Screen
       header={
         <StackHeader>
-          <TextButton
-            label="Change answers"
-            icon="create-outline"
-            style={styles.reviewButton}
-            onPress={() => onChange(openReview(draft))}
-          />
+          <ReviewButton onPress={() => onChange(openReview(draft))} />
           {headerAction}
         </StackHeader>
       }
@@ -82,5 +92,3 @@ export function ResultStep({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ reviewButton: { flexShrink: 1 } });

@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { MAX_SCORE } from '../../constants/metrics';
 import { DURATION_MS } from '../../constants/motion';
 import { findSliderStep, type Answer } from '../../helpers/intakeAnswers';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { PictureKey, SliderQuestion } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
@@ -65,15 +66,18 @@ export function SliderInput({
   onChange,
 }: SliderInputProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const step = findSliderStep(question, answer);
 
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.readout}>
-        <ScoreIllustration
-          pictureKey={question.pictureKey}
-          score={step?.value ?? MAX_SCORE / 2}
-        />
+        {!hasLargeText && (
+          <ScoreIllustration
+            pictureKey={question.pictureKey}
+            score={step?.value ?? MAX_SCORE / 2}
+          />
+        )}
         <AppText
           variant="display"
           color={step ? 'text' : 'textMuted'}

@@ -5,6 +5,7 @@ import { useLocalDay } from '../../context/LocalDayContext';
 import { usePlatform } from '../../context/RuntimeContext';
 import { addDaysToDate, formatDate, type IsoDate } from '../../helpers/dates';
 import { formatTimeOfDay } from '../../helpers/timeOfDay';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useReminderScheduleBuilder } from '../../hooks/useReminderSchedule';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -50,6 +51,7 @@ function useHeadline(nextReminder: Reminder | undefined): {
 /** When the next reminder arrives, with a preview of its lock screen text. */
 export function NextReminderCard(): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const buildSchedule = useReminderScheduleBuilder();
   const nextReminder = buildSchedule()?.[0];
   const { caption, title } = useHeadline(nextReminder);
@@ -71,7 +73,7 @@ export function NextReminderCard(): ReactElement {
         aria-label={`Preview: ${preview.title} ${preview.body}`}
         style={styles.preview}
       >
-        <Logo size={40} />
+        {!hasLargeText && <Logo size={40} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong" color="heroText">
             {preview.title}

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CodeInput } from '../../components/auth/CodeInput';
+import { SignInHeader } from '../../components/auth/SignInHeader';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { InlineError } from '../../components/common/InlineError';
 import { Screen } from '../../components/common/Screen';
-import { StackHeader } from '../../components/common/StackHeader';
 import { TextButton } from '../../components/common/TextButton';
 import { ScreenHeading } from '../../components/onboarding/ScreenHeading';
 import { SPACE } from '../../constants/layout';
@@ -78,7 +78,7 @@ export function CodeScreen({
 
   return (
     <Screen
-      header={<StackHeader />}
+      header={<SignInHeader />}
       footer={
         requiresNewCode ? (
           <Button {...resendButtonProps} />
@@ -92,7 +92,7 @@ export function CodeScreen({
         )
       }
     >
-      <ScreenHeading icon="mail-unread-outline" title="Check your email">
+      <ScreenHeading title="Check your email">
         Enter the code we sent to{'\n'}
         <AppText variant="bodyStrong">{email}</AppText>
       </ScreenHeading>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { SignInHeader } from '../../components/auth/SignInHeader';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
-import { StackHeader } from '../../components/common/StackHeader';
 import { TextButton } from '../../components/common/TextButton';
 import { TextField } from '../../components/common/TextField';
 import { ScreenHeading } from '../../components/onboarding/ScreenHeading';
@@ -16,10 +16,7 @@ import {
   hasErrorCode,
 } from '../../services/apiError';
 
-const HEADINGS = {
-  saveResult: { icon: 'bookmark-outline', title: 'Save your result' },
-  signIn: { icon: 'leaf-outline', title: 'Welcome back' },
-} as const;
+const TITLES = { saveResult: 'Save your result', signIn: 'Welcome back' };
 
 /** Catches a typing error without a request. The server has the full rule. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -71,7 +68,7 @@ export function EmailScreen({
 
   return (
     <Screen
-      header={<StackHeader />}
+      header={<SignInHeader />}
       footer={
         <Button
           label="Send code"
@@ -80,7 +77,7 @@ export function EmailScreen({
         />
       }
     >
-      <ScreenHeading {...HEADINGS[route.params.purpose]}>
+      <ScreenHeading title={TITLES[route.params.purpose]}>
         We will email you a {CODE_DIGIT_COUNT}-digit code. There is no password
         to remember.
       </ScreenHeading>

@@ -41,8 +41,7 @@ export function PlanChoiceScreen({
       }
     >
       <ScreenHeading title="You already have a plan">
-        Welcome back. Would you like to continue it, or start again from the
-        answers you just gave?
+        Continue it, or start again from the answers you just gave.
       </ScreenHeading>
       <View role="radiogroup" aria-label="Your plan" style={styles.options}>
         {PLAN_OPTIONS.map(({ planChoice, ...option }) => (

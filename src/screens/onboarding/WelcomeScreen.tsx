@@ -21,29 +21,30 @@ export function WelcomeScreen({
   const isFocused = useIsFocused();
 
   return (
-    <ScrollView
-      bounces={false}
-      contentContainerStyle={[
+    <View
+      style={[
         styles.screen,
         { paddingBottom: Math.max(insets.bottom, SPACE.sm) },
       ]}
     >
       {isFocused && <StatusBar barStyle="light-content" />}
-      <WelcomeHero />
-      <View style={styles.introduction}>
-        <AppText role="heading" variant="display" align="center">
-          Find out what{'\n'}your gut agrees with
-        </AppText>
-        <SessionEndNotice>
-          <AppText color="textMuted" align="center">
-            A plan built around your symptoms and what you have already tried.
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <WelcomeHero />
+        <View style={styles.introduction}>
+          <AppText role="heading" variant="display" align="center">
+            Find out what{'\n'}your gut agrees with
           </AppText>
-          <ChipGroup style={styles.badges}>
-            <Badge icon="time-outline" label="About 3 minutes" />
-            <Badge icon="eye-outline" label="See your result first" />
-          </ChipGroup>
-        </SessionEndNotice>
-      </View>
+          <SessionEndNotice>
+            <AppText color="textMuted" align="center">
+              A plan built around your symptoms and what you have already tried.
+            </AppText>
+            <ChipGroup style={styles.badges}>
+              <Badge icon="time-outline" label="About 3 minutes" />
+              <Badge icon="eye-outline" label="See your result first" />
+            </ChipGroup>
+          </SessionEndNotice>
+        </View>
+      </ScrollView>
       <View style={styles.actions}>
         <Button
           label="Start"
@@ -54,12 +55,13 @@ export function WelcomeScreen({
           onPress={() => navigation.navigate('Email', { purpose: 'signIn' })}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  screen: { flexGrow: 1, backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
   introduction: {
     flexGrow: 1,
     alignSelf: 'center',
