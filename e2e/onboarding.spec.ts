@@ -1,3 +1,4 @@
+import { getPurchaseButton } from './support/accountActions';
 import { getHeading, openTab, pressButton } from './support/actions';
 import { generateEmail } from './support/backend';
 import { expect, test } from './support/fixtures';
@@ -77,9 +78,7 @@ test('acceptance check 3: saving with email', async ({
 
   await saveWithEmail(page, backend, email);
 
-  await expect(
-    page.getByRole('button', { name: 'Start my plan' }),
-  ).toBeVisible();
+  await expect(getPurchaseButton(page)).toBeVisible();
   const { api } = await backend.createAccount(email);
   expect((await api.get('/intakes/current')).data.answers).toMatchObject(
     answers,

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getPurchaseButton, signOut } from './support/accountActions';
 import {

@@ -8,19 +8,8 @@ import {
   requestCode,
   startIntake,
 } from '../support/onboardingActions';
+import { CONSTIPATION_ANSWERS } from '../support/sampleAnswers';
 import { captureScreen } from '../support/screenshots';
-
-const SLOW_GUT_ANSWERS = {
-  symptoms: ['bloating', 'constipation'],
-  bloating: 7,
-  stoolPattern: 'hard',
-  symptomTiming: ['evening'],
-  lifestyleFactors: ['skipped_meals', 'late_meals', 'low_activity'],
-  triedRemedies: ['probiotics', 'psyllium', 'inulin'],
-  worseningRemedies: ['inulin'],
-  completedTrials: ['probiotics'],
-  goalText: 'Have dinner with friends and not think about my stomach',
-};
 
 async function captureWhenVisible(page, text, name) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -53,10 +42,10 @@ test('intake and result', async ({ page, device, backend }) => {
   await setSlider(page, /bloating/, 7);
   await captureScreen(page, 'intake-slider');
 
-  await answerQuestions(page, backend, SLOW_GUT_ANSWERS, 'goalText');
+  await answerQuestions(page, backend, CONSTIPATION_ANSWERS, 'goalText');
   await captureScreen(page, 'intake-text');
 
-  await answerQuestions(page, backend, SLOW_GUT_ANSWERS);
+  await answerQuestions(page, backend, CONSTIPATION_ANSWERS);
   await captureWhenVisible(page, 'Your gut profile', 'result');
 
   await pressButton(page, 'Change answers');
@@ -125,7 +114,7 @@ test('sign-up', async ({ page, device, backend }) => {
 test('saved result and redo', async ({ page, device, backend }) => {
   await device.launchApp(
     await backend.createSubscriber({
-      ...SLOW_GUT_ANSWERS,
+      ...CONSTIPATION_ANSWERS,
       conditions: ['ibs'],
     }),
   );

@@ -1,11 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-/** Calls `onBack` in place of `goBack`, which Android's back button also dispatches. `pop` still leaves the screen. */
-export function useBackInterceptor(onBack: () => void): void {
+/**
+ * Calls `onBack` instead of `goBack`, which Android's back button also dispatches, and `onLeave` instead
+ * of a `navigate` that would remove the screen, such as a pressed reminder's. `pop` still leaves.
+ */
+export function useBackInterceptor(
+  onBack: () => void,
+  onLeave: () => void,
+): void {
   const navigation = useNavigation();
   usePreventRemove(true, ({ data: { action } }) => {
     if (action.type === 'GO_BACK') {
       onBack();
+    } else if (action.type === 'NAVIGATE') {
+      onLeave();
     } else {
       navigation.dispatch(action);
     }

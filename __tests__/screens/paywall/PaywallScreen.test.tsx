@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useReceiptSync } from '../../../src/hooks/useReceiptSync';
 import { PaywallScreen } from '../../../src/screens/paywall/PaywallScreen';
 import { PURCHASER_ID_KEY } from '../../../src/storage/purchaseKeys';
@@ -82,7 +82,7 @@ it('ignores a second press while the store sheet is open', async () => {
   await pressOfferButton('Start my plan');
   await screen.findByRole('button', { busy: true });
   await pressOfferButton('Start my plan');
-  closeStoreSheet(null);
+  await act(async () => closeStoreSheet(null));
 
   await screen.findByRole('alert');
   expect(purchase).toHaveBeenCalledTimes(1);

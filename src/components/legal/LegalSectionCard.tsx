@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
@@ -17,10 +18,12 @@ export function LegalSectionCard({
   title,
   paragraphs,
 }: LegalSection): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={icon} size={36} />
+        {!hasLargeText && <IconTile icon={icon} size={36} />}
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>

@@ -5,6 +5,7 @@ import { MAX_SCORE } from '../../constants/metrics';
 import type { GutProfile, IntakeScore } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
+import { HeroHeading } from '../common/HeroHeading';
 import { ProgressMeter } from '../common/ProgressMeter';
 
 const SYMPTOM_SCORE_COUNT = 3;
@@ -51,14 +52,11 @@ export function GutProfileCard({
 
   return (
     <HeroCard>
-      <View>
-        <AppText variant="smallStrong" color="heroAccent">
-          Your gut profile
-        </AppText>
-        <AppText role="heading" variant="display" color="heroText">
-          {profile.name}
-        </AppText>
-      </View>
+      <HeroHeading
+        overline="Your gut profile"
+        title={profile.name}
+        titleVariant="display"
+      />
       <View style={styles.group}>
         <AppText color="heroMuted">{observation}</AppText>
         <AppText variant="bodyStrong" color="heroText">

@@ -72,7 +72,7 @@ export function IntakeFlow({
     void eraseDraft();
   }
 
-  useBackInterceptor(exit === null ? handleBack : onExit);
+  useBackInterceptor(exit === null ? handleBack : onExit, onLeave);
 
   if (exit !== null) {
     return <ExitStep exit={exit} onClose={onExit} />;

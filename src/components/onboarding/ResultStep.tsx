@@ -7,30 +7,14 @@ import {
 } from '../../helpers/intakeDraft';
 import { openQuestion, openReview } from '../../helpers/intakeNavigation';
 import { buildGoalTextNotice } from '../../helpers/intakeNotices';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { IntakeResult } from '../../types/api.generated';
-import { IconButton } from '../common/IconButton';
+import { HeaderChip } from '../common/HeaderChip';
 import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
 import { StackHeader } from '../common/StackHeader';
-import { TextButton } from '../common/TextButton';
 import { DoctorNoticeSheet } from './DoctorNoticeSheet';
 import { ResultContent, ResultSkeleton } from './ResultContent';
 import type { StepProps } from './stepProps';
-
-const REVIEW_LABEL = 'Change answers';
-
-function ReviewButton({ onPress }: { onPress: () => void }): ReactElement {
-  return useHasLargeText() ? (
-    <IconButton
-      icon="create-outline"
-      accessibilityLabel={REVIEW_LABEL}
-      onPress={onPress}
-    />
-  ) : (
-    <TextButton icon="create-outline" label={REVIEW_LABEL} onPress={onPress} />
-  );
-}
 
 interface ResultStepProps extends StepProps {
   resultQuery: UseQueryResult<IntakeResult>;
@@ -78,7 +62,11 @@ export function ResultStep({
     <Screen
       header={
         <StackHeader>
-          <ReviewButton onPress={() => onChange(openReview(draft))} />
+          <HeaderChip
+            label="Change answers"
+            icon="create-outline"
+            onPress={() => onChange(openReview(draft))}
+          />
           {headerAction}
         </StackHeader>
       }

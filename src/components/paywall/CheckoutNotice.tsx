@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CheckoutOutcome } from '../../hooks/useBilling';
 import { REJECTED_RECEIPT_MESSAGE } from '../../hooks/useReceiptSync';
@@ -53,7 +54,12 @@ export function CheckoutNotice({
       role="alert"
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <AppText variant="small" color={foreground} align="center">
+      <AppText
+        variant="small"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {notice.message}
       </AppText>
     </View>

@@ -36,6 +36,11 @@ const BENEFITS = [
   },
 ] as const;
 
+/** Starts each sentence on a new line, and keeps the last two words together. */
+function formatHeadline(headline: string): string {
+  return headline.replace('. ', '.\n').replace(/ (?=\S+$)/, '\u00A0');
+}
+
 interface PaywallIntroductionProps {
   result: IntakeResult;
 }
@@ -60,7 +65,7 @@ export function PaywallIntroduction({
         variant={isCompact ? 'title' : 'display'}
         align="center"
       >
-        {paywallHeadline.replace('. ', '.\n')}
+        {formatHeadline(paywallHeadline)}
       </AppText>
       <DoctorFirstBanner notice={notice}>
         <ShareDoctorSummaryButton />

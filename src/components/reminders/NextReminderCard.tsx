@@ -14,6 +14,7 @@ import type { Reminder } from '../../notifications/reminderSchedule';
 import { listEnabledKinds } from '../../notifications/reminderSettings';
 import { AppText } from '../common/AppText';
 import { HeroCard } from '../common/HeroCard';
+import { HeroHeading } from '../common/HeroHeading';
 import { Icon } from '../common/Icon';
 import { Logo } from '../common/Logo';
 
@@ -26,8 +27,8 @@ function formatUpcomingDate(date: IsoDate, today: IsoDate): string {
     : formatDate(date, 'short');
 }
 
-function useHeadline(nextReminder: Reminder | undefined): {
-  caption: string;
+function useHeading(nextReminder: Reminder | undefined): {
+  overline: string;
   title: string;
 } {
   const { timePicker } = usePlatform();
@@ -35,17 +36,17 @@ function useHeadline(nextReminder: Reminder | undefined): {
   const settings = useReminderSettings();
 
   if (listEnabledKinds(settings).length === 0) {
-    return { caption: 'Reminders are off', title: 'Want a gentle nudge?' };
+    return { overline: 'Reminders are off', title: 'Want a gentle nudge?' };
   }
   if (nextReminder === undefined) {
-    return { caption: 'Next reminder', title: 'None for now' };
+    return { overline: 'Next reminder', title: 'None for now' };
   }
   const dateText = formatUpcomingDate(nextReminder.date, today);
   const timeText = formatTimeOfDay(
     settings[nextReminder.kind].time,
     timePicker.is24HourClock(),
   );
-  return { caption: 'Next reminder', title: `${dateText} at ${timeText}` };
+  return { overline: 'Next reminder', title: `${dateText} at ${timeText}` };
 }
 
 /** When the next reminder arrives, with a preview of its lock screen text. */
@@ -54,19 +55,12 @@ export function NextReminderCard(): ReactElement {
   const hasLargeText = useHasLargeText();
   const buildSchedule = useReminderScheduleBuilder();
   const nextReminder = buildSchedule()?.[0];
-  const { caption, title } = useHeadline(nextReminder);
+  const heading = useHeading(nextReminder);
   const preview = REMINDER_TEXTS[nextReminder?.kind ?? 'checkIn'];
 
   return (
     <HeroCard>
-      <View accessible>
-        <AppText variant="smallStrong" color="heroAccent">
-          {caption}
-        </AppText>
-        <AppText variant="title" color="heroText">
-          {title}
-        </AppText>
-      </View>
+      <HeroHeading {...heading} />
       <View
         accessible
         role="img"

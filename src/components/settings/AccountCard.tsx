@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { useLocalDay } from '../../context/LocalDayContext';
 import { formatDate, getLocalTime } from '../../helpers/dates';
 import { useAccount } from '../../hooks/useAccount';
@@ -59,7 +60,13 @@ export function AccountCard(): ReactElement {
     <HeroCard>
       <View style={styles.summary}>
         <View style={styles.texts}>
-          <AppText variant="smallStrong" color="heroAccent">
+          <AppText
+            variant="smallStrong"
+            color="heroAccent"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {email}
           </AppText>
           <AppText role="heading" variant="title" color="heroText">

@@ -35,7 +35,7 @@ export function DeleteAccountRow(): ReactElement {
       <ConfirmationSheet
         isOpen={isOpen}
         title="Delete account?"
-        message="These are erased now, for good."
+        message="This erases your data now, for good. It does not stop billing."
         confirmLabel="Delete everything"
         cancelLabel="Keep my account"
         isDestructive
@@ -48,8 +48,8 @@ export function DeleteAccountRow(): ReactElement {
         <Banner
           tone="caution"
           icon="card-outline"
-          title="This does not stop billing"
-          message={`Cancel any subscription separately in ${APP_STORE.name}.`}
+          title="Have a subscription?"
+          message={`Cancel it separately in ${APP_STORE.name}.`}
         >
           {hasPurchased && (
             <ManageSubscriptionButton

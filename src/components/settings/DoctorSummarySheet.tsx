@@ -4,8 +4,8 @@ import { DataList } from './DataList';
 import { FileExportSheet } from './FileExportSheet';
 
 const SECTION_LABELS = [
-  'Symptoms, conditions and medicines',
-  'What you have tried and take now',
+  'Symptoms and health history',
+  'Medicines and supplements',
   'A chart of your check-ins',
 ];
 
@@ -14,7 +14,7 @@ interface DoctorSummarySheetProps {
   onClose: () => void;
 }
 
-/** The disclosure is the sheet's `message`, so it is in view at every text size. */
+/** The disclosure is the sheet's `message`, so it comes before anything that scrolls out of view. */
 export function DoctorSummarySheet(
   sheetProps: DoctorSummarySheetProps,
 ): ReactElement {
@@ -22,7 +22,7 @@ export function DoctorSummarySheet(
     <FileExportSheet
       {...sheetProps}
       title="Before you share"
-      message="The summary names and dates any warning from your chat or notes, including self-harm. It quotes those notes, but never your chat. Also on the page:"
+      message="Any warning from your chat or notes, including self-harm, is listed with its date. Those notes are quoted, but your chat never is. The page also has:"
       confirmLabel="Create summary"
       successMessage="Summary created"
       fetchFile={fetchDoctorSummary}

@@ -35,7 +35,7 @@ export function RedoIntakeRow(): ReactElement {
         title="Redo your intake?"
         message={
           hasPlan
-            ? 'You begin from your earlier answers. When you finish, your plan restarts at day 1. You keep:'
+            ? 'Saving new answers restarts your plan at day 1. You begin from your earlier ones, and you keep:'
             : 'You begin from your earlier answers. When you finish, the new result replaces your saved one.'
         }
         confirmLabel="Review my answers"

@@ -33,7 +33,11 @@ export function SignOutRow(): ReactElement {
       <ConfirmationSheet
         isOpen={isOpen}
         title="Sign out?"
-        message="This clears your data and reminders from this phone. What is saved to your account will be there when you sign back in."
+        message={
+          hasDataLoss
+            ? 'Signing out now erases what has not reached your account.'
+            : 'This clears your data and reminders from this phone. What is saved to your account will be there when you sign back in.'
+        }
         confirmLabel={isSending ? 'Saving your entries' : signOutLabel}
         cancelLabel="Stay signed in"
         isDestructive={hasDataLoss}
@@ -45,7 +49,7 @@ export function SignOutRow(): ReactElement {
         {hasDataLoss && (
           <UnsentEntriesBanner
             entryCount={localEntryCount}
-            message="Signing out now erases what has not reached your account."
+            message="Stay signed in and nothing is erased."
           />
         )}
       </ConfirmationSheet>

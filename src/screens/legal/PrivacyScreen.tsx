@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { IllustratedHero } from '../../components/common/IllustratedHero';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import {
   LegalSectionCard,
   type LegalSection,
 } from '../../components/legal/LegalSectionCard';
-import { SummaryHero } from '../../components/paywall/SummaryHero';
 
 const SECTIONS: LegalSection[] = [
   {
@@ -52,7 +52,7 @@ const SECTIONS: LegalSection[] = [
 export function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Privacy" />}>
-      <SummaryHero
+      <IllustratedHero
         overline="In short"
         title="Your health data stays yours"
         message="It is used to run your plan and your coach. You can take a copy or erase it at any time."

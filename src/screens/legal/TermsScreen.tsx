@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { IllustratedHero } from '../../components/common/IllustratedHero';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { DISCLAIMER_SECTION } from '../../components/legal/disclaimerSection';
@@ -6,7 +7,6 @@ import {
   LegalSectionCard,
   type LegalSection,
 } from '../../components/legal/LegalSectionCard';
-import { SummaryHero } from '../../components/paywall/SummaryHero';
 import { APP_STORE } from '../../constants/appStore';
 
 const SECTIONS: LegalSection[] = [
@@ -47,7 +47,7 @@ const SECTIONS: LegalSection[] = [
 export function TermsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Terms" />}>
-      <SummaryHero
+      <IllustratedHero
         overline="In short"
         title="A guide for adults, never a doctor"
         message="Lovage helps you learn about your digestion. You can cancel or leave whenever you like."

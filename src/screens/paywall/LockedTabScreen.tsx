@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
 import { DoctorFirstBanner } from '../../components/common/DoctorFirstBanner';
+import { HeaderChip } from '../../components/common/HeaderChip';
+import { IllustratedHero } from '../../components/common/IllustratedHero';
 import { QueryContent } from '../../components/common/QueryContent';
-import { Chip } from '../../components/common/Chip';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ConfirmationState } from '../../components/paywall/ConfirmationState';
-import { SummaryHero } from '../../components/paywall/SummaryHero';
 import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorSummaryButton';
 import { RejectedWriteList } from '../../components/today/RejectedWriteList';
 import {
@@ -37,7 +37,7 @@ export function LockedTabScreen({
     <Screen
       header={
         <TabHeader title={tabName}>
-          <Chip
+          <HeaderChip
             label="My result"
             icon="document-text-outline"
             onPress={() => navigation.navigate('SavedResult')}
@@ -62,7 +62,7 @@ export function LockedTabScreen({
         <ConfirmationState status={status} />
       ) : (
         <>
-          <SummaryHero
+          <IllustratedHero
             overline={
               isExpired ? 'Your subscription has ended' : 'With a subscription'
             }

@@ -62,5 +62,5 @@ export function AboutScreen({
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: SPACE.sm },
-  name: { marginTop: SPACE.sm },
+  name: { marginTop: SPACE.sm, marginBottom: SPACE.xs },
 });

@@ -3,36 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { PictureKey } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
-import { HeroCard } from '../common/HeroCard';
-import { PictureTile } from '../common/Tile';
+import { AppText } from './AppText';
+import { HeroCard } from './HeroCard';
+import { HeroHeading } from './HeroHeading';
+import { PictureTile } from './Tile';
 
-interface SummaryHeroProps {
+interface IllustratedHeroProps {
   overline: string;
   title: string;
   message: string;
   pictureKey: PictureKey;
 }
 
-export function SummaryHero({
+export function IllustratedHero({
   overline,
   title,
   message,
   pictureKey,
-}: SummaryHeroProps): ReactElement {
+}: IllustratedHeroProps): ReactElement {
   const hasLargeText = useHasLargeText();
 
   return (
     <HeroCard style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText variant="smallStrong" color="heroAccent">
-            {overline}
-          </AppText>
-          <AppText role="heading" variant="title" color="heroText">
-            {title}
-          </AppText>
-        </View>
+        <HeroHeading overline={overline} title={title} style={styles.heading} />
         {!hasLargeText && (
           <PictureTile pictureKey={pictureKey} size={60} color="heroTile" />
         )}
@@ -45,5 +39,5 @@ export function SummaryHero({
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  titles: { flex: 1, gap: 2 },
+  heading: { flex: 1 },
 });
