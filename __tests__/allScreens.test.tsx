@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { AppProviders } from '../src/components/AppProviders';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import { INTAKE_DRAFT_KEY } from '../src/storage/intakeDraft';
@@ -74,6 +75,9 @@ jest.mock('@react-navigation/native', () => {
     ),
   };
 });
+
+// The preset reports 200% text, at which screens omit their decoration.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 /** Renders the app with an intake draft, against a server that answers every read. */
 async function renderRoot({ handlers = {}, draft = {} } = {}) {

@@ -11,7 +11,7 @@ beforeEach(() => {
   for (const method of ['warn', 'error'] as const) {
     jest
       .spyOn(console, method)
-      .mockImplementation((...values) => messages.push(format(...values)));
+      .mockImplementation((...values) => void messages.push(format(...values)));
   }
 });
 
