@@ -2,12 +2,15 @@ import type { Page } from '@playwright/test';
 import { pressButton } from './support/actions';
 import { answerRequiredFields, completeCheckIn } from './support/checkIn';
 import { expect, test } from './support/fixtures';
+import { followPlan } from './support/planCases';
 
 /** These answers put psyllium on Today from day 1. */
 const CONSTIPATION_ANSWERS = {
   symptoms: ['constipation'],
   stoolPattern: 'hard',
 };
+
+const LOOSE_STOOL_SCORES = { bloating: 1, gas: 1, pain: 1, stoolType: 7 };
 
 function getPsylliumCheckbox(page: Page) {
   return page.getByRole('checkbox', { name: 'Psyllium' });
@@ -98,7 +101,34 @@ test('a note written offline is screened when it syncs after a restart', async (
 
   await device.setAirplaneMode(false);
 
-  await expect(page.getByRole('dialog')).toContainText('You mentioned');
+  await expect(page.getByText('“Stool like tar”')).toBeVisible();
+  await pressButton(page, 'I understand');
+  await expect(page.getByText('You mentioned')).toBeVisible();
+});
+
+test('a supplement that the weekly review stops leaves Today at once', async ({
+  page,
+  device,
+  backend,
+}) => {
+  const user = await backend.createSubscriber({
+    ...CONSTIPATION_ANSWERS,
+    bloating: 1,
+    triedRemedies: ['psyllium'],
+    worseningRemedies: ['psyllium'],
+  });
+  const magnesiumCheckbox = page.getByRole('checkbox', { name: 'Magnesium' });
+  await followPlan(backend, user, () => LOOSE_STOOL_SCORES, 7);
+  await device.launchApp(user);
+  await expect(magnesiumCheckbox).toBeVisible();
+  await device.waitForCacheWrite();
+
+  await device.advanceDays(1);
+
+  await expect(page.getByText('Day 8 of Foundation')).toBeVisible();
+  await expect(magnesiumCheckbox).toBeHidden();
+  await pressButton(page, /Yesterday’s routine/);
+  await expect(magnesiumCheckbox).toBeVisible();
 });
 
 test('a supplement is added with a caution, edited and deleted', async ({

@@ -12,13 +12,8 @@ import {
   buildCheckInList,
   buildCheckInWrite,
   buildHabitLogWrite,
+  NOTE_NOTICE,
 } from '../support/trackingBuilders';
-
-const NOTICE = {
-  level: 'doctor',
-  title: 'See a doctor',
-  message: 'You mentioned blood.',
-};
 
 function addCheckIn(queue, overrides = {}) {
   return addWrite(
@@ -74,13 +69,13 @@ it('ignores the rejection of a write that has been edited since', () => {
 
 it('does not repeat an acknowledged notice after an edit', () => {
   const queue = removeNotice(
-    storePendingWrite(addCheckIn(EMPTY_QUEUE), NOTICE),
+    storePendingWrite(addCheckIn(EMPTY_QUEUE), NOTE_NOTICE),
     '2027-01-15',
   );
 
-  expect(storePendingWrite(addCheckIn(queue), NOTICE).unreadNotices).toEqual(
-    [],
-  );
+  expect(
+    storePendingWrite(addCheckIn(queue), NOTE_NOTICE).unreadNotices,
+  ).toEqual([]);
 });
 
 it.each([

@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ciphertextStorage } from '../../src/storage/encryptedStorage';
 import { pressControl, renderToday } from '../support/todayScreen';
-import { buildCheckIn, buildCheckInList } from '../support/trackingBuilders';
+import {
+  buildCheckIn,
+  buildCheckInList,
+  NOTE_NOTICE,
+} from '../support/trackingBuilders';
 
 async function openCheckIn(handlers = {}, time = undefined) {
   const { listBodies, resumeAt } = await renderToday(handlers, time);
@@ -105,7 +109,7 @@ describe('warnings', () => {
   it("keeps a note's warning while an edit is unsent", async () => {
     const checkIn = buildCheckIn({
       note: 'Blood',
-      doctorNotice: { level: 'doctor', title: 'See a doctor', message: '' },
+      doctorNotice: NOTE_NOTICE,
     });
     await renderToday({ 'GET /checkins': buildCheckInList([checkIn]) });
     await pressControl('button', 'Edit today’s check-in');
@@ -132,21 +136,41 @@ describe('warnings', () => {
       );
     },
   );
+});
 
-  it("shows the server's notice for a note when it syncs", async () => {
-    const doctorNotice = {
-      level: 'doctor',
-      title: 'See a doctor',
-      message: 'You mentioned blood.',
-    };
+describe("the server's notice for a synced note", () => {
+  async function syncFlaggedNote() {
     const { saveCheckIn } = await openCheckIn({
-      'POST /checkins': ({ body }) => ({ ...body, doctorNotice }),
+      'POST /checkins': ({ body }) => ({
+        ...body,
+        doctorNotice: NOTE_NOTICE,
+      }),
     });
     await answerRequiredFields();
-
+    await typeNote('Blood again');
     await saveCheckIn();
+    await screen.findByRole('heading', { name: 'See a doctor' });
+  }
 
-    expect(await screen.findByText('About your note today')).toBeOnTheScreen();
+  it('quotes the note', async () => {
+    await syncFlaggedNote();
+
+    expect(screen.getByText('“Blood again”')).toBeOnTheScreen();
+  });
+
+  it('hides the screen behind it from a screen reader', async () => {
+    await syncFlaggedNote();
+
+    expect(screen.getAllByRole('button')).toHaveLength(1);
+  });
+
+  it('stays on Today after it is acknowledged', async () => {
+    await syncFlaggedNote();
+
+    await pressControl('button', 'I understand');
+    await screen.findByText('Checked in today');
+
+    expect(screen.getByText('You mentioned blood.')).toBeVisible();
   });
 });
 

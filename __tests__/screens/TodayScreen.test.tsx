@@ -5,6 +5,7 @@ import {
   buildCheckIn,
   buildCheckInList,
   buildSupplement,
+  NOTE_NOTICE,
 } from '../support/trackingBuilders';
 
 it('sends a supplement log with the name and dose on screen', async () => {
@@ -79,6 +80,17 @@ it('shows the all-done state after the last log', async () => {
   await pressControl('checkbox', /Walk after dinner/);
 
   expect(await screen.findByText('All done for today')).toBeVisible();
+});
+
+it("keeps the warning of yesterday's note after today's check-in", async () => {
+  await renderToday({
+    'GET /checkins': buildCheckInList([
+      buildCheckIn({ date: '2027-01-14', doctorNotice: NOTE_NOTICE }),
+      buildCheckIn(),
+    ]),
+  });
+
+  expect(screen.getByText('You mentioned blood.')).toBeVisible();
 });
 
 it("explains why the plan's supplement is absent under a red flag", async () => {

@@ -2,6 +2,12 @@ import { buildPlan } from './planBuilders';
 
 const TODAY = '2027-01-15';
 
+export const NOTE_NOTICE = {
+  level: 'doctor',
+  title: 'See a doctor',
+  message: 'You mentioned blood.',
+};
+
 export function buildCheckInWrite(overrides = {}) {
   return {
     kind: 'checkIn',

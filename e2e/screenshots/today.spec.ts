@@ -50,7 +50,8 @@ test('today with warnings', async ({ page, device, backend }) => {
   await captureScreen(page, 'check-in-severe-pain');
   await page.getByRole('textbox', { name: 'Note' }).fill('Blood in my stool');
   await pressButton(page, 'Save check-in');
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByText('Your note today')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'check-in-note-warning');
 });
 

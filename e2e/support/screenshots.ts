@@ -22,6 +22,14 @@ async function emulatePhone(page: Page, { width, height, insets }) {
   await page.setViewportSize({ width, height });
 }
 
+/** Chromium drops a media query's change event when a render reads the query first, so no resize may overlap. */
+async function emulateTheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 async function saveScreenshot(page: Page, variant: string, name: string) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
@@ -81,7 +89,7 @@ async function captureLargeText(page: Page, name: string) {
 
 async function captureThemesAndSizes(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await emulateTheme(page, colorScheme);
     for (const phone of [SMALL_PHONE, REGULAR_PHONE]) {
       await emulatePhone(page, phone);
       await saveScreenshot(page, `${phone.width}-${colorScheme}`, name);

@@ -41,14 +41,20 @@ export type WriteResult = { doctorNotice: DoctorNotice | null } & (
   | ({ status: 'rejected' } & RejectedWrite)
 );
 
+/** A warning about a check-in's note, until the user acknowledges it. */
+export interface UnreadNotice {
+  date: IsoDate;
+  note: string;
+  notice: DoctorNotice;
+}
+
 /** Each list holds at most one element for each record. */
 export interface SyncQueue {
   pendingWrites: QueuedWrite[];
   /** The server's value after each sync. It covers for a query cache that is older than the sync. */
   syncedWrites: QueuedWrite[];
   rejectedWrites: RejectedWrite[];
-  /** Warnings about check-in notes, until the user acknowledges them. */
-  unreadNotices: { date: IsoDate; notice: DoctorNotice }[];
+  unreadNotices: UnreadNotice[];
 }
 
 export const EMPTY_QUEUE: SyncQueue = {
@@ -139,6 +145,7 @@ function addNotice(
     ({ date }) => date === write.date,
   );
   if (
+    write.kind !== 'checkIn' ||
     doctorNotice === null ||
     doctorNotice.message === syncedCheckIn?.doctorNotice?.message
   ) {
@@ -149,7 +156,7 @@ function addNotice(
     ...queue,
     unreadNotices: [
       ...unreadNotices,
-      { date: write.date, notice: doctorNotice },
+      { date: write.date, note: write.note, notice: doctorNotice },
     ],
   };
 }

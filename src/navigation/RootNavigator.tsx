@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { BrandedLoading } from '../components/auth/BrandedLoading';
 import { BackgroundTasks } from '../components/BackgroundTasks';
+import { CheckInNoticeOverlay } from '../components/checkIn/CheckInNoticeOverlay';
 import { useRuntime } from '../context/RuntimeContext';
 import { useIsSignedIn } from '../context/SessionContext';
 import { useAccount } from '../hooks/useAccount';
@@ -34,7 +35,9 @@ function MemberNavigator({ hasIntake }: { hasIntake: boolean }): ReactElement {
         isSubscribed || isOrdinaryLaunch ? ['Tabs'] : ['Tabs', 'Paywall']
       }
     >
-      <MainNavigator />
+      <CheckInNoticeOverlay>
+        <MainNavigator />
+      </CheckInNoticeOverlay>
       <BackgroundTasks />
     </ThemedNavigationContainer>
   );

@@ -8,11 +8,11 @@ import {
 } from '../../helpers/trackingRecords';
 import { useCheckInForm } from '../../hooks/useCheckInForm';
 import { Button } from '../common/Button';
+import { FormExitGuard } from '../common/FormExitGuard';
 import { InlineError } from '../common/InlineError';
 import { Screen } from '../common/Screen';
 import { StackHeader } from '../common/StackHeader';
 import { DateSwitch } from './DateSwitch';
-import { FormExitGuard } from './FormExitGuard';
 import { MoodField } from './MoodField';
 import { NoteField } from './NoteField';
 import { ScoreCard } from './ScoreCard';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useSupplementForm } from '../../hooks/useSupplementForm';
 import type { Supplement } from '../../types/api.generated';
-import { FormExitGuard } from '../checkIn/FormExitGuard';
 import { Button } from '../common/Button';
+import { FormExitGuard } from '../common/FormExitGuard';
 import { InlineError } from '../common/InlineError';
 import { Screen } from '../common/Screen';
 import { StackHeader } from '../common/StackHeader';

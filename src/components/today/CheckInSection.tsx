@@ -25,13 +25,14 @@ export function CheckInSection({
   const navigation = useNavigation();
   const { today, yesterday } = useLocalDay();
   const checkIn = findCheckIn(history, today);
-  const latestCheckIn = checkIn ?? findCheckIn(history, yesterday);
+  const noteNotice =
+    checkIn?.doctorNotice ?? findCheckIn(history, yesterday)?.doctorNotice;
   const streakDayCount = countStreakDays(history, today);
   const restorableDayCount = countRestorableDays(history, today);
 
   return (
     <>
-      <DoctorFirstBanner notice={latestCheckIn?.doctorNotice} />
+      <DoctorFirstBanner notice={noteNotice} />
       {checkIn && checkIn.pain >= SEVERE_PAIN_SCORE && (
         <DoctorFirstBanner notice={SEVERE_PAIN_NOTICE} />
       )}

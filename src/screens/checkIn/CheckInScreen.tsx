@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CheckInForm } from '../../components/checkIn/CheckInForm';
-import { FormPlaceholder } from '../../components/checkIn/FormPlaceholder';
+import { FormPlaceholder } from '../../components/common/FormPlaceholder';
 import { useCheckIns } from '../../hooks/useCheckIns';
 import type { MainScreenProps } from '../../navigation/routes';
 

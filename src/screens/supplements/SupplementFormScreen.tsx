@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FormPlaceholder } from '../../components/checkIn/FormPlaceholder';
+import { FormPlaceholder } from '../../components/common/FormPlaceholder';
 import { SupplementForm } from '../../components/supplements/SupplementForm';
 import { useSupplements } from '../../hooks/useSupplements';
 import type { MainScreenProps } from '../../navigation/routes';

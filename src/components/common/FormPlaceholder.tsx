@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { DerivedQuery } from '../../hooks/useMergedQuery';
-import { QueryContent } from '../common/QueryContent';
-import { Screen } from '../common/Screen';
-import { Skeleton } from '../common/Skeleton';
-import { StackHeader } from '../common/StackHeader';
+import { QueryContent } from './QueryContent';
+import { Screen } from './Screen';
+import { Skeleton } from './Skeleton';
+import { StackHeader } from './StackHeader';
 
 /** The loading, error or offline state of a form whose `query` has no data yet. */
 export function FormPlaceholder({

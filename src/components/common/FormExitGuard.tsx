@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 interface FormExitGuardProps {
   isDirty: boolean;
