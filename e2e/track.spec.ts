@@ -8,6 +8,23 @@ function getChart(page) {
   return page.getByRole('button', { name: /^Bloating chart/ });
 }
 
+test('Track shows the means behind the weekly change on Today', async ({
+  page,
+  device,
+  backend,
+}) => {
+  // A Friday, when this week has enough check-ins to compare.
+  await backend.setTime('2027-01-29T14:00:00Z');
+  await device.launchApp(await createDemoUser(backend, 'day-60-patterns'));
+  await expect(
+    page.getByText('Bloating is down 2.1 from last week'),
+  ).toBeVisible();
+
+  await openTab(page, 'Track');
+
+  await expect(page.getByText('2.6 from 4.7 the week before')).toBeVisible();
+});
+
 test('a tap on the chart opens the nearest day', async ({
   page,
   device,
@@ -46,6 +63,7 @@ test('a check-in made offline appears in the cached chart', async ({
   await expect(getChart(page)).toHaveAccessibleName(
     /3 check-ins.*latest 1 out of 10/,
   );
+  await expect(page.getByText(/catch up when you are back/)).toBeVisible();
 });
 
 test('older history loads a page at a time', async ({
@@ -90,6 +108,6 @@ test('the dev panel switches between demo accounts', async ({
   await expect(overview).toBeHidden();
   await phone.getByRole('tab', { name: 'Track' }).click();
   await expect(
-    phone.getByRole('heading', { name: 'Bloating is down 4 points' }),
+    phone.getByRole('heading', { name: 'Bloating is down 4.0 since intake' }),
   ).toBeVisible();
 });

@@ -1,27 +1,27 @@
 import {
-  countCheckInDays,
   getTrackingStartDate,
+  listCountedDates,
 } from '../../src/helpers/consistency';
 import { getCalendarRange } from '../../src/helpers/dateRanges';
 
 const TODAY = '2027-01-15';
 
-describe('countCheckInDays', () => {
+describe('listCountedDates', () => {
   it.each([
-    [['2027-01-12', '2027-01-14'], { checkInCount: 2, dayCount: 3 }],
-    [['2027-01-12', TODAY], { checkInCount: 2, dayCount: 4 }],
-  ])(
-    'counts from the first of %j, and today only with a check-in',
-    (dates, expected) => {
-      expect(
-        countCheckInDays(
-          dates.map(date => ({ date })),
-          { startDate: '2027-01-09', endDate: TODAY },
-          { startDate: '2027-01-12', endDate: TODAY },
-        ),
-      ).toEqual(expected);
-    },
-  );
+    [['2027-01-13'], ['2027-01-13', '2027-01-14']],
+    [
+      ['2027-01-13', TODAY],
+      ['2027-01-13', '2027-01-14', TODAY],
+    ],
+  ])('with check-ins on %j, lists %j', (dates, expectedDates) => {
+    expect(
+      listCountedDates(
+        dates.map(date => ({ date })),
+        { startDate: '2027-01-09', endDate: TODAY },
+        '2027-01-13',
+      ),
+    ).toEqual(expectedDates);
+  });
 });
 
 describe('getTrackingStartDate', () => {

@@ -1,7 +1,8 @@
 import { Dimensions, type TextProps } from 'react-native';
 
-/** react-native-web sets `dir` on every outermost `Text` and on `TextInput`. */
-const TEXT_SELECTOR = '[dir]';
+/** react-native-web sets `dir` on every outermost `Text` and on `TextInput`, and renders nested `Text` as `span`. */
+const TEXT_SELECTOR =
+  '[dir], [dir] span[class*="r-fontSize"], [dir] span[style*="font-size"]';
 
 interface Fiber {
   return: Fiber | null;

@@ -16,7 +16,6 @@ test('today through a day', async ({ page, device, backend }) => {
   await captureScreen(page, 'today');
 
   await pressButton(page, 'Check in');
-  await captureScreen(page, 'check-in-empty');
   await answerRequiredFields(page);
   await page.getByRole('radio', { name: 'Type 4' }).click();
   await page.getByRole('checkbox', { name: 'Poor sleep' }).click();
@@ -112,4 +111,6 @@ test('supplements', async ({ page, device, backend }) => {
   await captureScreen(page, 'supplements');
   await pressButton(page, /Mountain Meadow/);
   await captureScreen(page, 'supplement-form-edit');
+  await pressButton(page, 'Delete supplement');
+  await captureScreen(page, 'supplement-delete');
 });

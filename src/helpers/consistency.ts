@@ -1,5 +1,5 @@
 import { TREND_PERIODS, type TrendPeriod } from '../constants/trends';
-import { filterByRange, listDates, type DateRange } from './dateRanges';
+import { listDates, type DateRange } from './dateRanges';
 import { countDaysBetween, type IsoDate } from './dates';
 
 interface DatedRecord {
@@ -18,19 +18,17 @@ export function getTrackingStartDate(
   );
 }
 
-/** Counts the days of `range` within `trackedRange`. Its last day, today, counts only with a check-in. */
-export function countCheckInDays(
+/** Lists the dates of `range` from `firstDate`. Its last date, today, counts only with a check-in. */
+export function listCountedDates(
   checkIns: DatedRecord[],
   range: DateRange,
-  trackedRange: DateRange,
-): { checkInCount: number; dayCount: number } {
-  const checkInDates = filterByRange(checkIns, range).map(({ date }) => date);
-  const countedDates = listDates(range).filter(
+  firstDate: IsoDate,
+): IsoDate[] {
+  return listDates(range).filter(
     date =>
-      checkInDates.includes(date) ||
-      (date >= trackedRange.startDate && date < trackedRange.endDate),
+      (date >= firstDate && date < range.endDate) ||
+      checkIns.some(checkIn => checkIn.date === date),
   );
-  return { checkInCount: checkInDates.length, dayCount: countedDates.length };
 }
 
 /** Returns the longer period once the history fills half of it. */

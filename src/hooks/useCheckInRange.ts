@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import type { DateRange } from '../helpers/dateRanges';
 import { mergeCheckIns, type CheckInHistory } from '../helpers/trackingRecords';
-import { fetchCheckInRange } from '../services/trend.service';
+import { fetchCheckIns } from '../services/checkIn.service';
 import { useCheckIns } from './useCheckIns';
 import type { DerivedQuery } from './useMergedQuery';
 import { useSyncQueue } from './useSyncQueue';
@@ -18,7 +18,7 @@ export function useCheckInRange(
     range.startDate < recentQuery.data.startDate;
   const rangeQuery = useQuery({
     queryKey: [...QUERY_KEYS.trends, 'checkIns', range],
-    queryFn: ({ signal }) => fetchCheckInRange(range, signal),
+    queryFn: ({ signal }) => fetchCheckIns(range, signal),
     select: list => mergeCheckIns(list, queue),
     enabled: requiresRequest,
     meta: { isMemoryOnly: true },

@@ -13,7 +13,7 @@ export function useCheckIns(): DerivedQuery<CheckInHistory> {
   const startDate = addDaysToDate(today, 1 - CHECK_IN_HISTORY_DAY_COUNT);
   return useMergedQuery(
     QUERY_KEYS.checkIns,
-    ({ signal }) => fetchCheckIns(startDate, signal),
+    ({ signal }) => fetchCheckIns({ startDate }, signal),
     mergeCheckIns,
   );
 }

@@ -6,12 +6,13 @@ import type {
 } from '../types/api.generated';
 import { apiClient } from './apiClient';
 
+/** `range.endDate` defaults to tomorrow. */
 export async function fetchCheckIns(
-  startDate: IsoDate,
+  range: { startDate: IsoDate; endDate?: IsoDate },
   signal: AbortSignal,
 ): Promise<CheckInList> {
   const response = await apiClient.get<CheckInList>('/checkins', {
-    params: { startDate },
+    params: range,
     signal,
   });
   return response.data;

@@ -1,6 +1,5 @@
-import type { DateRange } from '../helpers/dateRanges';
 import type { IsoDate } from '../helpers/dates';
-import type { CheckInList, Trends, WeekPage } from '../types/api.generated';
+import type { Trends, WeekPage } from '../types/api.generated';
 import { apiClient } from './apiClient';
 
 export async function fetchTrends(signal: AbortSignal): Promise<Trends> {
@@ -14,17 +13,6 @@ export async function fetchWeekPage(
 ): Promise<WeekPage> {
   const response = await apiClient.get<WeekPage>('/trends/weeks', {
     params: { beforeDate },
-    signal,
-  });
-  return response.data;
-}
-
-export async function fetchCheckInRange(
-  range: DateRange,
-  signal: AbortSignal,
-): Promise<CheckInList> {
-  const response = await apiClient.get<CheckInList>('/checkins', {
-    params: range,
     signal,
   });
   return response.data;

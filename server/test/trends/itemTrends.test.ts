@@ -20,7 +20,7 @@ describe('GET /trends items', () => {
 
     expect(await fetchItem(user, 'Zinc')).toMatchObject({
       since: null,
-      summary: 'Watching bloating, 1 day to go',
+      summary: 'First look at bloating in 1 day',
     });
   });
 

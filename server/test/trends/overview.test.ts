@@ -38,18 +38,18 @@ describe('GET /trends overview', () => {
   it.each([
     [
       { bloating: 4, energy: 8 },
-      'Bloating is down 2 points',
-      'From 6 at your intake to 4 in the last 7 days. Energy is better.',
+      'Bloating is down 2.0 since intake',
+      'You rated it 6 then. Your last 7 days average 4.0. Energy is better.',
     ],
     [
       { gas: 5, energy: 3 },
-      'Bloating is about the same',
-      'From 6 at your intake to 6 in the last 7 days. Gas and energy are worse.',
+      'Bloating is steady since intake',
+      'You rated it 6 then. Your last 7 days average 6.0. Gas and energy are worse.',
     ],
     [
       { bloating: 8 },
-      'Bloating is up 2 points',
-      'From 6 at your intake to 8 in the last 7 days. If this keeps up, talk to a doctor.',
+      'Bloating is up 2.0 since intake',
+      'You rated it 6 then. Your last 7 days average 8.0. If this keeps up, talk to a doctor.',
     ],
   ])(
     'compares 3 days of %o with the intake',
@@ -87,7 +87,7 @@ describe('GET /trends overview', () => {
 
   it('features last week on a Monday', async () => {
     expect(await fetchTrends(await createTwoWeekUser())).toMatchObject({
-      highlight: 'Bloating was down 2 last week',
+      highlight: 'Bloating was down 2.0 last week',
       featuredWeek: {
         startDate: '2027-01-11',
         metrics: { bloating: { mean: 4, previousMean: 6, label: 'improving' } },
@@ -100,7 +100,7 @@ describe('GET /trends overview', () => {
     await user.logDays(3, { bloating: 5 });
 
     expect(await fetchTrends(user)).toMatchObject({
-      highlight: 'Bloating is up 1 from last week',
+      highlight: 'Bloating is up 1.0 from last week',
       featuredWeek: { startDate: '2027-01-18' },
     });
   });

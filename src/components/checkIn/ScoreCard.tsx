@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { METRICS, METRIC_LABELS } from '../../constants/metrics';
+import { METRICS } from '../../constants/metrics';
+import { formatScores } from '../../helpers/todayText';
 import type { CheckInRecord } from '../../helpers/trackingRecords';
 import type { CheckInFieldProps } from '../../hooks/useCheckInForm';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -35,12 +36,7 @@ export function ScoreCard({
         <View
           accessible
           role="img"
-          aria-label={[
-            markerLabel,
-            ...METRICS.map(
-              metric => `${METRIC_LABELS[metric]} ${previousCheckIn[metric]}`,
-            ),
-          ].join(', ')}
+          aria-label={`${markerLabel}: ${formatScores(previousCheckIn)}`}
           style={styles.legend}
         >
           <View style={styles.marker} />

@@ -5,7 +5,7 @@ import { findTextError } from '../../helpers/textValidation';
 import type { SupplementFormValues } from '../../hooks/useSupplementForm';
 import type { Supplement } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { ChoicePicker } from '../common/ChoicePicker';
 import { TextField } from '../common/TextField';
 import { CautionNotice } from './CautionNotice';
 
@@ -73,7 +73,7 @@ export function SupplementFields({
       <AppText aria-hidden variant="bodyStrong">
         Time of day
       </AppText>
-      <SegmentedControl
+      <ChoicePicker
         accessibilityLabel="Time of day"
         segments={SLOT_SEGMENTS}
         selectedValue={slot.field.value}

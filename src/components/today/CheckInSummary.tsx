@@ -15,8 +15,8 @@ import { Card } from '../common/Card';
 import { Logo } from '../common/Logo';
 import { TextButton } from '../common/TextButton';
 import { IconTile } from '../common/Tile';
-import { PendingLabel } from './PendingLabel';
-import { ScoreTiles } from './ScoreTiles';
+import { PendingLabel } from '../common/PendingLabel';
+import { ScoreTiles } from '../common/ScoreTiles';
 
 const APPEARANCES = {
   checkedIn: {

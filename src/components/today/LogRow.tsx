@@ -15,7 +15,7 @@ import { AppText } from '../common/AppText';
 import { CheckMark } from '../common/CheckMark';
 import { PictureTile } from '../common/Tile';
 import { Touchable } from '../common/Touchable';
-import { PendingLabel } from './PendingLabel';
+import { PendingLabel } from '../common/PendingLabel';
 
 interface LogRowProps extends PropsWithChildren {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { METRICS, METRIC_LABELS } from '../../constants/metrics';
 import { formatDate } from '../../helpers/dates';
 import { getRecordKey, type QueuedWrite } from '../../helpers/syncQueue';
+import { formatScores } from '../../helpers/todayText';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -34,9 +34,7 @@ export function RejectedWriteList(): ReactElement[] {
       >
         {write.kind === 'checkIn' && (
           <AppText variant="small" selectable>
-            {METRICS.map(
-              metric => `${METRIC_LABELS[metric]} ${write[metric]}`,
-            ).join(' · ')}
+            {formatScores(write)}
             {write.note !== '' && `\n“${write.note}”`}
           </AppText>
         )}

@@ -46,7 +46,7 @@ export function SupplementSection({
               key={item.id}
               leading={<IconTile icon="medkit-outline" tone="caution" />}
               title="Ask your clinician first"
-              subtitle={`${item.title} stays off Today because of your health answers. If they agree, add it from your plan.`}
+              subtitle={`${item.title} is on hold because of your health answers. If your clinician agrees, add it from Plan.`}
               onPress={() => navigation.navigate('Plan')}
             />
           ))}

@@ -6,6 +6,7 @@ import {
   listRoutineItems,
   type Routine,
 } from '../../helpers/routine';
+import { formatScores } from '../../helpers/todayText';
 import type { CheckInRecord } from '../../helpers/trackingRecords';
 import { BottomSheet } from '../common/BottomSheet';
 import { ListCard } from '../common/ListCard';
@@ -21,7 +22,7 @@ function describeCheckIn(checkIn: CheckInRecord | undefined): string {
   }
   return checkIn.isPending
     ? 'Saved on this phone'
-    : `Bloating ${checkIn.bloating} · Gas ${checkIn.gas} · Pain ${checkIn.pain}`;
+    : formatScores(checkIn, ['bloating', 'gas', 'pain']);
 }
 
 interface YesterdaySectionProps {

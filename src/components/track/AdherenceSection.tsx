@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { formatDayShare, formatPercentage } from '../../helpers/trendText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type {
   AdherenceReport,
   SupplementAdherence,
@@ -26,7 +27,7 @@ function describeAdherence({
     adherence.completedCount,
     adherence.expectedCount,
   );
-  return isActive ? share : `${share}, now stopped`;
+  return isActive ? `Taken ${share}` : `Taken ${share}, now stopped`;
 }
 
 function SupplementRow({
@@ -35,6 +36,7 @@ function SupplementRow({
   supplement: SupplementAdherence;
 }): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { id, title, pictureKey, isActive } = supplement;
   const { percentage } = supplement.adherence;
 
@@ -45,7 +47,7 @@ function SupplementRow({
       leading={<PictureTile pictureKey={pictureKey} color="neutralTint" />}
       trailing={
         <>
-          {percentage !== null && (
+          {percentage !== null && !hasLargeText && (
             <View style={styles.percentage}>
               <AppText variant="smallStrong" align="right">
                 {formatPercentage(percentage)}

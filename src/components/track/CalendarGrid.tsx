@@ -19,7 +19,7 @@ import { Touchable } from '../common/Touchable';
 
 const DISC_SIZE = 34;
 /** Seven columns leave no room for larger text. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALES = { date: 1.4, weekday: 1.15 };
 
 function listWeekDates(startDate: IsoDate): IsoDate[] {
   return listDates({
@@ -81,7 +81,7 @@ function CalendarDay({
         <AppText
           variant={hasCheckIn ? 'smallStrong' : 'small'}
           color={hasCheckIn ? checkedInColor : 'textMuted'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.date}
         >
           {new Date(date).getUTCDate()}
         </AppText>
@@ -104,7 +104,7 @@ export function CalendarGrid({
             variant="label"
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.weekday}
             style={styles.weekday}
           >
             {formatDate(date, 'shortWeekday')}

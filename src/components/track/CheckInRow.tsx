@@ -13,7 +13,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CheckMark } from '../common/CheckMark';
 import { TextButton } from '../common/TextButton';
-import { PendingLabel } from '../today/PendingLabel';
+import { PendingLabel } from '../common/PendingLabel';
 
 export function CheckInRow({
   history,
@@ -41,7 +41,7 @@ export function CheckInRow({
   }
   return (
     <Card style={styles.row}>
-      <CheckMark isChecked />
+      {!hasLargeText && <CheckMark isChecked />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">Checked in today</AppText>
         <PendingLabel isPending={checkIn.isPending} />
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACE.xs,
-    paddingRight: SPACE.sm,
+    paddingRight: SPACE.md,
   },
-  prompt: { paddingVertical: SPACE.sm },
+  prompt: { paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
   text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,14 +13,22 @@ export interface ComparisonRow {
   color: ColorName;
 }
 
-export function ComparisonBars({
-  rows,
-}: {
+interface ComparisonBarsProps {
+  /** Names what the values measure. */
+  caption: string;
   rows: ComparisonRow[];
-}): ReactElement {
+}
+
+export function ComparisonBars({
+  caption,
+  rows,
+}: ComparisonBarsProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.rows}>
+      <AppText variant="label" color="textMuted">
+        {caption}
+      </AppText>
       {rows.map(({ label, valueText, fraction, color }) => (
         <View key={label} accessible style={styles.row}>
           <AppText
@@ -49,6 +57,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { width: 140 },
   fullWidth: { width: '100%' },
-  meter: { flex: 1 },
+  meter: { flex: 1, minWidth: 40 },
   value: { minWidth: 40, paddingLeft: SPACE.xs },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { countCheckInDays } from '../../helpers/consistency';
 import {
+  filterByRange,
   formatDateRange,
   getCalendarRange,
   type DateRange,
 } from '../../helpers/dateRanges';
+import { formatCount } from '../../helpers/text';
 import type { CheckInHistory } from '../../helpers/trackingRecords';
-import { formatDayShare } from '../../helpers/trendText';
 import { useCheckInRange } from '../../hooks/useCheckInRange';
 import type { StartMarker } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
@@ -19,19 +19,14 @@ import { Stepper } from './Stepper';
 
 const GRID_HEIGHT = 196;
 
-function describeConsistency(
+function describeCheckInCount(
   { checkIns }: CheckInHistory,
   range: DateRange,
-  trackedRange: DateRange,
 ): string {
-  const { checkInCount, dayCount } = countCheckInDays(
-    checkIns,
-    range,
-    trackedRange,
-  );
-  return dayCount === 0
-    ? 'Check in to fill today'
-    : `Checked in ${formatDayShare(checkInCount, dayCount)}`;
+  const checkInCount = filterByRange(checkIns, range).length;
+  return checkInCount === 0
+    ? 'No check-ins'
+    : formatCount(checkInCount, 'check-in');
 }
 
 interface ConsistencyCalendarProps {
@@ -63,7 +58,7 @@ export function ConsistencyCalendar({
         </AppText>
         {historyQuery.data && (
           <AppText variant="small" color="textMuted" align="center">
-            {describeConsistency(historyQuery.data, range, trackedRange)}
+            {describeCheckInCount(historyQuery.data, range)}
           </AppText>
         )}
       </Stepper>

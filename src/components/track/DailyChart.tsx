@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Metric } from '../../constants/metrics';
-import {
-  filterByRange,
-  listDates,
-  type DateRange,
-} from '../../helpers/dateRanges';
+import { listCountedDates } from '../../helpers/consistency';
+import { filterByRange, type DateRange } from '../../helpers/dateRanges';
 import type { IsoDate } from '../../helpers/dates';
 import {
   findCheckIn,
@@ -45,11 +42,12 @@ export function DailyChart({
     isOpen: false,
   });
   const [isPressed, setIsPressed] = useState(false);
-  const dates = listDates(range).filter(date => date >= firstDate);
+  const dates = listCountedDates(history.checkIns, range, firstDate);
   const scores = filterByRange(history.checkIns, range).map(
     checkIn => checkIn[metric],
   );
-  const markers = filterByRange(trends.startMarkers, range);
+  const isEmpty = scores.length === 0;
+  const markers = isEmpty ? [] : filterByRange(trends.startMarkers, range);
   // A week after the featured one has too few check-ins for its mean to show a trend.
   const weeks = trends.weeks.filter(
     ({ startDate }) => startDate <= trends.featuredWeek.startDate,
@@ -104,7 +102,7 @@ export function DailyChart({
           firstDate={firstDate}
         />
       </ChartFrame>
-      {scores.length === 0 ? (
+      {isEmpty ? (
         <View
           style={[
             styles.emptyOverlay,
@@ -137,7 +135,7 @@ export function DailyChart({
         selection={selection}
         range={range}
         history={history}
-        markers={markers}
+        markers={trends.startMarkers}
         onChange={setSelection}
       />
     </View>

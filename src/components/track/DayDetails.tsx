@@ -14,8 +14,8 @@ import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
 import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
-import { PendingLabel } from '../today/PendingLabel';
-import { ScoreTiles } from '../today/ScoreTiles';
+import { PendingLabel } from '../common/PendingLabel';
+import { ScoreTiles } from '../common/ScoreTiles';
 
 export function DayDetails({
   checkIn,

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { SPACE } from '../../constants/layout';
 import { MAX_SCORE } from '../../constants/metrics';
 import { formatCount } from '../../helpers/text';
 import { formatMean } from '../../helpers/trendText';
 import type { PatternFinding } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { PictureTile } from '../common/Tile';
 import { ComparisonBars, type ComparisonRow } from './ComparisonBars';
+import { IconLine } from './IconLine';
 import { TitleBlock } from './TitleBlock';
 
 const GROUP_LABELS = {
@@ -31,6 +29,11 @@ function buildRow(
   };
 }
 
+function describeAverages({ outcome }: PatternFinding): string {
+  const subject = outcome === 'overall' ? 'bloating, gas and pain' : outcome;
+  return `Average ${subject}, out of ${MAX_SCORE}`;
+}
+
 export function FindingCard({
   finding,
 }: {
@@ -42,24 +45,28 @@ export function FindingCard({
 
   return (
     <Card>
-      <View accessible style={styles.header}>
-        <PictureTile
-          pictureKey={pictureKey}
-          color={isHelpful ? 'primaryTint' : 'cautionTint'}
-        />
-        <TitleBlock title={title} subtitle={summary}>
-          {finding.confidence === 'high' ? (
-            <Badge
-              label="Clear pattern"
-              tone={isHelpful ? 'primary' : 'caution'}
-            />
-          ) : (
-            <Badge label="Early sign" tone="info" />
-          )}
-        </TitleBlock>
-      </View>
+      <TitleBlock
+        title={title}
+        subtitle={summary}
+        leading={
+          <PictureTile
+            pictureKey={pictureKey}
+            color={isHelpful ? 'primaryTint' : 'cautionTint'}
+          />
+        }
+      >
+        {finding.confidence === 'high' ? (
+          <Badge
+            label="Clear pattern"
+            tone={isHelpful ? 'primary' : 'caution'}
+          />
+        ) : (
+          <Badge label="Early sign" tone="info" />
+        )}
+      </TitleBlock>
       {averages && (
         <ComparisonBars
+          caption={describeAverages(finding)}
           rows={[
             buildRow(
               labels.withFactor,
@@ -75,14 +82,8 @@ export function FindingCard({
         />
       )}
       {note !== null && (
-        <AppText variant="small" color="textMuted">
-          {note}
-        </AppText>
+        <IconLine icon="information-circle-outline">{note}</IconLine>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-});

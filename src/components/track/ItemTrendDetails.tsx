@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { ColorName } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
@@ -13,21 +13,29 @@ import {
   formatPercentage,
 } from '../../helpers/trendText';
 import type { ItemMeasurement, ItemTrend } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { ChipGroup } from '../common/Chip';
-import { Icon } from '../common/Icon';
 import { ComparisonBars, type ComparisonRow } from './ComparisonBars';
+import { IconLine } from './IconLine';
 
 interface ValueScale {
+  caption: string;
   maxValue: number;
   formatValue: (value: number) => string;
 }
 
 export function getValueScale({ metric }: ItemTrend): ValueScale {
   return metric === 'stool'
-    ? { maxValue: 100, formatValue: formatPercentage }
-    : { maxValue: MAX_SCORE, formatValue: formatMean };
+    ? {
+        caption: 'Days with regular stools',
+        maxValue: 100,
+        formatValue: formatPercentage,
+      }
+    : {
+        caption: `Average ${metric}, out of ${MAX_SCORE}`,
+        maxValue: MAX_SCORE,
+        formatValue: formatMean,
+      };
 }
 
 function listRows(item: ItemTrend): ComparisonRow[] {
@@ -42,7 +50,7 @@ function listRows(item: ItemTrend): ComparisonRow[] {
       label:
         source === 'intake'
           ? 'Your intake rating'
-          : `${period} (${formatCount(dayCount, 'day')})`,
+          : `${period} (${formatCount(dayCount, 'check-in')})`,
       valueText: formatValue(value),
       fraction: value / maxValue,
       color,
@@ -64,7 +72,12 @@ export function ItemTrendDetails({ item }: { item: ItemTrend }): ReactElement {
       entering={FadeIn.duration(DURATION_MS.medium)}
       style={styles.details}
     >
-      {item.since && <ComparisonBars rows={listRows(item)} />}
+      {item.since && (
+        <ComparisonBars
+          caption={getValueScale(item).caption}
+          rows={listRows(item)}
+        />
+      )}
       <ChipGroup>
         <Badge
           icon="flag"
@@ -78,12 +91,9 @@ export function ItemTrendDetails({ item }: { item: ItemTrend }): ReactElement {
         )}
       </ChipGroup>
       {item.notes.map(note => (
-        <View key={note} style={styles.note}>
-          <Icon name="information-circle-outline" size={16} color="textMuted" />
-          <AppText variant="small" color="textMuted" style={styles.noteText}>
-            {note}
-          </AppText>
-        </View>
+        <IconLine key={note} icon="information-circle-outline">
+          {note}
+        </IconLine>
       ))}
     </Animated.View>
   );
@@ -91,6 +101,4 @@ export function ItemTrendDetails({ item }: { item: ItemTrend }): ReactElement {
 
 const styles = StyleSheet.create({
   details: { gap: SPACE.md, paddingBottom: SPACE.md },
-  note: { flexDirection: 'row', gap: 6 },
-  noteText: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ItemTrend } from '../../types/api.generated';
 import { Icon } from '../common/Icon';
 import { RowText } from '../common/RowText';
@@ -12,6 +13,7 @@ import { getValueScale, ItemTrendDetails } from './ItemTrendDetails';
 const PICTURE_SIZE = 36;
 
 export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const change = {
     mean: item.since?.value ?? null,
@@ -24,15 +26,19 @@ export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.row}
+        style={[styles.header, !hasLargeText && styles.row]}
       >
-        <PictureTile
-          pictureKey={item.pictureKey}
-          size={PICTURE_SIZE}
-          color="neutralTint"
-        />
-        <RowText title={item.title} subtitle={item.summary} />
-        <View style={styles.trailing}>
+        <View style={[styles.group, !hasLargeText && styles.summary]}>
+          {!hasLargeText && (
+            <PictureTile
+              pictureKey={item.pictureKey}
+              size={PICTURE_SIZE}
+              color="neutralTint"
+            />
+          )}
+          <RowText title={item.title} subtitle={item.summary} />
+        </View>
+        <View style={[styles.group, styles.trailing]}>
           <ChangeIndicator
             change={change}
             formatSize={getValueScale(item).formatValue}
@@ -50,11 +56,9 @@ export function ItemTrendRow({ item }: { item: ItemTrend }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: SPACE.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingVertical: 10,
-  },
+  header: { gap: SPACE.xs, paddingVertical: 10 },
+  row: { flexDirection: 'row' },
+  group: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  summary: { flex: 1 },
+  trailing: { justifyContent: 'flex-end', gap: SPACE.sm },
 });

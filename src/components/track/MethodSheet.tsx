@@ -5,14 +5,14 @@ import type { PictureKey } from '../../types/api.generated';
 import { BottomSheet } from '../common/BottomSheet';
 import { Callout } from '../common/Callout';
 import { ListCard } from '../common/ListCard';
-import { RowText } from '../common/RowText';
 import { PictureTile } from '../common/Tile';
+import { TitleBlock } from './TitleBlock';
 
 const TOPICS: { pictureKey: PictureKey; title: string; text: string }[] = [
   {
     pictureKey: 'magnifying-glass-tilted-left',
     title: 'Better and worse days',
-    text: 'From 15 check-ins, each Monday we compare days with and without every supplement, habit and tag, and the day after. The numbers average your bloating, gas and pain, unless one is named.',
+    text: 'From 15 check-ins, each Monday we compare days with and without every supplement, habit and tag, and the day after.',
   },
   {
     pictureKey: 'bullseye',
@@ -27,7 +27,7 @@ const TOPICS: { pictureKey: PictureKey; title: string; text: string }[] = [
   {
     pictureKey: 'bar-chart',
     title: 'Weeks and your intake',
-    text: 'A change of 1 point or more counts as improving or worse. Missed days are left out. Stool types 3 to 5 count as regular.',
+    text: 'Weeks run Monday to Sunday. A change of a full point, before rounding, counts as improving or worse. Missed days are left out. Stool types 3 to 5 count as regular.',
   },
 ];
 
@@ -49,12 +49,17 @@ export function MethodSheet({
       <ListCard>
         {TOPICS.map(({ pictureKey, title, text }) => (
           <View key={title} style={styles.topic}>
-            <PictureTile
-              pictureKey={pictureKey}
-              size={36}
-              color="neutralTint"
+            <TitleBlock
+              title={title}
+              subtitle={text}
+              leading={
+                <PictureTile
+                  pictureKey={pictureKey}
+                  size={36}
+                  color="neutralTint"
+                />
+              }
             />
-            <RowText title={title} subtitle={text} />
           </View>
         ))}
       </ListCard>
@@ -63,5 +68,5 @@ export function MethodSheet({
 }
 
 const styles = StyleSheet.create({
-  topic: { flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.md },
+  topic: { paddingVertical: SPACE.md },
 });

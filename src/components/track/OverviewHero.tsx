@@ -4,10 +4,12 @@ import { SPACE } from '../../constants/layout';
 import { formatCount } from '../../helpers/text';
 import { formatPercentage } from '../../helpers/trendText';
 import { useStreak } from '../../hooks/useCheckIns';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSyncQueue } from '../../hooks/useSyncQueue';
 import type { AdherenceReport, Trends } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
-import { Icon } from '../common/Icon';
+import { IconLine } from './IconLine';
 
 interface OverviewHeroProps {
   trends: Trends;
@@ -23,6 +25,9 @@ export function OverviewHero({
   dayCount,
 }: OverviewHeroProps): ReactElement {
   const streakDayCount = useStreak() ?? 0;
+  const isOnline = useIsOnline();
+  const { unsentCount } = useSyncQueue();
+  const isOutdated = !isOnline && unsentCount > 0;
   const helpfulFinding = patterns.findings.find(
     ({ confidence, direction }) =>
       confidence === 'high' && direction === 'decrease',
@@ -51,16 +56,14 @@ export function OverviewHero({
           {overview.message}
         </AppText>
         {helpfulFinding && (
-          <View style={styles.finding}>
-            <Icon name="sparkles" size={15} color="heroAccent" />
-            <AppText
-              variant="smallStrong"
-              color="heroAccent"
-              style={styles.findingText}
-            >
-              {helpfulFinding.title}: {helpfulFinding.summary.toLowerCase()}
-            </AppText>
-          </View>
+          <IconLine icon="sparkles" variant="smallStrong" color="heroAccent">
+            {helpfulFinding.title}: {helpfulFinding.summary.toLowerCase()}
+          </IconLine>
+        )}
+        {isOutdated && (
+          <IconLine icon="cloud-offline-outline" color="heroCaution">
+            Averages and adherence will catch up when you are back online.
+          </IconLine>
         )}
       </View>
       <HeroTileRow>
@@ -79,6 +82,4 @@ export function OverviewHero({
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm },
   summary: { gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
-  finding: { flexDirection: 'row', gap: 6, marginTop: SPACE.xs },
-  findingText: { flex: 1 },
 });

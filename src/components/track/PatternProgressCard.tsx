@@ -5,8 +5,8 @@ import type { PatternProgress } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ProgressMeter } from '../common/ProgressMeter';
-import { RowText } from '../common/RowText';
 import { PictureTile } from '../common/Tile';
+import { TitleBlock } from './TitleBlock';
 
 export function PatternProgressCard({
   progress,
@@ -15,22 +15,18 @@ export function PatternProgressCard({
 }): ReactElement {
   const { status, title, message, requiredCheckInCount } = progress;
   const checkInCount = requiredCheckInCount - progress.remainingCheckInCount;
+  const pictureKey =
+    status === 'scheduled' ? 'spiral-calendar' : 'magnifying-glass-tilted-left';
 
   return (
-    <Card accessible>
-      <View style={styles.row}>
-        <PictureTile
-          pictureKey={
-            status === 'scheduled'
-              ? 'spiral-calendar'
-              : 'magnifying-glass-tilted-left'
-          }
-          color="infoTint"
-        />
-        <RowText title={title} subtitle={message} />
-      </View>
+    <Card>
+      <TitleBlock
+        title={title}
+        subtitle={message}
+        leading={<PictureTile pictureKey={pictureKey} color="infoTint" />}
+      />
       {status !== 'analyzed' && (
-        <View style={[styles.row, styles.centered]}>
+        <View style={styles.row}>
           <ProgressMeter
             fraction={checkInCount / requiredCheckInCount}
             style={styles.meter}
@@ -45,7 +41,6 @@ export function PatternProgressCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.md },
-  centered: { alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   meter: { flex: 1 },
 });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { filterByRange, type DateRange } from '../../helpers/dateRanges';
 import type { StartMarker } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { IconLine } from './IconLine';
 
 interface StartedItemsProps {
   markers: StartMarker[];
@@ -19,19 +17,8 @@ export function StartedItems({
     return null;
   }
   return (
-    <View style={styles.row}>
-      <Icon name="flag" size={15} color="primary" />
-      <AppText variant="small" style={styles.text}>
-        <AppText variant="smallStrong" color="primary">
-          Started:
-        </AppText>{' '}
-        {titles.join(' · ')}
-      </AppText>
-    </View>
+    <IconLine icon="flag" color="primary">
+      Started: {titles.join(' · ')}
+    </IconLine>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
-});

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { TREND_PERIODS, type TrendPeriod } from '../../constants/trends';
 import { useLocalDay } from '../../context/LocalDayContext';
 import {
-  countCheckInDays,
   getTrackingStartDate,
+  listCountedDates,
 } from '../../helpers/consistency';
-import { getTrailingRange } from '../../helpers/dateRanges';
+import { filterByRange, getTrailingRange } from '../../helpers/dateRanges';
 import type { CheckInHistory } from '../../helpers/trackingRecords';
 import type { Trends } from '../../types/api.generated';
 import { ListCard } from '../common/ListCard';
@@ -38,27 +38,25 @@ export function TrackContent({
   const { today } = useLocalDay();
   const { dayCount, label } = TREND_PERIODS[period];
   const range = getTrailingRange(today, dayCount);
-  const trackedRange = {
-    startDate: getTrackingStartDate(
-      trends.firstCheckInDate,
-      history.checkIns,
-      today,
-    ),
-    endDate: today,
-  };
+  const firstDate = getTrackingStartDate(
+    trends.firstCheckInDate,
+    history.checkIns,
+    today,
+  );
 
   return (
     <>
       <OverviewHero
         trends={trends}
         adherence={trends.adherence[period]}
-        {...countCheckInDays(history.checkIns, range, trackedRange)}
+        checkInCount={filterByRange(history.checkIns, range).length}
+        dayCount={listCountedDates(history.checkIns, range, firstDate).length}
       />
       <TrendCard week={trends.featuredWeek} selection={selection}>
         <DailyChart
           metric={selection.metric}
           range={range}
-          firstDate={trackedRange.startDate}
+          firstDate={firstDate}
           history={history}
           trends={trends}
         />
@@ -67,7 +65,7 @@ export function TrackContent({
       <AdherenceSection report={trends.adherence[period]} periodLabel={label} />
       <SectionHeader title="Consistency" />
       <ConsistencyCalendar
-        trackedRange={trackedRange}
+        trackedRange={{ startDate: firstDate, endDate: today }}
         markers={trends.startMarkers}
       />
       <ListCard>

@@ -20,7 +20,7 @@ function WeeklyMean({ mean, previousMean, label }: MetricChange): ReactElement {
       <AppText variant="small" color="textMuted">
         {label === 'not_enough_check_ins'
           ? 'on average'
-          : `from ${formatMean(previousMean)}`}
+          : `from ${formatMean(previousMean)} the week before`}
       </AppText>
     </AppText>
   );
@@ -42,20 +42,20 @@ export function TrendCard({
 
   return (
     <Card>
-      <View style={styles.header}>
-        <View accessible style={styles.mean}>
-          <AppText variant="small" color="textMuted">
+      <View accessible>
+        <View style={styles.header}>
+          <AppText variant="small" color="textMuted" style={styles.title}>
             {METRIC_LABELS[selection.metric]} {describeWeek(week, today)}
           </AppText>
-          <WeeklyMean {...change} />
+          <TrendBadge change={change} />
         </View>
-        <TrendBadge change={change} />
+        <WeeklyMean {...change} />
       </View>
       {children}
       <MetricTiles week={week} selection={selection} />
       {change.label === 'not_enough_check_ins' && (
         <AppText variant="small" color="textMuted" align="center">
-          Comparing weeks takes 3 check-ins in each.
+          We compare weeks once each has 3 check-ins.
         </AppText>
       )}
     </Card>
@@ -65,10 +65,10 @@ export function TrendCard({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACE.xs,
   },
-  mean: { flexShrink: 1 },
+  title: { flexShrink: 1 },
 });

@@ -2,45 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { METRIC_LABELS, METRICS, type Metric } from '../../constants/metrics';
 import { formatDateRange, type DateRange } from '../../helpers/dateRanges';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTrends } from '../../hooks/useTrends';
 import type { PeriodSummary } from '../../types/api.generated';
 import { Card } from '../common/Card';
-import { Chip, ChipGroup } from '../common/Chip';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { ChoicePicker } from '../common/ChoicePicker';
 import { ChartFrame, useChartScale } from './ChartFrame';
 import { MeanLine } from './MeanLine';
-import type { MetricSelection } from './MetricTiles';
 import { TitleBlock } from './TitleBlock';
 
 const SEGMENTS = METRICS.map(value => ({ value, label: METRIC_LABELS[value] }));
-
-function MetricPicker({ metric, onChange }: MetricSelection): ReactElement {
-  const hasLargeText = useHasLargeText();
-  if (!hasLargeText) {
-    return (
-      <SegmentedControl
-        accessibilityLabel="Score to chart"
-        segments={SEGMENTS}
-        selectedValue={metric}
-        onChange={onChange}
-      />
-    );
-  }
-  return (
-    <ChipGroup role="radiogroup" aria-label="Score to chart">
-      {SEGMENTS.map(({ value, label }) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={label}
-          isSelected={value === metric}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
 
 interface WeeklyChartProps {
   /** Oldest first. */
@@ -56,7 +26,12 @@ export function WeeklyChart({ weeks, range }: WeeklyChartProps): ReactElement {
 
   return (
     <>
-      <MetricPicker metric={metric} onChange={setMetric} />
+      <ChoicePicker
+        accessibilityLabel="Score to chart"
+        segments={SEGMENTS}
+        selectedValue={metric}
+        onChange={setMetric}
+      />
       <Card>
         <TitleBlock
           title={`${METRIC_LABELS[metric]}, weekly average`}

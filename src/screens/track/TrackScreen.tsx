@@ -18,6 +18,7 @@ import { TREND_PERIODS, type TrendPeriod } from '../../constants/trends';
 import { useLocalDay } from '../../context/LocalDayContext';
 import { getDefaultPeriod } from '../../helpers/consistency';
 import { useCheckIns } from '../../hooks/useCheckIns';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTrends } from '../../hooks/useTrends';
 import type { TabScreenProps } from '../../navigation/routes';
 
@@ -58,24 +59,27 @@ export function TrackScreen({
   const period =
     selectedPeriod ??
     getDefaultPeriod(trendsQuery.data?.firstCheckInDate ?? today, today);
+  const isHeaderFixed = !useHasLargeText();
+  const header = (
+    <TabHeader title="Track">
+      <SegmentedControl
+        accessibilityLabel="Period"
+        segments={Object.values(TREND_PERIODS)}
+        selectedValue={period}
+        onChange={setSelectedPeriod}
+      />
+    </TabHeader>
+  );
 
   return (
     <Screen
       scrollRef={scrollRef}
-      header={
-        <TabHeader title="Track">
-          <SegmentedControl
-            accessibilityLabel="Period"
-            segments={Object.values(TREND_PERIODS)}
-            selectedValue={period}
-            onChange={setSelectedPeriod}
-          />
-        </TabHeader>
-      }
+      header={isHeaderFixed ? header : undefined}
       onRefresh={() =>
         Promise.all([historyQuery.refetch(), trendsQuery.refetch()])
       }
     >
+      {!isHeaderFixed && header}
       <QueryContent
         query={historyQuery}
         skeleton={

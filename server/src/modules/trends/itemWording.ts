@@ -27,7 +27,9 @@ function describePendingItem(
 ): string {
   const remainingDayCount = MIN_ACTIVE_DAY_COUNT - adherence.expectedCount;
   if (remainingDayCount > 0) {
-    return `Watching ${metric === 'stool' ? 'stools' : metric}, ${remainingDayCount} ${remainingDayCount === 1 ? 'day' : 'days'} to go`;
+    const subject = metric === 'stool' ? 'regularity' : metric;
+    const unit = remainingDayCount === 1 ? 'day' : 'days';
+    return `First look at ${subject} in ${remainingDayCount} ${unit}`;
   }
   const remaining = formatRemainingCheckIns(MIN_CHECK_IN_COUNT - answerCount);
   return `Needs ${remaining}${metric === 'stool' ? ' with a stool type' : ''}`;

@@ -5,7 +5,7 @@ import { formatRemainingCheckIns } from '../insights/patternWording.ts';
 import { MIN_CHECK_IN_COUNT } from '../plan/traits/measurements.ts';
 import type { MetricChange, PeriodSummary, Trends } from './trend.schemas.ts';
 
-/** Returns "down 1.2", "up 2" or "steady", or null when there is no comparison. */
+/** Returns "down 1.2", "up 2.0" or "steady", or null when there is no comparison. */
 function describeChange({
   mean,
   previousMean,
@@ -21,7 +21,7 @@ function describeChange({
   if (label === 'steady') {
     return 'steady';
   }
-  const difference = Number(Math.abs(mean - previousMean).toFixed(1));
+  const difference = Math.abs(mean - previousMean).toFixed(1);
   return `${mean < previousMean ? 'down' : 'up'} ${difference}`;
 }
 
@@ -30,7 +30,7 @@ function describeIntakeChange(
   sinceIntake: PeriodSummary,
 ): string | null {
   const change = describeChange(sinceIntake.metrics[metric]);
-  return change && `${capitalizeText(metric)} is ${change} since your intake`;
+  return change && `${capitalizeText(metric)} is ${change} since intake`;
 }
 
 /** Prefers a weekly change, then the comparison with the intake. */
@@ -90,21 +90,17 @@ export function buildOverview(
   if (mean === null || sinceIntake.checkInCount < MIN_CHECK_IN_COUNT) {
     return buildPendingOverview(metric, sinceIntake);
   }
-  const change = describeChange(sinceIntake.metrics[metric]);
-  if (change === null || previousMean === null) {
+  const title = describeIntakeChange(metric, sinceIntake);
+  if (title === null || previousMean === null) {
     return {
-      title: `${capitalizeText(metric)} averages ${mean} out of 10`,
+      title: `${capitalizeText(metric)} averages ${mean.toFixed(1)} out of 10`,
       message: 'That covers your last 7 days.',
     };
   }
   const sentences = [
-    `From ${previousMean} at your intake to ${mean} in the last 7 days.`,
+    `You rated it ${previousMean} then. Your last 7 days average ${mean.toFixed(1)}.`,
     ...describeOtherMetrics(metric, sinceIntake),
     label === 'worse' && 'If this keeps up, talk to a doctor.',
   ];
-  const unit = Math.abs(mean - previousMean) === 1 ? 'point' : 'points';
-  return {
-    title: `${capitalizeText(metric)} is ${label === 'steady' ? 'about the same' : `${change} ${unit}`}`,
-    message: sentences.filter(Boolean).join(' '),
-  };
+  return { title, message: sentences.filter(Boolean).join(' ') };
 }

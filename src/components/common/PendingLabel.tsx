@@ -4,8 +4,8 @@ import type { ColorName } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 /** A write that syncs within this time never shows the label. */
 const SLOW_SYNC_THRESHOLD_MS = 2500;

@@ -9,8 +9,8 @@ import {
 } from '../../constants/metrics';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
-import { AppText } from '../common/AppText';
-import { ProgressMeter } from '../common/ProgressMeter';
+import { AppText } from './AppText';
+import { ProgressMeter } from './ProgressMeter';
 
 export function ScoreTiles({
   scores,
