@@ -59,7 +59,7 @@ describe('TrackScreen', () => {
 
     await fireEvent.press(screen.getByRole('radio', { name: '4 weeks' }));
 
-    expect(screen.getByText('14 of 28 days')).toBeOnTheScreen();
+    expect(screen.getByText('Taken 14 of 28 days')).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ciphertextStorage } from '../../src/storage/encryptedStorage';
-import { pressControl, renderToday } from '../support/todayScreen';
+import { ciphertextStorage } from '../../../src/storage/encryptedStorage';
+import { pressControl, renderToday } from '../../support/todayScreen';
 import {
   buildCheckIn,
   buildCheckInList,
   NOTE_NOTICE,
-} from '../support/trackingBuilders';
+} from '../../support/trackingBuilders';
 
 async function openCheckIn(handlers = {}, time = undefined) {
   const { listBodies, resumeAt } = await renderToday(handlers, time);

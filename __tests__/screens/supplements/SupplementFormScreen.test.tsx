@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { MockHttpError } from '../support/mockApi';
-import { pressControl, renderToday } from '../support/todayScreen';
+import { MockHttpError } from '../../support/mockApi';
+import { pressControl, renderToday } from '../../support/todayScreen';
 
 async function openForm(buttonName, handlers = {}) {
   const app = await renderToday(handlers);

@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildPlan, buildPlanItem } from '../support/planBuilders';
-import { pressControl, renderToday } from '../support/todayScreen';
+import { buildPlan, buildPlanItem } from '../../support/planBuilders';
+import { pressControl, renderToday } from '../../support/todayScreen';
 import {
   buildCheckIn,
   buildCheckInList,
   buildSupplement,
   NOTE_NOTICE,
-} from '../support/trackingBuilders';
+} from '../../support/trackingBuilders';
 
 it('sends a supplement log with the name and dose on screen', async () => {
   const { listBodies } = await renderToday();
