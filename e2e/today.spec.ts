@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from './support/actions';
+import { openTab, pressButton } from './support/actions';
 import { answerRequiredFields, completeCheckIn } from './support/checkIn';
 import { expect, test } from './support/fixtures';
 import { followPlan } from './support/planCases';
@@ -18,6 +18,13 @@ function getPsylliumCheckbox(page: Page) {
 
 function getStreak(page: Page) {
   return page.getByRole('img', { name: 'Streak' });
+}
+
+async function saveFlaggedNote(page: Page) {
+  await answerRequiredFields(page);
+  await page.getByRole('textbox', { name: 'Note' }).fill('Stool like tar');
+  await pressButton(page, 'Save check-in');
+  await expect(page.getByText('Check-in saved')).toBeVisible();
 }
 
 test('acceptance check 8: streak', async ({ page, device, backend }) => {
@@ -92,18 +99,34 @@ test('a note written offline is screened when it syncs after a restart', async (
   await pressButton(page, 'Check in');
   await device.waitForCacheWrite();
   await device.setAirplaneMode(true);
-  await answerRequiredFields(page);
-  await page.getByRole('textbox', { name: 'Note' }).fill('Stool like tar');
-  await pressButton(page, 'Save check-in');
-  await expect(page.getByText('Check-in saved')).toBeVisible();
+  await saveFlaggedNote(page);
   await device.restartApp();
   await expect(page.getByText('Saved on this phone')).toBeVisible();
 
   await device.setAirplaneMode(false);
 
   await expect(page.getByText('“Stool like tar”')).toBeVisible();
+});
+
+test('signing out waits for the warning of a note that it syncs', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await device.launchApp(await backend.createSubscriber());
+  await pressButton(page, 'Check in');
+  await device.setAirplaneMode(true);
+  await saveFlaggedNote(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /Sign out/);
+  const signOutSheet = page.getByRole('dialog', { name: 'Sign out?' });
+  await expect(signOutSheet).toBeVisible();
+
+  await device.setAirplaneMode(false);
+
+  await expect(signOutSheet).toBeHidden();
   await pressButton(page, 'I understand');
-  await expect(page.getByText('You mentioned')).toBeVisible();
+  await expect(signOutSheet).toBeVisible();
 });
 
 test('a supplement that the weekly review stops leaves Today at once', async ({

@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +14,7 @@ import {
   SheetQueueProvider,
   useIsSheetPresented,
 } from '../../context/SheetQueueContext';
+import { SheetSuspensionContext } from '../../context/SheetSuspensionContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -34,7 +40,8 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isPresented = useIsSheetPresented(isOpen);
+  const isSuspended = useContext(SheetSuspensionContext);
+  const isPresented = useIsSheetPresented(isOpen && !isSuspended);
 
   return (
     <Modal

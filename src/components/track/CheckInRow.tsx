@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACE.xs,
-    paddingRight: SPACE.md,
   },
   prompt: { paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
   text: { flexGrow: 1, flexShrink: 1 },

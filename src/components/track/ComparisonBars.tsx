@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   label: { width: 140 },
   fullWidth: { width: '100%' },
   meter: { flex: 1, minWidth: 40 },
-  value: { minWidth: 40, paddingLeft: SPACE.xs },
+  value: { minWidth: 40, paddingLeft: SPACE.sm },
 });

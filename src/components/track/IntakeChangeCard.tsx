@@ -107,7 +107,7 @@ function ChangeRow({ metric, change }: ChangeRowProps): ReactElement {
         )}
       </AppText>
       {change.label !== 'not_enough_check_ins' && (
-        <View style={styles.indicator}>
+        <View style={[styles.indicator, hasLargeText && styles.trailing]}>
           <ChangeIndicator change={change} />
         </View>
       )}
@@ -165,6 +165,7 @@ const useStyles = createStylesHook(colors => ({
   fullWidth: { width: '100%' },
   values: { minWidth: 54 },
   indicator: { minWidth: 42, alignItems: 'flex-end' },
+  trailing: { marginLeft: 'auto' },
   track: {
     flex: 1,
     height: DOT_SIZE,

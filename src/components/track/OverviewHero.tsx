@@ -81,5 +81,5 @@ export function OverviewHero({
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm },
-  summary: { gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
+  summary: { gap: 6, paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
 });
