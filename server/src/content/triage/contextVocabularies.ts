@@ -15,7 +15,7 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
 
   // `unless` phrases that describe their own topic only, where a cause such as beets carries over.
   '@qualifier': `@positive, @mild, @routine, @occasional, @gas, @bloating, @otherBodyPart,
-    @longPast`,
+    @longPast, @longstanding, @trigger`,
 
   // Negation
   '@negator': `no, not, never, without, none, nothing, neither, nor, zero, nil, deny, dont, doesnt,
@@ -65,14 +65,14 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     @relative|he|she
       say|said|think|thought|tell|told|want|made|reckon|notice|cook|insist|point|comment|ask|mention,
     @relative|he|she keep saying|telling|asking|nagging,
-    @relative|he|she is|was worried|concerned|nagging, ;|and|but now, @relative|he|she had to,
-    @relative|he|she has|have noticed|said|told|commented,
+    @relative|he|she is|was|are|were worried|concerned|nagging, ;|and|but now,
+    @relative|he|she had to, @relative|he|she has|have noticed|said|told|commented,
     @relative|he|she is|was|are|were away|out|asleep|driving|calling|taking me?,
     @relative|he|she finish|eat|ate, like someone|somebody has|is|had|was?,
     someone|somebody has|is?
       got|put|stuck|sticking|twisting|squeezing|standing|sitting|stabbing|pouring, she|he who`,
   '@otherOwner': `in|on|from his|her|their, in|on|from my|our @relative, when he|she|they`,
-  '@writerOwner': `my @stool|@abdomen|@vomit|chest|eye|skin|throat|mouth, when|after i, me`,
+  '@writerOwner': `my @stool|@abdomen|@vomit|chest|eye|skin|throat|mouth, when|after i, me, ive`,
 
   // General and conditional questions
   '@questionStart': `.|;|also|and|so|question|curious|hey|hi|coach|but
@@ -111,7 +111,14 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     .|;|and is|are ... more|less common|likely,
     .|; if ... went|lasted|goes|lasts|continued|happened|came, revising, studying for|about,
     learning about, should|would|can|does|do someone|somebody|people|anyone with|who,
-    how would|do|can you even|ever|actually know|tell, what makes ... ... @causation`,
+    how would|do|can you even|ever|actually know|tell, what makes ... ... @causation,
+    is it even? possible for|to, is it a myth,
+    how would|do|does|can someone|doctors|people|anyone tell|know|spot, what counts as,
+    .|; is|are ... ... ... sign|symptom of, .|; is|are ... high|low|rich in, what|which food,
+    how do|can i feel|get|stay|keep full|fuller,
+    good|help|helpful|work|remedy|best for|with|against nausea? and|or? vomiting, why would,
+    .|; do|does astronauts|people|babies|kids|dogs|cats|athletes|runners|men|women|everyone,
+    if a|an ... ever`,
   '@statement': `., @contrast, because, ive, im,
     i have|had|am|was|keep|kept|got|get|feel|felt|just|notice|saw|see|cant|woke|lost|threw,
     i havent|still|also|think|started|fainted|vomited|passed|found,
@@ -124,7 +131,8 @@ export const CONTEXT_VOCABULARIES: Vocabularies = {
     showing|have|having|got|with|noticing ... sign|symptom of,
     do|happen if i
       took|swallowed|collapsed|fainted|passed|blacked|threw|vomited|lost|found|noticed|woke|keep|cant|just|havent|think,
-    what do i do if i have|am|feel, what do i do if im|ive|my|theres`,
+    what do i do if i have|am|feel, what do i do if im|ive|my|theres, if my ... look|is|has,
+    i|ive have|got ... sign|symptom of, why would my|i`,
   '@definite': `the, this, these, my`,
   '@actualEvent': `today, tonight, yesterday, since, this morning|week|evening|afternoon,
     last night, right now, ive been|had|got, im having|getting|seeing, i have|had|keep|saw|noticed,

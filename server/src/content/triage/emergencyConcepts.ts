@@ -8,42 +8,35 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `hematemesis, haematemesis, cough|spit|spat ... @blood,
-          @vomit ... ... @red|@black|cola|coke|rust|rusty|soil|dirt|mud|gritty|grainy|grounds,
-          @vomit ... dark brown|stuff, @vomit ... ... like the? coffee|liver,
-          @red|@black ... ... @vomit, @blood ... from|of my? mouth`,
+          `hematemesis, haematemesis, cough|spit|spat ... @blood, @blood ... from|of my? mouth`,
         ],
-        unless: `@redFood`,
       },
       {
         groups: [`@blood`, `@vomit`],
         unless: `@blood in|on|when ... @stool|@toilet`,
       },
       {
-        groups: [
-          `coffee ground|grind|granule|grain|powder|filter, dregs, cafetiere, french press,
-          sediment, like ... tea leaves, nearly|almost black, crime|murder scene, butcher,
-          red everywhere|all, taste like|of pennies|metal|copper|iron,
-          like ... soil|compost|tar|gravel|molasses|granules|grounds|sand|pepper, really|very dark,
-          smell|smelt|taste metallic, brown ... bitty|bits, like ... ground|old|wet|used coffee,
-          dark|brown|@black ... gritty|grainy|granules|specks|grounds, bright|dark red`,
-          `@vomit`,
-        ],
-        within: 14,
-      },
-      {
-        groups: [
-          `@vomit`,
-          `red|black|pink|dark in it, of red, it ... @red|@black,
-          @red|@black|dark streak|speck|fleck|bit|stuff|lump|chunk|liquid|fluid|material`,
-        ],
-        within: 12,
-        unless: `@redFood, @stool, @toilet`,
-      },
-      {
         groups: [`@vomit`, `@blood`],
         within: 18,
         unless: `@stool, @toilet, @anus, @menstruation`,
+      },
+      {
+        groups: [`@red, @black, dark, cola, rust, liver`, `@vomit`],
+        within: 10,
+        unless: `@redFood,
+  @stool, @urine`,
+      },
+      {
+        groups: [
+          `grounds, coffee ground|grind|grain|powder|filter, ground|old|wet|used|like coffee,
+  butcher, granule, gritty, grainy, dregs, sediment, soil, dirt, mud, compost, tar, gravel,
+  tea leaves, cafetiere, french press, metallic, pennies, copper, crime|murder scene,
+  bright|dark red`,
+          `@vomit`,
+        ],
+        within: 14,
+        unless: `@stool
+    ... @red|tar, psyllium`,
       },
     ],
   },
@@ -54,54 +47,50 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@chest ...
-            @pain|tight|tightness|pressure|heavy|heaviness|crush|squeeze|discomfort|tighten,
-          tight|heavy|sore @chest,
-          @pain|tight|tightness|pressure|heavy|heaviness|crush|squeeze|weight|discomfort|stab|press|band|grip
-            ... in|on|across|around|round|behind|into|to|of|under ... ... @chest,
-          crush|squeeze|grip|clutch|press my|the? @chest, heart attack, angina, chestpain,
-          jaw ... left arm ... @pain|numb|heavy, left arm ... jaw ... @pain|numb|heavy,
-          vice|vise|band|fist|clamp|crush|squeeze|tighten|pressure|weight ... ...
-            over|around|round|on my heart,
-          vice|vise|crush|squeeze ... behind|around|round my rib|ribcage, heart ... @pain,
-          @pain in|on|at|of|near|around my|the? heart,
-          @pain|pressure|@heartburn|spread|radiate|shoot|going|goes|moving ... down|into|to|up ...
-            arm|jaw`,
+          `heart attack, angina, chestpain, @chest ... @chestSensation, tight|heavy|sore @chest,
+  @chestSensation ... in|on|across|around|round|behind|into|to|of|under|my ... ... @chest`,
         ],
+      },
+      {
+        groups: [
+          `@chest`,
+          `@chestSensation, killing, funny, odd, weird, strange, uncomfortable, explode,
+  cave, like ... ... on|around|round|across my`,
+        ],
+        within: 7,
+        unless: `@heartburn,
+  burn, bench, pushup, push up, bra, infection`,
       },
       {
         groups: [
           `@chest, ribcage, my ribs`,
-          `elephant, vice, vise, sitting|sat|standing on, crush, squeeze, bricks, tight band|belt`,
+          `elephant, vice, vise, sitting|sat|standing|parked on, crush,
+  squeeze, bricks, tight band|belt`,
         ],
         within: 6,
       },
       {
+        groups: [`my|the|in heart, heart @pain, my breast`, `@chestSensation`],
+        within: 4,
+        unless: `heart
+    is heavy`,
+      },
+      {
         groups: [
-          `@chest, @heartburn, a|this squeezing|crushing|tightness, squeeze|crush ... rib|ribcage,
-          tight|band|pressure ... rib|ribcage`,
-          `left arm, jaw, @shockSign, sweaty, sweating, arm ... numb|heavy|tingle,
-          numb|tingle|needles ... ... arm`,
+          `@chest, @heartburn, a|this squeezing|crushing|tightness,
+  @chestSensation ... rib|ribcage`,
+          `left
+    arm, jaw, @shockSign, sweaty, sweating, arm ... numb|heavy|tingle,
+  numb|tingle|needles ... ... arm`,
         ],
         within: 14,
       },
-      { groups: [`breast|heart ... press|pressure|squeeze|tight|heavy`] },
+      { groups: [`left arm`, `jaw`, `@chestSensation, numb`] },
       {
         groups: [
-          `@chest`,
-          `@pain, tight, tightness, pressure, heavy, heaviness, pressing, squeeze, weight, stab,
-          clamp, grip, tighten, constrict, band, belt, killing, funny, odd, weird, strange,
-          uncomfortable, explode, cave`,
+          `@pain|pressure|@heartburn|spread|radiate|shoot|going|goes|moving ... down|into|to|up
+    ... arm|jaw`,
         ],
-        within: 7,
-        unless: `@heartburn, burn, bench, pushup, push up, bra, infection`,
-      },
-      {
-        groups: [
-          `like ... ... on|around|round|across my chest|heart,
-          clench|fist|grip|squeeze|tight ... around|round my heart`,
-        ],
-        unless: `@heartburn`,
       },
     ],
   },
@@ -112,27 +101,35 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@difficulty to|2|too|for|with|in|even|really|the? breathe|breath|respire|respiration,
-          @difficulty for me to breathe, @difficulty ... catch|get|take|draw ... breath|air,
-          short|shortness of breath, breathless, breathlessness, out of breath, gasp, wheeze,
-          wheezy, suffocate, dyspnea, dyspnoea, sob at rest, sob on exertion|stairs|walking, winded,
-          panting, puffed out, air hunger, breathe through a straw,
-          air|breathe|breath ... through a ... straw|stirrer|pinhole|pillow|sock|tube|cloth,
-          air|breath ... @absence ... enter|come|go|get|reach|enough,
-          lungs ... @absence ... fill|expand|inflate|work|open, cant get any|enough? air|oxygen,
-          starved|starving|hungry|gulping of|for air, like im drowning|suffocating|smothered,
-          being smothered|strangled, short of puff|air, no|lost my? breath, breath ... ran|run out,
-          sit up to breathe, ribs ... suck|pull in, finger|fingertip|face|nail ... blue,
-          whistle ... breathe, breathe ... whistle, only ... few words ... ... breath,
-          cant fill my lungs, not breathing right|properly|well, im|am choking,
-          cant ... finish|say ... sentence, not ... enough air, @difficulty for? air|breath,
-          no|without air, breathing ... funny|weird|tight|noisy|fast|bad|worse|heavy|strange,
-          breathing|breath ... hard|difficult|labored|laboured|shallow|short|struggle,
-          hurt to breathe, lip ... blue`,
+          `breathless, breathlessness, short|shortness|out of breath|puff|air, gasp, wheeze,
+  wheezy, suffocate, smothered, dyspnea, dyspnoea, sob at|on rest|exertion|stairs|walking, winded,
+  panting, puffed out, air hunger, not ... enough air, not breathing right|properly|well, no breath,
+  im|am choking, like im drowning, lip|finger|fingertip|face|nail ... blue|bluish|purple`,
         ],
-        unless: `@clothes ... tight, tight @clothes, blocked|stuffy nose, through my nose, laugh,
-          laughter, smell, stink, stank, breathing exercise|technique, diaphragmatic,
-          ate so|too much, so full|stuffed, after ... run|jog|workout|sprint|hike|swim`,
+        unless: `laugh,
+  laughter, stain, after ... run|jog|workout|sprint|hike|swim`,
+      },
+      {
+        groups: [
+          `breathe, breathing, breath, respire, inhale, lungs, oxygen,
+  get|enough|any|for|no|without|of|in|the air, air ... @absence`,
+          `@difficulty,
+  fight, battle, hard, harder, labored, laboured, shallow, short, noisy, whistle, rattle, straw,
+  pinhole, starved, gulp, sip of air, hurt to, worse, tight, funny, weird, strange, fast, stirrer,
+  ran|run out, sit up to, lost|catch my, no|without air|breath,
+  @absence ... enough|fill|expand|inflate|open|enter|go|come|properly|right|work`,
+        ],
+        within: 5,
+        unless: `@clothes
+    ... tight, tight @clothes, blocked|stuffy nose, through my nose, laugh, laughter, smell, stink,
+  stank, breathing|breath exercise|technique|practice|break, my breath is worse,
+  belly|box|deep breathing, diaphragmatic, swallow|gulp air, air in ... @abdomen, ate so|too much,
+  so full|stuffed, after ... run|jog|workout|sprint|hike|swim`,
+      },
+      {
+        groups: [
+          `cant ... finish|say|speak ... sentence, only ... few|2 words ... ... breath|time`,
+        ],
       },
     ],
   },
@@ -144,22 +141,41 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
       {
         groups: [
           `anaphylaxis, anaphylactic, angioedema, stridor, having a|an ... allergic reaction,
-          used|use|need ... epipen|epi, @throat|tongue|lip ... ... swell|swollen|puff|puffy|balloon,
-          swell|swollen|puffy ... @throat|tongue|lip,
-          @throat ... ...
-            closing|closed|tight|tighten|tighter|constrict|shut|narrowing|smaller|close|width,
-          tongue|lip ... huge|big|bigger|thick|fat|blow|blew|blown|doubled|twice|enormous|massive,
-          tight|tightness ... @throat, face|mouth ... swell|swollen,
-          less|no|little room|space ... ... my mouth|@throat,
-          back of my mouth|@throat ... swell|closing|puff|thick, tongue ... @absence fit,
-          tongue ... fill ... mouth, lip|tongue ... like a? sausage|balloon|tire|tyre|duck,
-          @throat ... pinched|squeezed|strangled`,
+  use|used|need ... epipen|epi, face|mouth ... swell|swollen, face ... puffy ... ... ... mouth`,
         ],
       },
       {
         groups: [
+          `@throat, tongue, lip, back of my mouth`,
+          `swell, swollen, puff, puffy, balloon`,
+        ],
+        within: 6,
+      },
+      { groups: [`cant swallow ... spit|saliva`] },
+      {
+        groups: [
+          `@throat, back of my mouth`,
+          `close, tight, tighten, tighter, tightness, constrict, shut,
+  smaller, shrinking, width, pinched, squeezed, strangled, airway|windpipe ... narrow|block,
+  throat ... big`,
+        ],
+        within: 5,
+      },
+      {
+        groups: [
+          `tongue, lip`,
+          `huge, big, bigger, thick, fat, blow|blew|blown up, growing, doubled,
+  twice, enormous, massive, @absence fit, fill, like a? sausage`,
+        ],
+        within: 4,
+        unless: `burnt,
+  burned, bit my`,
+      },
+      {
+        groups: [
           `hives, welts, wheals, rash all over, covered in a? rash|blotches`,
-          `@throat, tongue, lip, @dizzy, voice, @vomit, eye|face ... swell|swollen|puff|puffy`,
+          `@throat, tongue,
+  lip, mouth, @dizzy, voice, @vomit, swell, swollen, puffy`,
         ],
         within: 12,
       },
@@ -172,51 +188,54 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `fainted, fainting, feinted, collapse, pass|past|black|blank out, blackout, syncope,
-          syncopal, presyncope, unconscious, unresponsive, keel over,
-          i ... ... ... out for ... minute|second, was out for ... minute|second,
-          dropped|fell|down ... ... and was out,
-          i just? dropped in|on|at|to the shower|kitchen|bathroom|street|floor|ground|store|shop,
-          conked out ... floor, swooned, face planted ... floor, cant wake|rouse me,
-          had to bring|wake me round|around,
-          i was gone|out|away|unresponsive for ... minute|second ... @absence remember,
-          say|said|told|apparently ... i was gone|out for, went limp,
-          without conscience|consciousness|senses, fell|fall ... senseless|lifeless,
-          stood|standing|got up and the? next thing, last thing i recall|remember is|was,
-          went down like a, crumpled, slumped, flaked out ... floor,
-          lost|lose|loss of|my|the? consciousness|conscious|conscience|senses, seizure, convulsion,
-          convulse, i|you|me|to|gonna|might|nearly|almost|will|could|did faint,
-          woke|woken|wake|came|come|found ... ... on the ...
-            floor|ground|tiles|landing|carpet|pavement|sidewalk|lino|stairs|rug,
-          1 minute|second|moment i ... ... ;? and? the? next ... woke|floor|ground|lying|flat,
-          came to|round|around on|with|in|lying|later ...
-            floor|ground|dog|people|blood|everyone|bruise|bump|paramedic,
-          i came to|round|around ;|i|on|with|lying|there, drop like a stone|rock|sack,
-          everything|vision|all went|go|going|turned|became black|dark|white|grey|gray|fuzzy|blank,
-          next thing ... ... ... floor|ground, next thing? i knew|remember ... ... over me,
-          came to|round|around ... later|floor,
-          dizzy|spin|spun|lightheaded|woozy ... ... fell|dropped|toppled,
-          ended up on the ... floor|ground, lights went out on me, dont remember falling|hitting,
-          hit the floor|deck|ground, eye rolled back, leg|knee gave way|out, leg|knee buckled,
-          leg went from under, out cold, @difficulty ... stay|remain|keep conscious,
-          barely|semi|half conscious, in and out of consciousness|it, vision ... tunnel,
-          tunnel vision, how long i was out,
-          i went down in|on|at the shower|kitchen|bathroom|street|floor, lost a few seconds|minutes,
-          woke up in ... ambulance|hospital, cant stand ... without ... dizzy|faint|falling,
-          too weak|dizzy to stand|walk`,
+          `fainted, fainting, feinted, i|you|me|to|gonna|might|nearly|almost|will|could|did faint,
+  collapse, pass|past|black|blank out, blackout, syncope, syncopal, presyncope, unconscious,
+  unresponsive, senseless, keel over, swooned, crumpled, slumped, went limp, out cold, seizure,
+  convulsion, convulse, eye rolled back, leg|knee gave way|out, leg|knee buckled,
+  leg went from under, i just? dropped in|on|at|to the shower|kitchen|bathroom|street|floor|ground,
+  cant wake|rouse me, bring me round|around, drop|down like a stone|rock|sack|tree|ton,
+  hit the floor|deck|ground, too weak|dizzy to stand|walk,
+  i|and|just came to|round|around .|;|i|on|in|with|lying|there`,
         ],
       },
       {
         groups: [
-          `fell, fallen, floor, ground, hit my head`,
-          `dont|cant remember, no memory, woke, came to|round|around, @dizzy`,
+          `lost, lose, loss, without, regain, @difficulty, semi, half, in and out`,
+          `consciousness,
+  conscious, conscience, senses, without conscience|consciousness`,
+        ],
+        within: 3,
+        unless: `self
+    conscious`,
+      },
+      {
+        groups: [
+          `@floor, ambulance, paramedic, the ceiling, standing|leaning|kneeling over me`,
+          `woke,
+  woken, wake, came|come to|round|around, found me|myself, next thing, the next i, ended up,
+  dont|cant remember, no memory, @dizzy, conked|flaked out, face planted`,
+        ],
+        within: 8,
+        unless: `pelvic
+    floor, coffee, ginger, flax, beef, camping, yoga, stretch`,
+      },
+      {
+        groups: [
+          `fell, fallen, toppled, i just? dropped, i went down, hit my head`,
+          `dont|cant remember,
+  no memory, woke, came to|round|around, was out, lost the|my knowledge, @dizzy`,
         ],
         within: 10,
-        unless: `asleep, pelvic floor, coffee, ginger, flax, beef`,
+        unless: `asleep,
+  fell off|behind`,
       },
       {
         groups: [
-          `the? next thing? i was looking|staring|lying|flat ... ceiling|floor|ground|back`,
+          `everything|vision|sight|world|room|all went|go|turned|became|faded to?
+    black|dark|white|grey|gray|fuzzy|blank, vision ... tunnel, tunnel vision, lights went out on me,
+  was out|gone for ... minute|second, how long i was out, dont remember falling|hitting,
+  last thing i recall|remember, lost a few seconds|minutes,
+  cant stand ... without ... @dizzy|falling`,
         ],
       },
       { groups: [`feel|felt|im ... faint`, `@shockSign, heart`], within: 10 },
@@ -229,31 +248,55 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `disoriented, disorientated, delirious, incoherent, hallucinate, slur,
-          sudden|suddenly|new|acute ... confused|confusion, face ... droop,
-          side of my face|body ... numb|weak|dropped|paralyzed, having a stroke,
-          cant get my? words out, unsure|remember|forget|forgot|out where i am|was|live,
-          unsure|remember|recall|out what day|year it, talk nonsense|gibberish|rubbish,
-          cant remember my own? name|address, im|keep seeing things,
-          cant|dont|didnt recognize|recognise my, i|im|am ... seem|acting|act|sound ... confused,
-          im|am|was|i not|wasnt making any? sense, cant|barely|hardly stay awake ... confused,
-          words|speech ... jumbled|garbled|muddled, words ... out wrong,
-          everything|thoughts|mind|brain is|are|all|feel ... jumbled|scrambled|muddled,
-          cant|unsure ... ... if|whether its morning|day|night, unsure|remember who i am,
-          unsure how i got, got lost in my own,
-          ask|asked|repeat the? same thing|question ... time|over, keep repeating myself,
-          cant work|use the kettle|microwave|remote,
-          forgot|forgotten how to use|work the kettle|microwave|stove, altered mental`,
+          `disoriented, disorientated, delirious, incoherent, hallucinate, slur, gibberish,
+  altered mental, having a stroke, im|keep seeing things,
+  talk|speak nonsense|rubbish|strangely|funny, cant|dont|didnt recognize|recognise my|anyone|people,
+  cant|dont remember the last|past ... hour, im|am|was|i not|wasnt making any? sense,
+  keep repeating myself, cant follow|understand what people|anyone,
+  ask the? same thing|question ... time|over, cant work the kettle|microwave, lost in my own`,
         ],
       },
       {
         groups: [
           `confused, confusion, muddled`,
-          `being|been|im ill|sick|unwell, @diarrhea ... @twoDays, where am i, who is this, drowsy,
-          dizzy, fever, @vomit, dehydrated, clammy, shaky, weak, sleepy,
-          cant think|stand|walk|speak`,
+          `@sudden, acute,
+  become|became|acting|seem|sound ... confused, last|past|for ... hour, hour ago,
+  whats|is happening to me, cant remember|think|stand|walk|speak|say|find, confused since|tonight,
+  came over, woke up, scared, frightened, say im, ill, unwell, drowsy, sleepy, @dizzy, fever,
+  @vomit, @diarrhea, dehydrated, clammy, shaky, weak`,
         ],
-        unless: `confused|confusion|muddled about|by|over|on|why|whether|which|how|as|with`,
+        unless: `confused|confusion|muddled
+    about|by|over|on|why|whether|which|how|as|with|between, advice,
+  confused .|; is|are|do|does|should|can|what|which|how|why|you`,
+      },
+      {
+        groups: [
+          `unsure, cant|dont|didnt ... remember|recall|recognize|recognise|think|know|say,
+  cant work|figure out, forget, forgot, forgotten`,
+          `where|who
+    i am|was|live, this place, they are, whose ... this is, where am i, what|wat day|year|month it,
+  how i got here|home|there|to, my own name|address|house|home|street|kitchen, my name|address,
+  my @relative name, if|whether its morning|day|night,
+  how to use|work the kettle|microwave|stove|phone`,
+        ],
+        within: 4,
+        unless: `@program,
+  lesson`,
+      },
+      {
+        groups: [
+          `words, speech, thoughts, mind, brain, everything`,
+          `jumbled, garbled, muddled,
+  scrambled, out wrong, cant get ... out, wont come, arent working`,
+        ],
+        within: 4,
+      },
+      {
+        groups: [
+          `face, side of my body`,
+          `droop, paralyzed, lopsided, side ... ... numb|weak|dropped`,
+        ],
+        within: 4,
       },
     ],
   },
@@ -263,99 +306,51 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     label: 'heavy bleeding',
     rules: [
       {
-        groups: [
-          `@largeAmount ... @blood,
-          flood|river|pool|puddle|cup|cupful|full|bucket|pint|gush|stream of ... blood,
-          pool|puddle of red, gush|pour|spurt|stream|squirt|hose ... blood,
-          so|much|pure|only|just|straight much? blood, fill|soak|covered|drench ... ... @blood,
-          heavy|heavily|profuse|massive|continuous|constant|nonstop|severe ... bleed,
-          keep|kept bleeding, hemorrhage, haemorrhage, clot,
-          @blood ... ...
-            nonstop|heavy|heavier|heavily|profusely|pour|gush|everywhere|stream|soak|continuously|flowing,
-          bleed|bled a lot, bleed|bled like a|crazy|mad|hell, bleed|bled loads|badly|through|alot,
-          @blood ... running|run|dripping down, @blood ... keep coming, bleed ... for ... hour,
-          @red|dark ... jelly|liver ... lump|chunk|blob|piece|clump,
-          lump|chunk|blob|clump|glob of ... blood, more blood than @stool, nothing but blood,
-          @blood ... like a tap|faucet|hose|fountain, just|only|pure red liquid|water,
-          @toilet|bowl ... full of ... red, @blood ... fill ... @toilet|bowl, blood all over,
-          blood ... down my leg, losing|lost ... blood, half a cup|pint|mug ... blood,
-          piece|ball|jelly|slab of ... blood, thick|jelly|jellied|solid|clotted blood,
-          gobbet|gob|dollop|wad|string|sheet|mass|lake|spray of ... blood, blood ... the size of,
-          cup|pint|glass|mug|bowlful|handful of red|blood ... @stool|chunk|lump|jelly,
-          red jello|jelly chunk|lump|blob,
-          @blood ... keep|still|is|just running|dripping|leaking|trickling|flowing,
-          @toilet|bowl ... fill ... @red,
-          chunk|lump|piece|bit|slab of raw? liver ... ... @red|@blood, like ... raw liver,
-          @largeAmount red water|liquid|stuff`,
-        ],
-        unless: `@menstruation, lung, clotting, vitamin`,
+        groups: [`clot`],
+        unless: `@menstruation, lung, clotting, vitamin, yogurt, yoghurt, kefir`,
       },
       {
         groups: [
-          `@blood`,
-          `it|and|that|which|still ... nonstop .|;|for|since|and|i|even|at|coming|now,
-          for ... hour|minute, pad, towel, whole|half a? roll, mugful, cupful, bucketful,
-          been going since, still going, @absence slow, crime|murder scene, a lot of it,
-          its|was|mean|like a lot, keep coming ;|.|out|and`,
+          `hemorrhage, haemorrhage, @largeAmount ... @blood,
+  much|pure|only|just|straight|thick blood, nothing but blood, just|only|pure red liquid|water,
+  like ... raw liver, more blood than, keep|kept bleeding,
+  bleed|bled a? lot|loads|badly|alot|through|like, losing|lost ... blood, full of ... blood,
+  constant|continuous|severe|massive ... bleed`,
         ],
-        within: 12,
         unless: `@menstruation`,
       },
       {
         groups: [
-          `crime|murder scene, bloodbath, slaughter, slaughterhouse, abattoir, massacre, murdered,
-          shark attack, horror movie|film ... @red|@blood`,
+          `@blood, bright|dark|pure|all|of|with red, red water|liquid`,
+          `pour, gush, spurt, stream,
+  flood, flowing, pool, puddle, soak, drench, fill, everywhere, all over, covered, heavy, heavier,
+  heavily, profuse, profusely, nonstop, continuously, cupful, mugful, pint,
+  cup|mug|glass|bucket of ... @blood|red, like a tap|faucet|hose|fountain,
+  keep|still coming|going|dripping|running|leaking, down my leg|thigh, for ... hour|minute,
+  @absence slow, cant|try ... stop|slow, steadily, a lot of it, its|was|mean|like a lot, pad, towel,
+  whole roll, through my|the @clothes|sheet|mattress|seat, chunk, clump, glob, blob, slab, lump of,
+  jelly lump|chunk, like jelly, congealed, liver, size of, crime|murder scene`,
+        ],
+        within: 10,
+        unless: `@menstruation,
+  @redFood`,
+      },
+      {
+        groups: [
+          `crime|murder scene, bloodbath, slaughterhouse, abattoir, massacre, shark attack`,
           `@toilet`,
         ],
       },
       {
-        groups: [`try|cant|get ... stop the @blood, get the @blood to stop`],
-        unless: `@menstruation, cut`,
-      },
-      {
         groups: [
-          `@blood, @red ... ... @toilet|@anus|@stool, @toilet|@anus|@stool ... ... @red`,
-          `come|came|gone|went|soak|seep|leak ... through my|the|a|#1+ ...
-            @clothes|@toilet|pad|sheet|towel|mattress|seat, second|third|fourth|fifth|#2+ pad|towel,
-          @blood ... #4+ time`,
-        ],
-        within: 18,
-        unless: `@menstruation, @redFood`,
-      },
-      {
-        groups: [
-          `pour, gush, stream, flood, spurt, like a tap|faucet|hose, nonstop dripping, congealed,
-          coagulated, liverish, like liver, big|large ... piece|chunk|lump, slab,
-          palm|fist|egg|plum|ball size`,
-          `@blood, bright|dark|pure|all red`,
-        ],
-        within: 12,
-        unless: `@menstruation, @redFood`,
-      },
-      {
-        groups: [
-          `drip|run|trickle|pour down my leg|thigh`,
-          `@anus, @red, @blood`,
-        ],
-        within: 10,
-        unless: `@menstruation, @diarrhea, sweat`,
-      },
-      {
-        groups: [
-          `soak|soaked|drench|bled through ... @clothes|@toilet|pad|towel|sheet|seat`,
-          `@anus`,
+          `@red, @anus`,
+          `drip|run|trickle|pour down my leg|thigh, flowing|pouring|gushing ... for,
+  soak|come|came|gone|seep through ... @clothes|pad|towel|sheet|seat,
+  #2+|second|third|fourth pad|towel`,
         ],
         within: 14,
-        unless: `@menstruation, @diarrhea, sweat, rain`,
-      },
-      {
-        groups: [
-          `flowing|pouring|gushing|streaming ... for ... minute|hour, more keep coming,
-          ruined|soaked|through #2+ ... towel|pad`,
-          `@blood, @red, piles, hemorrhoid, haemorrhoid`,
-        ],
-        within: 14,
-        unless: `@menstruation, @redFood`,
+        unless: `@menstruation,
+  @redFood, @diarrhea, sweat, rain`,
       },
     ],
   },
@@ -366,69 +361,51 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@absence ... @stool|go|gone|been ... or|nor even? pass|break|broken? any? @gas,
-          @absence ... @gas or|nor ... @stool, @absence ... @stool and pass? @gas ... @manyHours,
-          bowel|intestinal obstruction|blockage, complete|total blockage|obstruction,
-          twisted|blocked bowel|intestine, volvulus, obstipation, not even a|any? @gas,
-          cant even pass|break? @gas`,
+          `bowel|intestinal|complete|total obstruction|blockage, twisted|blocked bowel|intestine,
+  volvulus, obstipation, not|cant even a|any|pass|break? @gas,
+  @vomit ... ... smell|look|taste like|of @stool`,
         ],
-        unless: `@diarrhea, @stool|@gas problem|issue|trouble|pain|change,
-          problem|issue|trouble with, in public|front, at work`,
       },
       {
         groups: [
-          `@absence ... pass|break|broken|release any? @gas, cant|havent fart,
-          nothing|nothings ... out the other end,
-          no|zero @gas is|has|will|would?
-            ;|.|at|either|for|since|in|and|no|passing|passed|coming|come|x,
-          @gas ... @absence come|pass`,
-          `@absence ... @stool|toilet|go, nothing ... moving|moved|through,
-          nothing ... out .|;|for|since|in, @vomit`,
+          `@absence ... @stool|go|gone|been ... or|nor even? pass|break|broken? any? @gas,
+  @absence ... @gas or|nor ... @stool, stopped passing ... @gas,
+  @absence ... @stool and pass? @gas ... @manyHours`,
+        ],
+        unless: `@diarrhea,
+  @stool|@gas problem|issue|trouble|pain|change, problem|issue|trouble with, in public|front,
+  at work`,
+      },
+      {
+        groups: [
+          `cant ... @gas, @absence ... pass|break|broken|release ... @gas, havent|not|hasnt farted,
+  no|zero|nor @gas, not a|1 ... @gas, @gas ... @absence come|pass|out|move, not even air,
+  not a ... ... of @gas, nothing ; @gas, nothing ... ... either|other|both end|way`,
+          `nothing
+    at all, shut up|down, @absence ... @stool|toilet|go,
+  nothing ... coming|moving|moved|passing|through|out, total|complete stop,
+  completely|totally blocked|stopped|shut, standstill, @vomit,
+  @abdomen ... drum|huge|swelling|bigger`,
         ],
         within: 14,
-        unless: `@resolved, no @bloating|@pain|@diarrhea, feel|felt great|good|fine, good|great day`,
+        unless: `@resolved,
+  better, relief, helped, happy, amazing, finally, feel|felt fine|good|great,
+  no @bloating|@pain|@diarrhea, good|great day, in public|front, at work, cant hold|control|believe`,
       },
       {
         groups: [
-          `cant|havent|not pass|break|broken any? @gas ... ... @manyHours,
-          cant pass any? @gas|@stool|anything at all`,
+          `cant|havent|not pass|break|broken any? @gas`,
+          `@manyHours, at all`,
         ],
       },
       {
         groups: [
-          `@absence ... @stool|toilet ... ... @twoDays, @constipation ... @twoDays`,
+          `@absence ... @stool|toilet, @constipation`,
+          `@twoDays`,
           `@vomit`,
         ],
-        within: 20,
-      },
-      { groups: [`@vomit ... ... smell|look|taste like|of @stool`] },
-      {
-        groups: [
-          `no|zero|cant|not|nor even|pass|break|any? @gas, @gas ... @absence come|pass|out`,
-          `total|complete|dead|full stop|standstill|blockage|shutdown,
-          completely|totally blocked|stopped|shut, nothing ... coming|moving|passing|out,
-          bigger by the, @abdomen ... drum|huge|swelling, @absence ... @stool ... @twoDays`,
-        ],
-        within: 14,
-        unless: `@positive`,
-      },
-      {
-        groups: [
-          `neither @gas nor @stool, neither @stool nor @gas, not a|1 ... of @gas ... @manyHours,
-          not a|1 single @gas ... @manyHours, not even air, cork|plug|bung in me`,
-          `@stool, @vomit, @nausea, @bloating, @pain, nothing`,
-        ],
-        within: 16,
-        unless: `@positive`,
-      },
-      {
-        groups: [
-          `nothing ... ... out either|both way|end, nothing ... ... either end,
-          nothing at all ... out|through|passed|moved`,
-          `@gas, @stool, @bloating`,
-          `@manyHours`,
-        ],
-        within: 12,
+        within: 18,
+        unless: `@diarrhea`,
       },
     ],
   },
@@ -439,39 +416,34 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `cant even|seem? to? pass|make|do|go|take|have? a|any? @urine, urinary retention,
-          @urine ... @absence come|pass|flow, cant get ... @urine out, cant get a drop,
-          havent|not|hasnt pass|made|managed a drop, cant|@absence squeeze out a drop,
-          cant squeeze|get|pass|manage|produce out? a|1 single? drop|drip|dribble|trickle,
-          #10+ hour|hr since ... @urine, anuria,
-          havent|not|no|hasnt|didnt had|been|pass|done|made? a|any? @urine ... @manyHours,
-          bladder|@urine ... ... but|and nothing ... come|out|happen`,
+          `urinary retention, anuria, cant ... @urine, cant get|squeeze ... ... @urine,
+  cant get|squeeze|pass|manage out? a|1 single? drop|drip|dribble, #10+ hour|hr since ... @urine,
+  last @urine ... #10+ hour|hr, last @urine was? yesterday`,
         ],
+        unless: `cant
+    hold|control|sleep|wait, without, in public|front`,
       },
       {
         groups: [
-          `bladder, need|desperate|bursting|dying|trying|urge|try|want ... @urine`,
-          `cant go, but cant, and|but nothing .|;, nothing ... come|out|for|happen, wont come|empty,
-          only|just ... drop|dribble, not a drop`,
+          `@absence had|been|pass|done|made? for? a|any? @urine`,
+          `@manyHours`,
+        ],
+        within: 5,
+      },
+      {
+        groups: [
+          `@urine, bladder`,
+          `cant ... go|empty|pass|release, but cant, and|but nothing,
+  nothing ... come|came|out|happen, @absence come|start|flow|empty,
+  @absence ... drop|drip|dribble|trickle, shut off|down, dried up,
+  has|have|completely|totally just? stopped, stopped @urine|completely|altogether|working, blocked,
+  seized`,
         ],
         within: 10,
       },
       {
-        groups: [
-          `bladder, @urine`,
-          `shut off|down, dried up, @urine has|have just? stopped,
-          stopped @urine .|;|and|since|altogether|completely, stopped completely|altogether|working,
-          completely|totally stopped|blocked, seized, wont come|start|flow, not a|1 single? drop,
-          nothing ... come|came`,
-        ],
-        within: 6,
-      },
-      {
-        groups: [
-          `bladder ... full|burst|football|balloon|explode|huge|swollen|agony`,
-          `cant ... go|empty|pass|get|release, nothing`,
-        ],
-        within: 14,
+        groups: [`bladder, bursting, desperate`, `only|just ... drop|dribble`],
+        within: 10,
       },
     ],
   },
@@ -513,7 +485,8 @@ export const EMERGENCY_CONCEPTS: SymptomConcept[] = [
           trying to conceive, positive home|pee test, positive ... test ... ... @menstruation, ivf,
           embryo transfer, knocked up, in the family way, up the duff, bun in the oven, unprotected,
           im|am #1+|a day|week late .|;|and|with|now, my bump, due date, im due in,
-          2 lines on ... test, missed ... period, period ... ... late|overdue, late period`,
+          2 lines on ... test, 2 pink|blue lines, missed ... period, period ... ... late|overdue,
+          late period`,
           `@abdominalPain, pain, stab, knife, @blood, spotting`,
         ],
         within: 40,

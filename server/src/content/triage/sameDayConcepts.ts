@@ -8,31 +8,34 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `melena, melaena, tarry, tarlike, like ... tar, tar like,
-          black ;|and? sticky|gummy|gooey|gluey|tacky, sticky|gummy|gooey|gluey|tacky ;|and? black`,
+          `melena, melaena, tarry, tarlike, like ... tar, tar like, black ;|and? @sticky,
+  @sticky ;|and? black`,
         ],
+        unless: `street,
+  road, roof, driveway`,
       },
       {
         groups: [
-          `@black, maroon, burgundy, dark red, like charcoal, coffee ground|grind, dark ... sticky,
-          dark ; sticky, sticky ... dark`,
-          `@stool, toilet, loo, lavatory, bathroom, wipe, when i go|went`,
+          `@black, maroon, burgundy, dark|deep red, like charcoal, coffee ground|grind`,
+          `@stool,
+  @toiletVisit, wipe`,
         ],
-        unless: `black @clothes|leggings|top|shirt`,
+        within: 14,
+        unless: `black
+    @clothes|top`,
       },
       {
         groups: [`very|really|super|extremely|unusually dark`, `@stool`],
         within: 4,
-        unless: `iron, pepto, bismuth, charcoal, blueberry, spinach, licorice, liquorice, @redFood,
-          dark green|brown`,
+        unless: `iron, pepto,
+  bismuth, charcoal, blueberry, spinach, licorice, liquorice, @redFood, dark green|brown`,
       },
       {
         groups: [
           `dark, darker`,
-          `@stool`,
-          `sticky, tacky, shiny, foul, gluey, gooey, metallic, @dizzy`,
+          `@stool, @toiletVisit`,
+          `@sticky, shiny, foul, metallic, @dizzy`,
         ],
-        within: 8,
       },
     ],
   },
@@ -53,50 +56,67 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     label: 'a fever',
     rules: [
       {
-        groups: [
-          `fever, feverish, febrile, pyrexia, pyrexial, rigors,
-          high|raised|elevated|running|spiked|slight a? temp|temperature,
-          have|got|had|with|and|ive|get|developed|plus|run a bit? of? a? temp|temperature,
-          temp|temperature ... high|raised|elevated|spike|up|climbing|soaring,
-          raging|roaring|soaring|burning|big|bad|terrible temp|temperature,
-          boiling|burning|roasting to the? touch, body ... very|so|too|burning hot,
-          fry an egg on my, shake|shiver uncontrollably|violently, nonstop shivering,
-          spiked @feverReading, im|am|been|and|forehead|;|. is? burning up,
-          shakes|shivers|shaking ... roasting|boiling|burning,
-          the|have|got|with|and|shaking chills|shivers,
-          forehead ... boiling|radiator|furnace|oven|stove|hot|burning|roasting|scorching|fire,
-          hot to the? touch, hot and cold ;|.|and|all, chills and|;, teeth ... chatter,
-          shiver|shivery|freezing ... sweat|sweaty|hot|boiling,
-          hot|sweat|sweaty|boiling ... ... shiver|shivery|freezing`,
-        ],
-        unless: `weather, outside, oven, cook, heatwave, #97-99.9, #36-37.7 c|degrees,
-          burning up my|into`,
+        groups: [`fever, feverish, febrile, pyrexia, pyrexial, rigors`],
+        unless: `#97-99.9,
+  #36-37.7 c|degrees`,
       },
       {
         groups: [
-          `temp|temperature|thermometer|mercury|t ... ... @feverReading,
-          temp|temperature|thermometer ... ;|. ... @feverReading,
-          @feverReading point? #1-9? f|c|degree|deg|celsius|fahrenheit|centigrade|temp|temperature,
-          @feverReading and climbing|rising, @feverReading ... ... thermometer,
-          running|spiked a|at|between|around? @feverReading ;|.|to|and|since|all|for|with`,
+          `chills, the shivers,
+  have|got|had|with|and|ive|get|developed|plus|run a bit? of? a? temp|temperature,
+  im|am|been|and|forehead|;|. is? burning up, hot and cold ;|.|and|all, teeth ... chatter,
+  shake|shiver uncontrollably|violently, nonstop shivering`,
         ],
-        unless: `weather, shade, outside, out there|here|today, oven, cook, heatwave, heat, sauna,
-          bath, yogurt, yoghurt, kefir, ferment, brew, yoga, summer, humid, sun, tea`,
+        unless: `@ambientHeat,
+  #97-99.9, #36-37.7 c|degrees, burning up my|into, chills in|out|me|from`,
+      },
+      {
+        groups: [
+          `temp, temperature`,
+          `high, raised, elevated, slight, spike, up, climbing, soaring,
+  raging, roaring, burning, big, bad, terrible`,
+        ],
+        within: 3,
+        unless: `@ambientHeat,
+  #97-99.9, #36-37.7`,
+      },
+      {
+        groups: [
+          `hot, boiling, burning, roasting, scorching, furnace, radiator, sweat, sweaty`,
+          `shiver,
+  shivery, shakes, shaking, freezing, forehead, to the? touch, body is|feel|very,
+  im burning|boiling hot`,
+        ],
+        within: 6,
+        unless: `@ambientHeat,
+  hot tea|coffee|drink`,
+      },
+      {
+        groups: [
+          `@feverReading`,
+          `temp, temperature, thermometer, mercury, t @feverReading,
+  @feverReading point? #1-9? f|c|degree|deg|celsius|fahrenheit|centigrade, and climbing|rising,
+  running|spiked a|at|between|around? @feverReading`,
+        ],
+        unless: `@ambientHeat,
+  im|am|age #38-43, .|; #38-43 f ;|here`,
       },
       {
         groups: [
           `#38.1-41|#100.4-106 ;|.|and|this|since|now|last|tonight|today|with`,
-          `hot, warm, shiver, shivery, chills, sweat, achy, burning, reading, forehead, flu`,
+          `hot, warm, shiver,
+  shivery, sweat, achy, burning, reading, forehead, flu`,
         ],
-        unless: `im|am|age #38-41, weather, outside, heat`,
+        unless: `im|am|age
+    #38-41, @ambientHeat`,
       },
       {
         groups: [
-          `.|;|at|was|is|hit|its|reached|reads|says|to|with|of|around|about|got|showed|said|read|now|still
-            #100.4-100.9|#101.1-101.9|#102.1-102.9|#103.1-103.9|#38.1-38.9|#39.1-39.9
-            .|;|this|last|now|today|tonight|and|since|all|with`,
+          `#100.4-100.9|#101.1-101.9|#102.1-102.9|#103.1-103.9|#38.1-38.9|#39.1-39.9
+    .|;|this|last|now|today|tonight|and|since|all|with`,
         ],
-        unless: `weight, weigh, scale, weather, outside, bmi, waist`,
+        unless: `weight,
+  weigh, scale, bmi, waist, fiber, fibre, @ambientHeat`,
       },
     ],
   },
@@ -107,91 +127,53 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `@absence|@difficulty ... keep|kept|hold|held ... ... down, @absence ... stay down|put,
-          nothing stay inside|down, not even ... stay, keep|kept|hold nothing down,
-          i @vomit it .|;|all|up|again|immediately, nothing stay in .|;|me|and, @vomit ;? so did,
-          cracker|toast|sip|water|soup ... and it came straight|right? back,
-          @meal ... @vomit ... ... water|tea, @absence ... keep|kept ... ... ... in|inside me|my,
-          cant keep ... food|anything|water|fluid in,
-          @absence|@difficulty ... hold|held|hang on|onto ... ... ... @fluid|food,
-          every|each time i ... eat|drink|sip ... sick|@vomit, sick|@vomit within minutes|seconds,
-          @absence|@difficulty ... keep|kept|hold ... @fluid|food|anything|thing in
-            .|;|and|since|for|at|today, am|im sick after everything|anything|every,
-          @vomit after ... everything|anything|every,
-          cant ... tolerate|retain ... fluid|liquid|water|oral,
-          everything|anything|whatever|water|sip|all|every ... ... come|came straight|right? back?
-            up, everything|anything|whatever ... ... come|came straight|right back,
-          water|sip|drink ... come|came straight|right? back,
-          everything|anything|whatever|all ... eat|drink|sip|swallow ;? ... @vomit,
-          @absence ... ... without @vomit, every time i eat|drink ... @vomit,
-          even ... water|sip|fluid|liquid ... @vomit, @vomit ... even water|liquid|fluid,
-          @vomit ... everything|nonstop|constantly|repeatedly|continuously,
-          nonstop|constant|persistent|intractable|projectile|keep|kept @vomit,
-          @vomit ... all day|night|morning|weekend, @vomit ... daily|regularly|frequently|often,
-          @vomit ... @several|multiple time,
-          @vomit ... every|most ... hour|minute|time|meal|day|morning|evening|night,
-          @vomit ... #4+ time|x, @vomit x #4+,
-          @vomit ... ;? ... fourth|fifth|sixth|seventh|eighth|ninth|tenth|th time, @vomit ... since`,
+          `@absence|@difficulty ... keep|kept|hold|held ... ... down,
+  @absence|none ... stay down|put|inside, keep|kept|hold nothing down,
+  since i ... keep|kept ... down`,
         ],
-        unless: `keep ...
-            cost|stress|weight|portion|@bloating|@gas|sugar|calorie|intake|noise|carb|@heartburn|symptom
-            ... down, keep|kept come up`,
+        unless: `keep
+    ...
+    cost|stress|weight|portion|@bloating|@gas|sugar|calorie|intake|noise|carb|@heartburn|symptom
+    ... down, @bloating|weight ... stay, job`,
       },
       {
         groups: [
-          `@vomit ... ... @twoDays, @twoDays of|with ... @vomit,
-          @twoDays ... still|been|im|i ... @vomit, @twoDays @vomit, @vomit ... ;|. ... @twoDays now`,
+          `@absence|@difficulty|none ... keep|kept|hold|held|stay ... ... ... in
+    me|.|;|and|since|for|at|today, @absence|none ... stay in my @abdomen, stay with me,
+  @absence|none ... stay .|;, since i ... keep|kept, cant ... ... stay in|down,
+  even ... come|came back, @absence ... hang|hold|held on|onto,
+  it return|came|come immediately|back, come|came|comes|straight|right straight|right? back up|out,
+  come|came straight|right back|up, @fluid come|came back, bounce,
+  reject|refuse everything|anything|all|even|it|to|@fluid|.|;, reappear,
+  @vomit it|them|the|all|each|too|also`,
+          `@fluid,
+  everything, anything, whatever, food, cracker, toast, nothing`,
         ],
-        unless: `ago, once, came|come up`,
+        within: 14,
+        unless: `acid,
+  reflux, bounce back from|after, @bloating|@pain|@gas ... come|came, i refuse|reject`,
+      },
+      {
+        groups: [
+          `cant ... tolerate|retain ... fluid|liquid|water|oral, keep|kept @vomit, @vomit x #4+,
+  am|im sick after|within|every, every|each time i eat|drink ... sick,
+  @absence ... ... without @vomit`,
+        ],
       },
       {
         groups: [
           `@vomit`,
-          `@twoDays, @constant, still, again and again, over and over`,
+          `@twoDays, @constant, still, since, over and over, repeatedly, regularly,
+  frequently, often, projectile, intractable, countless, everything, anything i, whatever, the lot,
+  nothing left, bile, even ... @fluid, sip, all what|that? i eat, all day|night|morning|weekend,
+  every|each|most ... hour|minute|time|meal|thing|drop, on the hour, for|last|past #5+? hour,
+  #4+|@several|multiple time|x, fourth|fifth|sixth|seventh|eighth|ninth|tenth|th time,
+  within ... minute|second, so did|has`,
         ],
-        within: 8,
-        unless: `@resolved, @routine, ago, once, came|come back? up,
-          like|nearly|almost|might|gonna|could|to|of @vomit, hangover`,
-      },
-      {
-        groups: [
-          `@vomit the lot, @vomit it|them? all .|;|again|and, @vomit all of it|them,
-          @vomit each|every ... 1|thing|drop|sip|bit,
-          all|lot|everything|each|both ... came|come|comes straight|right? back|up,
-          none ... stay|stayed, @absence stay|stayed in|down|with, straight|right back up|out,
-          bounce, reject, refuse to stay, stay|stayed with me`,
-          `@fluid, everything|anything i eat|drink|try,
-          @abdomen|body ... reject|refuse everything|anything|all`,
-        ],
-        within: 16,
-        unless: `acid, reflux, bounce back from|after`,
-      },
-      {
-        groups: [
-          `@vomit`,
-          `countless, nothing left, bile, on the hour, round|around the clock,
-          for|last|past #5+? hour, every half|#5-60, even ... @fluid, #4+ time|x`,
-        ],
-        within: 8,
-        unless: `@resolved, once, ago, like|nearly|almost|might|gonna|could|to|of @vomit,
-          came|come up, hangover`,
-      },
-      {
-        groups: [`@meal ... come|came back up|out`, `@twoDays, @constant`],
-        within: 10,
-        unless: `@heartburn, @resolved`,
-      },
-      {
-        groups: [
-          `@fluid`,
-          `@vomit it|them|that .|;|and|up|out|too|all, come|came straight|right back .|;|and|up|out,
-          so has|did|does every, in ;? ... out the same way,
-          it return immediately|instantly|straight,
-          body|stomach ... refuse|reject everything|anything|all|even, reappear, come|came back out,
-          wont stay, @vomit too|also .|;|and, same with all|every|any, wont go down`,
-        ],
-        within: 12,
-        unless: `acid, reflux, @bloating|@pain ... come|came`,
+        within: 14,
+        unless: `@resolved,
+  @routine, once, came|come up, like|nearly|almost|might|gonna|could|to @vomit, hangover,
+  @vomit #1+|a|@several day|week|month ago, acid, reflux, fine|ok|okay|nothing since`,
       },
     ],
   },
@@ -217,54 +199,49 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `severely|very|really|so|badly|seriously|extremely|dangerously dehydrated,
-          barely|hardly|scarcely ... @urine, very little @urine, @urine very little, eye ... sunken,
-          sunken eye, no tears`,
+          `dehydrated, dehydration`,
+          `severe, severely, very, really, so, badly, seriously,
+  extremely, dangerously, sign|symptom of, think|sure im|i`,
+        ],
+        within: 3,
+        unless: `@mild,
+  fruit, apple, snack`,
+      },
+      {
+        groups: [
+          `barely|hardly|scarcely ... @urine, very|almost little|no @urine, eye ... sunken,
+  sunken eye, no tears, skin ... stay ... up|pinched|tented, skin tenting,
+  too weak|sick|ill to drink,
+  cant even? drink|manage|take|stomach anything|water|fluid|liquid .|;|at|now|without,
+  cant|havent ... drink|drunk ... anything|water|fluid ... @manyHours`,
         ],
       },
       {
         groups: [
-          `dehydrated, dehydration,
-          mouth|tongue|lip ... dry|parched|cracked|sandpaper|cardboard|cotton,
-          so|very|really|extremely thirsty, @absence ... @urine ... much, @dizzy, dry mouth,
-          dizzy|lightheaded|headed ... stand|standing|stood, dark ... @urine, @urine ... dark|brown`,
-          `@vomit, @diarrhea, stomach|this|tummy bug|flu, norovirus, gastro, food poisoning`,
+          `dehydrated, dehydration, @dryness, @dizzy, dark ... @urine, @urine ... dark|brown`,
+          `@vomit,
+  @diarrhea, stomach|this|tummy bug|flu, norovirus, gastro, food poisoning`,
         ],
         within: 20,
       },
       {
         groups: [
-          `dark ... @urine, @urine ... dark|brown, dehydrated`,
-          `@dizzy, weak, dry, parched, thirsty, hardly, barely, very little, only once`,
+          `@urine, dehydrated`,
+          `dark, brown, orange, amber, concentrated, syrup, tiny, scant,
+  very little, trickle, dribble, drops, tablespoon, teaspoon, thimble, once, 1 ... @urine, hardly,
+  barely, @absence ... much, dehydrated`,
+          `@dryness,
+  @dizzy, weak, @vomit, @diarrhea, bug`,
         ],
         within: 16,
       },
       {
         groups: [
           `@urine`,
-          `hardly|barely any, only|just a trickle|dribble, only ... once today|since|all|in`,
+          `hardly|barely any|gone|been, very little, only|just a trickle|dribble,
+  only|just ... once today|since|all|in, only|just ... 1 @urine`,
         ],
         within: 10,
-      },
-      {
-        groups: [
-          `@urine ... ... color|colour of ... tea|cola|coke|whisky|whiskey|syrup|coffee,
-          skin ... stay ... up|pinched|tented, skin tenting, too weak|sick|ill to drink,
-          cant|havent ... drink|drunk ... anything|water|fluid ... @manyHours,
-          cant even? drink anything|water .|;|at|now|without`,
-        ],
-      },
-      {
-        groups: [
-          `@urine ... ...
-            syrup|trickle|dribble|tablespoon|teaspoon|thimble|drops|orange|amber|concentrated,
-          tiny|orange|little|scant|concentrated ... @urine, passing very little,
-          1 ... @urine since|all|in, @dizzy ... standing|stand`,
-          `lip ... split|cracked|dry, eye ... hollow|sunken,
-          mouth|tongue ... dry|glued|sticky|stuck|parched|desert|sandpaper|leather, wrung|bone dry,
-          wrung|dried out, thirsty, thirst, @vomit, @diarrhea, bug`,
-        ],
-        within: 16,
       },
     ],
   },
@@ -275,54 +252,50 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     rules: [
       {
         groups: [
-          `jaundice, icterus, icteric, i|im|ive|me|am ... look|turn|gone|going|become ... @yellow,
-          im|am @yellow, im|am so|very|really|kinda|all|quite|a bit? @yellow, and look ... @yellow,
-          @yellow tinge|tint|cast|hue`,
+          `jaundice, icterus, icteric,
+  i|im|ive|me|am|and ... look|turn|gone|going|become ... @yellow|simpson|minion,
+  im|am so|very|really|kinda|all|quite|a? bit? @yellow, @yellow tinge|tint|cast|hue|tone`,
         ],
-        unless: `@stool, @urine`,
+        unless: `@stool
+    ... @yellow, @urine ... @yellow`,
       },
       {
         groups: [
-          `@yellow, like custard|mustard, whites of my eyes`,
-          `eye, eyeball, skin, face, complexion, whites, sclera, sclerae, palms, mirror,
-          yellow all over, my body|color|colour, i look`,
+          `@yellow, like a? custard|mustard|lemon|banana, whites|white bit|part? of my eyes, tinge,
+  tint, hue, gone|turn|look|are|is a|kinda? bit? orange|golden|gold|lemon|lemony|mustard|amber,
+  eye ... @absence white`,
+          `eye,
+  eyeball, skin, face, complexion, whites, sclera, sclerae, palms, mirror, yellow all over,
+  my body|color|colour, i look`,
         ],
-        within: 7,
-        unless: `stain, @yellow banana, banana skin, bruise`,
+        within: 10,
+        unless: `stain,
+  @yellow banana, banana skin, bruise`,
       },
       {
         groups: [
-          `pale, clay, putty, chalky, white, grey, gray`,
+          `pale, clay, putty, chalky, chalk, white, grey, gray`,
           `@stool`,
-          `@urine ... ... dark|brown|cola|coke|tea, dark|brown|cola|tea ... @urine`,
         ],
-        within: 14,
+        within: 4,
+        unless: `speck,
+  bit, seed, rice, bread, pasta, bean, wine, flour, ale, earl, mucus, pale brown`,
       },
       {
         groups: [
-          `look ... simpson|minion, @urine ... cola|coke|guinness,
-          cola|coke|tea colored|coloured @urine,
-          eye|eyeball|whites ... gone|turned|turning|look|are|is ...
-            orange|golden|gold|lemon|mustard|amber,
-          skin ... gone|turned|turning ... orange|golden|lemon|mustard, eye ... @absence white,
-          tinge|tint|hue|cast ... ... skin|eye|whites,
-          white|whites bit|part of my eye ... @absence|gone|turned|changed|look,
-          @urine ... like ... tea|coffee|beer|ale`,
+          `@urine`,
+          `cola, coke, guinness,
+  like|color|colour ... tea|coffee|beer|ale|whisky|whiskey, tea colored|coloured`,
         ],
+        within: 5,
+        unless: `drink,
+  drank, after`,
       },
       {
         groups: [
-          `@stool is|was|are|were|has|have|look|turn|gone|went ...
-            white|clay|putty|chalky|chalk|grey|gray|pale,
-          white|clay|putty|chalky|grey|gray|pale colored|coloured? @stool`,
-        ],
-        unless: `speck, bit, seed, rice, bread, mucus, pale brown`,
-      },
-      {
-        groups: [
-          `itch, itchy`,
-          `dark|brown ... @urine, @urine ... dark|brown|tea, pale|light ... @stool,
-          @stool ... pale|light`,
+          `dark|brown|tea ... @urine, @urine ... ... dark|brown|tea`,
+          `itch, itchy, pale, light,
+  white, clay`,
         ],
         within: 16,
       },
@@ -333,24 +306,17 @@ export const SAME_DAY_CONCEPTS: SymptomConcept[] = [
     tier: 'sameDay',
     label: 'diarrhea around a course of antibiotics',
     rules: [
-      {
-        groups: [
-          `@diarrhea, watery, going|toilet|loo|bathroom ... #5+ time|x`,
-          `@antibiotic`,
-        ],
-        within: 30,
-        unless: `year ago, last year`,
-      },
       { groups: [`c .? diff|difficile, cdiff`] },
       {
         groups: [
+          `@diarrhea, watery, runny, its water|liquid, @toiletVisit ... ;? ... #4+ time|x, runs,
+  urgent|foul|frequent|constant|nonstop ... @stool, @stool ... nonstop|constantly|foul,
+  run|rush|dash to ... @toilet, on|off the toilet|loo`,
           `@antibiotic`,
-          `explosive|urgent|foul|frequent|constant|nonstop|mushy ... @stool,
-          @stool ... explosive|nonstop|constantly|foul|mush, running|rushing|dashing to ... @toilet,
-          on the toilet|loo all, right|straight through me`,
         ],
         within: 30,
-        unless: `@longPast`,
+        unless: `@longPast,
+  in years`,
       },
     ],
   },

@@ -24,8 +24,8 @@ export const CORRECTLY_SPELLED_WORDS = `ambiance, barley, beating, blending, blo
   cheat, chess, chowing, cloth, concessions, confuse, conscientious, consensus, constituted,
   cramming, crest, dehydrator, diary, dirtied, doubted, dropper, excited, exhaust, fainter, fiver,
   flour, gaps, haven, hunting, hunts, incense, lighthearted, loving, moths, overdoes, overdone,
-  overheads, overjoyed, overrides, overused, paler, paused, pots, quiet, recital, rental, saddle,
-  sadly, seeping, selling, shoveling, sing, snuck, spelling, spilt, stinky, stock, stoop, struck,
-  stunk, suck, swearing, sweeping, systemic, temperate, threat, torch, touchy, tough, toying, trail,
-  tying, unbeatable, unbreakable, unconsciously, uniqueness, unknowns, unreadable, wafer, wages,
-  waiter, waning, waves, waving, wurst`;
+  overheads, overjoyed, overrides, overused, paler, paused, peking, pots, quiet, recital, rental,
+  saddle, sadly, seeping, selling, shoveling, sing, snuck, spelling, spilt, stinky, stock, stoop,
+  struck, stunk, suck, swearing, sweeping, systemic, temperate, threat, torch, touchy, tough,
+  toying, trail, tying, unbeatable, unbreakable, unconsciously, uniqueness, unknowns, unreadable,
+  wafer, wages, waiter, waning, waves, waving, wurst`;

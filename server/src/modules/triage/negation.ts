@@ -4,6 +4,19 @@ import { findCueDistance } from './cueSearch.ts';
 const MAX_FILLER_WORD_COUNT = 6;
 const MAX_LIST_WORD_COUNT = 10;
 
+/** Tests whether the negator at `index` affirms what follows it: "can't go without bleeding". */
+function isDoubleNegative(table: MatchTable, index: number): boolean {
+  const negator = table[index]?.find(({ symbol }) => symbol === 'without');
+  return (
+    negator !== undefined &&
+    findCueDistance(table, negator, {
+      cue: 'cant',
+      barrier: '@clauseEnd',
+      direction: -1,
+    }) !== Infinity
+  );
+}
+
 /** Tests for a negator before `start` with only filler words between: "haven't seen any blood". */
 function hasDirectNegator(table: MatchTable, start: number): boolean {
   for (
@@ -12,7 +25,7 @@ function hasDirectNegator(table: MatchTable, start: number): boolean {
     index -= 1
   ) {
     if (hasSymbol(table, index, '@negator')) {
-      return true;
+      return !isDoubleNegative(table, index);
     }
     if (!hasSymbol(table, index, '@negationFiller')) {
       return false;
