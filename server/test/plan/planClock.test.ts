@@ -122,3 +122,11 @@ it('moves the date of a later plan day by the paused days', () => {
     getLastDateOfPlanDay(buildSchedule('2027-01-05', '2027-01-09'), 14),
   ).toBe('2027-01-18');
 });
+
+it('starts a pause on day 1 when westward travel moves today before it', () => {
+  const schedule = { startDate: '2027-01-02', pausedRanges: [] };
+
+  expect(startPause(schedule, '2027-01-01')).toEqual([
+    { startDate: '2027-01-02', endDate: '2027-01-15' },
+  ]);
+});

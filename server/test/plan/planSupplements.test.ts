@@ -206,3 +206,15 @@ it('does not add a habit to the supplements', async () => {
     (await user.post(`/plan/items/${habit.id}/supplement-entry`)).status,
   ).toBe(404);
 });
+
+it('starts no supplement when the intake is redone within a week of a side effect', async () => {
+  const user = await createPlanUser(server, CONSTIPATION_ANSWERS);
+  const { id } = findByKey((await user.getPlan()).items, 'psyllium');
+  await user.post(`/plan/items/${id}/replace`, { reason: 'side_effect' });
+  server.clock.advanceTime({ days: 6 });
+
+  await user.claimIntake(CONSTIPATION_ANSWERS);
+
+  const { items } = await user.getPlan();
+  expect(items.filter(({ kind }) => kind === 'supplement')).toEqual([]);
+});

@@ -130,13 +130,12 @@ export function startPause(
   if (!getPauseState(schedule, today).canPause) {
     return pausedRanges;
   }
-  // After westward travel, `today` can lie inside the previous pause.
-  const overlappingRange = pausedRanges.findLast(
-    range => range.endDate >= today,
-  );
-  const startDate = overlappingRange
-    ? addDaysToDate(overlappingRange.endDate, 1)
-    : today;
+  // After westward travel, `today` can precede day 1 or lie inside the previous pause.
+  const lastRange = pausedRanges.at(-1);
+  const earliestDate = lastRange
+    ? addDaysToDate(lastRange.endDate, 1)
+    : schedule.startDate;
+  const startDate = today < earliestDate ? earliestDate : today;
   const dayCount = MAX_PAUSED_DAYS - countPausedDays(schedule, startDate);
   return [
     ...pausedRanges,

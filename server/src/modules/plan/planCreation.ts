@@ -1,4 +1,5 @@
-import type { IsoDate } from '../../common/dates.ts';
+import { daysInWeek } from 'date-fns/constants';
+import { countDaysBetween, type IsoDate } from '../../common/dates.ts';
 import type { FocusAreaKey } from '../../content/focusAreas.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
@@ -51,6 +52,15 @@ function addCandidate(
     : addItem(draft, createCandidateItem(draft, candidate));
 }
 
+function hasRecentSupplementSideEffect({ state, today }: PlanDraft): boolean {
+  return Object.entries(state.outcomes).some(
+    ([key, { result, date }]) =>
+      result === 'side_effect' &&
+      getIntervention(key).kind === 'supplement' &&
+      countDaysBetween(date, today) < daysInWeek,
+  );
+}
+
 /** Prefers a supplement of `previousItems`, so that redoing the intake does not cut its trial short. */
 function addFirstSupplement(
   draft: PlanDraft,
@@ -62,7 +72,10 @@ function addFirstSupplement(
   const previousSupplement = supplements.find(({ intervention }) =>
     previousItems.some(item => item.interventionKey === intervention.key),
   );
-  return addCandidate(draft, previousSupplement ?? supplements[0]);
+  const newSupplement = hasRecentSupplementSideEffect(draft)
+    ? undefined
+    : supplements[0];
+  return addCandidate(draft, previousSupplement ?? newSupplement);
 }
 
 function addFocusAreaHabit(draft: PlanDraft, key: FocusAreaKey): PlanDraft {
