@@ -67,6 +67,8 @@ await runEntryPoint(async () => {
     if (err) {
       console.error(err);
     }
+    // A restart must not wait for a reply from the slow fake model.
+    app.server.closeAllConnections();
     await app.close();
     await smtpSink.close();
     await database.$client.end();
