@@ -171,5 +171,5 @@ export const PAYWALL_HEADLINE_RULES: AnswerRule[] = [
   },
   { requires: ['heartburn'], text: 'Your plan for easing heartburn is ready' },
   { requires: ['nausea'], text: 'Your plan for a settled stomach is ready' },
-  { requires: [], text: 'Your plan for a more comfortable belly is ready' },
+  { requires: [], text: 'Your plan for a calmer belly is ready' },
 ];

@@ -40,10 +40,7 @@ function explainOmittedRemedy(
     const summary = traits.has(`worsened:${remedyKey}`)
       ? 'made things worse'
       : 'no help after a fair try';
-    return {
-      summary,
-      reason: `${failure} We will not ask you to try that again.`,
-    };
+    return { summary, reason: failure };
   }
   const risk = explainUnsafeRemedy(remedyKey, traits);
   if (traits.has(`helped:${remedyKey}`)) {
