@@ -1,4 +1,5 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { useStarterQuestions } from '../../src/hooks/useChatThread';
 import { useAddSupplementToToday, usePlan } from '../../src/hooks/usePlan';
 import { useSupplements } from '../../src/hooks/useSupplements';
 import { useSyncQueue } from '../../src/hooks/useSyncQueue';
@@ -8,11 +9,12 @@ import { createProviders } from '../support/render';
 const NEW_ENTRY = { id: 'new-entry' };
 
 async function renderPlanHooks(handlers = {}) {
-  const serverState = { plan: buildPlan(), supplements: [] };
+  const serverState = { plan: buildPlan(), supplements: [], questions: [] };
   const { wrapper, requests } = await createProviders({
     handlers: {
       'GET /plan': () => serverState.plan,
       'GET /supplements': () => ({ supplements: serverState.supplements }),
+      'GET /chat/starters': () => ({ questions: serverState.questions }),
       ...handlers,
     },
   });
@@ -20,6 +22,7 @@ async function renderPlanHooks(handlers = {}) {
     () => ({
       refetchPlan: usePlan().refetch,
       supplements: useSupplements().data,
+      questions: useStarterQuestions().data,
       addSupplement: useAddSupplementToToday().mutateAsync,
       enqueueWrite: useSyncQueue().enqueueWrite,
     }),
@@ -50,16 +53,19 @@ it('refetches nothing else when a read returns an equal plan', async () => {
   expect(requests.map(({ route }) => route)).toEqual(['GET /plan']);
 });
 
-it('refetches supplements after a mutation', async () => {
-  const { result, serverState } = await renderPlanHooks({
-    'POST /plan/items/first-item/supplement-entry': buildPlan({ items: [] }),
-  });
-  serverState.supplements = [NEW_ENTRY];
+it.each(['supplements', 'questions'])(
+  'refetches %s after a mutation',
+  async resource => {
+    const { result, serverState } = await renderPlanHooks({
+      'POST /plan/items/first-item/supplement-entry': buildPlan({ items: [] }),
+    });
+    serverState[resource] = [NEW_ENTRY];
 
-  await act(() => result.current.addSupplement('first-item'));
+    await act(() => result.current.addSupplement('first-item'));
 
-  await waitFor(() => expect(result.current.supplements).toEqual([NEW_ENTRY]));
-});
+    await waitFor(() => expect(result.current[resource]).toEqual([NEW_ENTRY]));
+  },
+);
 
 it('restarts a supplement request that predates the first plan response', async () => {
   const { result } = await renderPlanHooks({

@@ -13,6 +13,7 @@ export const QUERY_KEYS = {
   plan: ['plan'],
   planHistory: ['planHistory'],
   questionnaire: ['questionnaire'],
+  starterQuestions: ['starterQuestions'],
   supplements: ['supplements'],
   trends: ['trends'],
 } as const;

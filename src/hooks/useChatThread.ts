@@ -71,8 +71,7 @@ export function useChatThread(pendingMessageId: string | null): ChatThread {
 
 export function useStarterQuestions(): UseQueryResult<StarterQuestion[]> {
   return useQuery({
-    // The questions come from the plan, and are invalidated with it.
-    queryKey: [...QUERY_KEYS.plan, 'starterQuestions'],
+    queryKey: QUERY_KEYS.starterQuestions,
     queryFn: ({ signal }) => fetchStarterQuestions(signal),
   });
 }

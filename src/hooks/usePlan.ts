@@ -29,6 +29,7 @@ const DEPENDENT_QUERY_KEYS = [
   QUERY_KEYS.dailyLogs,
   QUERY_KEYS.trends,
   QUERY_KEYS.planHistory,
+  QUERY_KEYS.starterQuestions,
 ];
 
 /** Any plan request, a read included, can create and end supplement entries on the server. */
