@@ -1,4 +1,5 @@
 import { openTab, pressButton } from './support/actions';
+import { sendMessage } from './support/coach';
 import { expect, test } from './support/fixtures';
 import {
   getFoodSearchField,
@@ -18,8 +19,7 @@ test.beforeEach(async ({ device, backend }) => {
 
 test('acceptance check 10: food chip', async ({ page }) => {
   await openTab(page, 'Coach');
-  await page.getByRole('textbox').fill('is garlic ok?');
-  await pressButton(page, 'Send');
+  await sendMessage(page, 'is garlic ok?');
 
   await pressButton(page, 'Check garlic');
 
@@ -46,7 +46,7 @@ test("the user's own marking changes the verdict", async ({ page }) => {
   await expect(getVisibleText(page, 'Likely fine')).toBeVisible();
 });
 
-test('a symptom link opens that symptom on Track', async ({ page }) => {
+test('a symptom link opens Track', async ({ page }) => {
   await openFoodChecker(page);
   await pressButton(page, 'Beans');
 

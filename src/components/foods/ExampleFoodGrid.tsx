@@ -17,10 +17,10 @@ import { createSurfaceStyle } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Picture } from '../common/Picture';
 import { QueryContent } from '../common/QueryContent';
+import { ScrollingRow } from '../common/ScrollingRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
 import { Touchable } from '../common/Touchable';
-import { ScrollingRow } from './ScrollingRow';
 
 const ALL_CATEGORIES = { key: 'all', label: 'All' };
 const TILE_MARGIN = SPACE.xs;

@@ -1,15 +1,38 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFoodCheck } from '../../hooks/useFoods';
 import { getErrorMessage } from '../../services/apiError';
-import type { FoodCheckRequestInput } from '../../types/api.generated';
+import type {
+  FoodCheckRequestInput,
+  FoodCheckResponse,
+} from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
 import { Skeleton } from '../common/Skeleton';
 import { TextButton } from '../common/TextButton';
 import { FoodChips } from './FoodChips';
 import { FoodResultCard } from './FoodResultCard';
+import { VERDICT_APPEARANCES } from './verdictAppearances';
+
+const SUGGESTIONS_TITLE = 'Did you mean…';
+const UNKNOWN_FOOD_TITLE = 'We do not know that as a food';
+
+function buildAnnouncement({
+  notice,
+  result,
+  suggestions,
+}: FoodCheckResponse): string {
+  if (notice !== null) {
+    return `${notice.title}. ${notice.message}`;
+  }
+  if (result !== null) {
+    return `${result.label}: ${VERDICT_APPEARANCES[result.verdict].label}`;
+  }
+  return suggestions.length > 0 ? SUGGESTIONS_TITLE : UNKNOWN_FOOD_TITLE;
+}
 
 interface FoodCheckOutcomeProps {
   request: FoodCheckRequestInput;
@@ -23,6 +46,7 @@ export function FoodCheckOutcome({
   onConfirmSpelling,
 }: FoodCheckOutcomeProps): ReactElement {
   const { data, error, isPaused, refetch } = useFoodCheck(request);
+  useAnnouncement(data && buildAnnouncement(data));
 
   if (data === undefined && isPaused) {
     return (
@@ -73,12 +97,13 @@ export function FoodCheckOutcome({
     return (
       <Card>
         <AppText role="heading" variant="heading">
-          Did you mean one of these?
+          {SUGGESTIONS_TITLE}
         </AppText>
         <FoodChips foods={suggestions} onSelect={onSelect} />
-        <TextButton
-          isSmall
+        <Button
           label={`No, check “${request.food}”`}
+          variant="secondary"
+          isCompact
           onPress={onConfirmSpelling}
         />
       </Card>
@@ -88,7 +113,7 @@ export function FoodCheckOutcome({
     <Banner
       tone="info"
       icon="help-circle-outline"
-      title="We do not know that as a food"
+      title={UNKNOWN_FOOD_TITLE}
       message="Check the spelling, or try one main ingredient at a time."
     />
   );

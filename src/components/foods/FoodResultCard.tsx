@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { TONE_COLORS } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { FoodResult } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -15,25 +15,27 @@ import { PictureTile } from '../common/Tile';
 import { FoodChips } from './FoodChips';
 import { FoodMarkingControl } from './FoodMarkingControl';
 import { SymptomLinks } from './SymptomLinks';
-import { VERDICT_APPEARANCES, VerdictBadge } from './VerdictBadge';
+import { VERDICT_APPEARANCES } from './verdictAppearances';
 
 function ResultHeader({ result }: { result: FoodResult }): ReactElement {
-  const { label, tone } = VERDICT_APPEARANCES[result.verdict];
-  useAnnouncement(`${result.label}: ${label}`);
+  const hasLargeText = useHasLargeText();
+  const appearance = VERDICT_APPEARANCES[result.verdict];
 
   return (
     <View style={styles.header}>
-      <PictureTile
-        pictureKey={result.pictureKey}
-        size={64}
-        color={TONE_COLORS[tone].background}
-      />
+      {!hasLargeText && (
+        <PictureTile
+          pictureKey={result.pictureKey}
+          size={64}
+          color={TONE_COLORS[appearance.tone].background}
+        />
+      )}
       <View style={styles.titles}>
         <AppText role="heading" variant="title">
           {result.label}
         </AppText>
         <ChipGroup>
-          <VerdictBadge verdict={result.verdict} />
+          <Badge {...appearance} />
           {result.isEstimate && (
             <Badge tone="info" icon="sparkles" label="AI estimate" />
           )}
@@ -58,8 +60,19 @@ export function FoodResultCard({
     <Animated.View entering={FadeIn.duration(DURATION_MS.medium)}>
       <Card>
         <ResultHeader result={result} />
+        {result.isEstimate && (
+          <AppText variant="small" color="textMuted">
+            This is not in our food list, so the coach estimated what it usually
+            contains. It can be wrong, including about allergens.
+          </AppText>
+        )}
         <AppText>{result.reason}</AppText>
-        <Callout title="For you">{result.personalReason}</Callout>
+        <Callout
+          title="For you"
+          tone={result.verdict === 'trigger' ? 'danger' : 'primary'}
+        >
+          {result.personalReason}
+        </Callout>
         {relatedMetrics.length > 0 && <SymptomLinks metrics={relatedMetrics} />}
         {clinicianNote !== null && (
           <Callout tone="caution" title="Ask first">
@@ -84,12 +97,6 @@ export function FoodResultCard({
           </View>
         )}
         {result.canMark && <FoodMarkingControl result={result} />}
-        {result.isEstimate && (
-          <AppText variant="small" color="textMuted">
-            This is not in our food list, so the coach estimated what it usually
-            contains. It can be wrong, including about allergens.
-          </AppText>
-        )}
       </Card>
     </Animated.View>
   );

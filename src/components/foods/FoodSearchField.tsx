@@ -7,7 +7,7 @@ import { Touchable } from '../common/Touchable';
 
 interface FoodSearchFieldProps {
   text: string;
-  errorMessage: string | null;
+  errorMessage: string | undefined;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
 }

@@ -6,11 +6,11 @@ import { useRecentFoods } from '../../hooks/useFoods';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { createSurfaceStyle } from '../common/Card';
+import { ScrollingRow } from '../common/ScrollingRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { PictureTile } from '../common/Tile';
 import { Touchable } from '../common/Touchable';
-import { ScrollingRow } from './ScrollingRow';
-import { VERDICT_APPEARANCES } from './VerdictBadge';
+import { VERDICT_APPEARANCES } from './verdictAppearances';
 
 export function RecentFoodList({
   onSelect,

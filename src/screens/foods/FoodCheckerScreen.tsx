@@ -9,7 +9,7 @@ import { FoodSearchField } from '../../components/foods/FoodSearchField';
 import { FoodSuggestionList } from '../../components/foods/FoodSuggestionList';
 import { RecentFoodList } from '../../components/foods/RecentFoodList';
 import { SPACE } from '../../constants/layout';
-import { validateFoodName } from '../../helpers/foodName';
+import { findFoodNameError } from '../../helpers/foodName';
 import type { MainScreenProps } from '../../navigation/routes';
 import type { ExampleFood } from '../../types/api.generated';
 
@@ -28,8 +28,8 @@ export function FoodCheckerScreen({
       : { text: '', stage: 'typing' },
   );
   const foodName = text.trim();
-  const validationMessage = validateFoodName(foodName);
-  const isValid = validationMessage === null;
+  const errorMessage = findFoodNameError(foodName);
+  const isValid = errorMessage === undefined;
   const isTyping = stage === 'typing';
 
   function updateSearch(search: Search): void {
@@ -49,7 +49,7 @@ export function FoodCheckerScreen({
           <StackHeader title="Food checker" />
           <FoodSearchField
             text={text}
-            errorMessage={isTyping ? null : validationMessage}
+            errorMessage={isTyping ? undefined : errorMessage}
             onChangeText={newText =>
               updateSearch({ text: newText, stage: 'typing' })
             }

@@ -1,7 +1,5 @@
-import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
 import type { FoodVerdict } from '../../types/api.generated';
-import { Badge } from '../common/Badge';
 import type { IconName } from '../common/Icon';
 
 export const VERDICT_APPEARANCES: Record<
@@ -12,11 +10,3 @@ export const VERDICT_APPEARANCES: Record<
   caution: { label: 'Go slow', tone: 'caution', icon: 'alert-circle' },
   trigger: { label: 'Likely trigger', tone: 'danger', icon: 'close-circle' },
 };
-
-export function VerdictBadge({
-  verdict,
-}: {
-  verdict: FoodVerdict;
-}): ReactElement {
-  return <Badge {...VERDICT_APPEARANCES[verdict]} />;
-}
