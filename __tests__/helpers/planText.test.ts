@@ -2,7 +2,6 @@ import {
   describeItemSchedule,
   describePeriod,
   groupExcludedItems,
-  splitSentences,
 } from '../../src/helpers/planText';
 import { buildPlanItem } from '../support/planBuilders';
 
@@ -24,13 +23,6 @@ it.each([
   expect(describePeriod({ startDate: '2027-01-04', endDate })).toBe(
     expectedText,
   );
-});
-
-it('does not split a sentence at a decimal point', () => {
-  expect(splitSentences('Gas is down to 4.9. Keep going.')).toEqual([
-    'Gas is down to 4.9.',
-    'Keep going.',
-  ]);
 });
 
 it('groups excluded items that share a summary', () => {

@@ -101,13 +101,13 @@ async function logDay(backend: Backend, user, plan, scores) {
   });
 }
 
-/** Logs each day and advances the server's clock until `targetPlanDay`. The app must be closed. */
-export async function followPlan(
+/** Creates a subscriber who has logged each day before `targetPlanDay`. Advances the server's clock. */
+export async function createUserOnPlanDay(
   backend: Backend,
-  user,
-  getScores,
+  { answers, getScores },
   targetPlanDay: number,
 ) {
+  const user = await backend.createSubscriber(answers);
   const purchaseTimeMs = (await backend.getCurrentTime()).getTime();
   await user.api.post('/entitlement', {
     receipt: `sandbox:yearly:${randomUUID()}:${purchaseTimeMs}`,
@@ -118,4 +118,5 @@ export async function followPlan(
     await backend.advanceDays(1);
     plan = await fetchPlan(user);
   }
+  return user;
 }

@@ -54,10 +54,6 @@ export function describePeriod({
     : `${startLabel} to ${formatDate(endDate, 'short')}`;
 }
 
-export function splitSentences(text: string): string[] {
-  return text.replace(/\. (?=[A-Z])/g, '.\n').split('\n');
-}
-
 /** Groups `items` by `summary`, in order of first appearance. */
 export function groupExcludedItems(
   items: ExcludedItem[],

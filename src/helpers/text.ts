@@ -6,3 +6,7 @@ export function formatCount(
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+export function splitSentences(text: string): string[] {
+  return text.replace(/\. (?=[A-Z])/g, '.\n').split('\n');
+}

@@ -1,10 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { DOCTOR_NOTICE } from '../../support/chatBuilders';
+import { listRequestBodies } from '../../support/mockApi';
 import {
   buildPlan,
   buildPlanItem,
   buildPlanReview,
 } from '../../support/planBuilders';
 import { renderApp } from '../../support/render';
+import { pressButton, pressControl } from '../../support/screenActions';
 
 const REPLACE_ROUTE = 'POST /plan/items/psyllium-item/replace';
 const WALKING_ITEM = buildPlanItem({
@@ -19,18 +22,14 @@ async function renderPlan(planOverrides = {}, handlers = {}) {
   const { requests } = await renderApp({
     handlers: { 'GET /plan': buildPlan(planOverrides), ...handlers },
   });
-  await userEvent.press(screen.getByRole('tab', { name: 'Plan' }));
+  await pressControl('tab', 'Plan');
   await screen.findByText('Focus on this now');
   return requests;
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function rejectSupplement() {
   await pressButton('Not for me: Psyllium husk');
-  await userEvent.press(screen.getByRole('radio', { name: /side effect/ }));
+  await pressControl('radio', /side effect/);
   await pressButton('Replace it');
 }
 
@@ -72,7 +71,7 @@ describe('item cards', () => {
         items: [buildPlanItem({ skipIf: 'Skip this if you take lithium.' })],
       });
 
-      await userEvent.press(screen.getByRole('tab', { name }));
+      await pressControl('tab', name);
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
       expect(
@@ -82,18 +81,52 @@ describe('item cards', () => {
   );
 });
 
+describe('doctor notices', () => {
+  const doctorSuggestion = {
+    level: 'doctor',
+    title: 'Worth a visit',
+    message: 'It has been 4 weeks. A doctor can look for causes.',
+  };
+
+  it.each([
+    ['emergency', 'You mentioned a fever. Please see a doctor.'],
+    ['doctor', 'You mentioned a fever. Please see a doctor.'],
+    ['precaution', 'You mentioned a fever.'],
+  ])('shows a red flag of level %s as "%s"', async (level, expectedText) => {
+    await renderPlan({ doctorNotice: { ...DOCTOR_NOTICE, level } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('expands a suggestion that is the only notice', async () => {
+    await renderPlan({ doctorSuggestion });
+
+    expect(
+      screen.getByRole('button', { name: /Worth a visit/ }),
+    ).toBeExpanded();
+  });
+
+  it('collapses a suggestion under a red flag', async () => {
+    await renderPlan({ doctorSuggestion, doctorNotice: DOCTOR_NOTICE });
+
+    expect(
+      screen.getByRole('button', { name: /Worth a visit/ }),
+    ).toBeCollapsed();
+  });
+});
+
 describe('item replacement', () => {
   it('sends the selected reason', async () => {
     const requests = await renderPlan();
 
     await rejectSupplement();
 
-    expect(requests.find(({ route }) => route === REPLACE_ROUTE).body).toEqual({
-      reason: 'side_effect',
-    });
+    expect(listRequestBodies(requests, REPLACE_ROUTE)).toEqual([
+      { reason: 'side_effect' },
+    ]);
   });
 
-  it('says so when there is no substitute', async () => {
+  it('explains a replacement without a substitute', async () => {
     await renderPlan(
       { items: [buildPlanItem(), WALKING_ITEM] },
       { [REPLACE_ROUTE]: buildPlan({ items: [WALKING_ITEM] }) },

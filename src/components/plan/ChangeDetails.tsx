@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { TONE_COLORS } from '../../constants/colors';
 import { CHANGE_APPEARANCES } from '../../constants/plan';
 import type { PlanChange } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
 import { Callout } from '../common/Callout';
 import { ItemHeading } from './ItemHeading';
 
@@ -21,11 +20,8 @@ export function ChangeDetails({
         pictureKey={change.pictureKey}
         tileColor={background}
         title={change.title}
-        overline={
-          <AppText variant="smallStrong" color={foreground}>
-            {label}
-          </AppText>
-        }
+        overline={label}
+        overlineColor={foreground}
       />
       {change.explanation !== '' && (
         <Callout

@@ -15,14 +15,16 @@ import { ItemHeading, type ItemHeadingProps } from './ItemHeading';
 interface ExpandableCardProps extends ItemHeadingProps {
   /** Applies until the user toggles the card. */
   isExpandedByDefault?: boolean;
-  badge?: ReactNode;
+  /** Replaces `subtitle` while the card is collapsed. */
+  preview?: string;
   /** Shown under the heading in both states. */
   pinnedContent?: ReactNode;
 }
 
 export function ExpandableCard({
   isExpandedByDefault = false,
-  badge,
+  subtitle,
+  preview = subtitle,
   pinnedContent,
   children,
   ...heading
@@ -46,13 +48,10 @@ export function ExpandableCard({
         onPress={() => setIsExpandedByUser(!isExpanded)}
         style={styles.heading}
       >
-        <ItemHeading {...heading}>
-          <View style={styles.indicators}>
-            {badge}
-            <Animated.View style={chevronStyle}>
-              <Icon name="chevron-down" size={18} color="textMuted" />
-            </Animated.View>
-          </View>
+        <ItemHeading {...heading} subtitle={isExpanded ? subtitle : preview}>
+          <Animated.View style={chevronStyle}>
+            <Icon name="chevron-down" size={18} color="textMuted" />
+          </Animated.View>
         </ItemHeading>
       </Touchable>
       {Boolean(pinnedContent) && (
@@ -68,6 +67,5 @@ export function ExpandableCard({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.xs },
   heading: { paddingVertical: SPACE.md },
-  indicators: { alignItems: 'flex-end', gap: 2 },
   content: { gap: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { describeItemSchedule } from '../../helpers/planText';
 import type { PlanItem } from '../../types/api.generated';
-import { Badge } from '../common/Badge';
 import { Callout } from '../common/Callout';
 import { TextButton } from '../common/TextButton';
 import { ActionRow } from './ActionRow';
@@ -28,8 +27,9 @@ export function FocusItemCard({
     <ExpandableCard
       pictureKey={item.pictureKey}
       title={item.title}
-      subtitle={hasSchedule ? describeItemSchedule(item) : item.summary}
-      badge={item.isNew && <Badge label="New" />}
+      overline={item.isNew ? 'New' : undefined}
+      subtitle={describeItemSchedule(item)}
+      preview={hasSchedule ? undefined : item.summary}
       isExpandedByDefault={isExpandedByDefault}
       pinnedContent={
         hasSupplementStatus(item) && <SupplementStatus item={item} />

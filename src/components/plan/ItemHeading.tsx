@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
@@ -10,9 +10,10 @@ import { PictureTile } from '../common/Tile';
 export interface ItemHeadingProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
-  pictureKey?: PictureKey;
+  pictureKey: PictureKey;
   tileColor?: ColorName;
-  overline?: ReactNode;
+  overline?: string;
+  overlineColor?: ColorName;
 }
 
 /** The picture and titles of a plan card. `children` sit at the trailing edge. */
@@ -22,17 +23,22 @@ export function ItemHeading({
   pictureKey,
   tileColor,
   overline,
+  overlineColor = 'primary',
   children,
 }: ItemHeadingProps): ReactElement {
   const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.row}>
-      {pictureKey && !hasLargeText && (
+      {!hasLargeText && (
         <PictureTile pictureKey={pictureKey} color={tileColor} />
       )}
       <View style={styles.titles}>
-        {overline}
+        {overline !== undefined && (
+          <AppText variant="smallStrong" color={overlineColor}>
+            {overline}
+          </AppText>
+        )}
         <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="small" color="textMuted">

@@ -3,8 +3,8 @@ import { useLocalDay } from '../../context/LocalDayContext';
 import { getPauseStatus } from '../../helpers/planClock';
 import { usePlan } from '../../hooks/usePlan';
 import { Banner } from '../common/Banner';
-import { ResumeBanner } from './ResumeBanner';
 import { PauseSheet } from './PauseSheet';
+import { ResumeBanner } from './ResumeBanner';
 
 /** Offers a pause while one is available, and Resume during one. */
 export function PauseBanner(): ReactElement | null {

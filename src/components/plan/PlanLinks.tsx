@@ -4,7 +4,9 @@ import { getNextReviewDay } from '../../helpers/planClock';
 import { describeReviewOutcome } from '../../helpers/planReview';
 import { describeExcludedItems } from '../../helpers/planText';
 import { formatCount } from '../../helpers/text';
+import { useUnreadReview } from '../../hooks/useReviewReadState';
 import type { Plan } from '../../types/api.generated';
+import { Badge } from '../common/Badge';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
@@ -12,6 +14,7 @@ import { IconTile } from '../common/Tile';
 
 export function PlanLinks({ plan }: { plan: Plan }): ReactElement {
   const navigation = useNavigation();
+  const hasUnreadReview = useUnreadReview() !== null;
 
   return (
     <>
@@ -31,6 +34,7 @@ export function PlanLinks({ plan }: { plan: Plan }): ReactElement {
               ? `Your first one comes on day ${getNextReviewDay(plan.planDay)}`
               : describeReviewOutcome(plan.latestReview)
           }
+          trailing={hasUnreadReview ? <Badge label="New" /> : undefined}
           onPress={() => navigation.navigate('WeeklyReview')}
         />
         {plan.version > 1 && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePlan } from '../../hooks/usePlan';
 import { Banner } from '../common/Banner';
-import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
+import { ExpandableNotice } from '../common/ExpandableNotice';
 import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
 /** The items that new answers ruled out, and the suggestion to see a doctor. */
@@ -19,9 +19,14 @@ export function PlanSafetyNotices(): ReactElement {
           message={explanation}
         />
       ))}
-      <DoctorFirstBanner notice={plan?.doctorSuggestion}>
-        <ShareDoctorSummaryButton />
-      </DoctorFirstBanner>
+      {plan?.doctorSuggestion && (
+        <ExpandableNotice
+          notice={plan.doctorSuggestion}
+          isExpandedByDefault={plan.doctorNotice === null}
+        >
+          <ShareDoctorSummaryButton />
+        </ExpandableNotice>
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { listAdjustments } from '../../helpers/planReview';
-import { splitSentences } from '../../helpers/planText';
+import { splitSentences } from '../../helpers/text';
 import { useMarkReviewRead } from '../../hooks/useReviewReadState';
 import type { PlanReview } from '../../types/api.generated';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { describePeriod } from '../../helpers/planText';
 import { formatCount } from '../../helpers/text';
 import type { PlanVersionSummary } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
@@ -26,13 +25,7 @@ export function VersionCard({
           pictureKey={version.phase.pictureKey}
           title={`Plan ${version.version}`}
           subtitle={`${describePeriod(version)} · ${formatCount(version.planDay, 'day')}`}
-          overline={
-            version.endDate === null && (
-              <AppText variant="smallStrong" color="primary">
-                Current
-              </AppText>
-            )
-          }
+          overline={version.endDate === null ? 'Current' : undefined}
         >
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </ItemHeading>
