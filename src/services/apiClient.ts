@@ -6,7 +6,7 @@ import type { CorrectedClock } from './correctedClock';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** Longer than the server's 30-second model timeout, so that its answer arrives first. */
-export const MODEL_REQUEST_TIMEOUT_MS = 35_000;
+export const MODEL_REQUEST_TIMEOUT_MS = 32_000;
 
 declare module 'axios' {
   interface InternalAxiosRequestConfig {

@@ -6,10 +6,7 @@ import type {
   StarterQuestion,
   StarterQuestionList,
 } from '../types/api.generated';
-import { apiClient } from './apiClient';
-
-/** Just over the server's 30-second model timeout. */
-const SEND_TIMEOUT_MS = 32_000;
+import { apiClient, MODEL_REQUEST_TIMEOUT_MS } from './apiClient';
 
 export async function fetchChatPage(
   params: { before?: number },
@@ -26,7 +23,7 @@ export async function sendChatMessage(
   request: ChatRequestInput,
 ): Promise<ChatMessage[]> {
   const response = await apiClient.post<ChatMessageList>('/chat', request, {
-    timeout: SEND_TIMEOUT_MS,
+    timeout: MODEL_REQUEST_TIMEOUT_MS,
   });
   return response.data.messages;
 }

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { MarkdownText } from '../../../src/components/coach/MarkdownText';
 
 it.each([
@@ -25,11 +25,23 @@ it.each([
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
-it('sets bold text by font family alone', async () => {
-  await render(<MarkdownText text="Go **slow** now" />);
+it('does not underline a link', async () => {
+  await render(<MarkdownText text="[Read more](https://example.com)" />);
 
-  expect(screen.getByText('slow')).toHaveStyle({ fontFamily: 'Literata-Bold' });
-  expect(screen.getByText('slow')).not.toHaveStyle({ fontWeight: 'bold' });
+  expect(screen.getByText('Read more')).not.toHaveStyle({
+    textDecorationLine: 'underline',
+  });
+});
+
+it.each([
+  ['Go **slow** now', 'Literata-Bold'],
+  ['Go *slow* now', 'Literata-SemiBold'],
+])('emphasizes %j by font family alone', async (text, fontFamily) => {
+  await render(<MarkdownText text={text} />);
+
+  expect(StyleSheet.flatten(screen.getByText('slow').props.style)).toEqual({
+    fontFamily,
+  });
 });
 
 it.each([

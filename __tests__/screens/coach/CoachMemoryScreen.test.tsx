@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { CoachMemoryScreen } from '../../../src/screens/coach/CoachMemoryScreen';
 import { createProviders } from '../../support/render';
+import { pressButton } from '../../support/screenActions';
 
 const NOTE = { summary: '- You work late.', updatedAt: '2027-01-14T12:00:00Z' };
 
@@ -9,9 +10,8 @@ async function clearNote(handlers) {
     handlers: { 'GET /chat/memory': { note: NOTE }, ...handlers },
   });
   await render(<CoachMemoryScreen />, { wrapper });
-  for (const name of ['Clear memory', 'Clear note']) {
-    await fireEvent.press(await screen.findByRole('button', { name }));
-  }
+  await pressButton('Clear memory');
+  await pressButton('Clear note');
 }
 
 it('clears the note after a confirmation', async () => {

@@ -15,6 +15,7 @@ import {
 import { createFakePlatform } from '../../support/fakePlatform';
 import { MockHttpError } from '../../support/mockApi';
 import { createProviders } from '../../support/render';
+import { pressButton } from '../../support/screenActions';
 
 const mockNavigate = jest.fn();
 jest.mock('@react-navigation/native', () => ({
@@ -58,10 +59,6 @@ async function renderCoach(handlers = {}) {
   await render(<CoachScreen />, { wrapper: providers.wrapper });
   await screen.findByText('Reply 1');
   return providers;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function sendMessage(text) {
@@ -161,7 +158,7 @@ describe('sending', () => {
     expect(getInput()).toHaveDisplayValue('Hello');
   });
 
-  it('counts a long paste without cutting it', async () => {
+  it('rejects an oversized paste without truncating it', async () => {
     await renderCoach();
 
     await fireEvent.changeText(getInput(), 'a'.repeat(2150));
@@ -235,14 +232,14 @@ describe('red-flag banner', () => {
     expect(screen.getByText(DOCTOR_NOTICE.message)).toBeOnTheScreen();
   });
 
-  it('collapses to its title when the keyboard opens', async () => {
-    await renderCoach(handlers);
-    await pressButton(/Speak with a doctor first/);
-
+  it('shows only its title while the keyboard is open', async () => {
     setKeyboardVisibility(true);
-    await screen.rerender(<CoachScreen />);
 
-    expect(screen.getByText('Speak with a doctor first')).toBeOnTheScreen();
+    await renderCoach(handlers);
+
+    expect(
+      await screen.findByText('Speak with a doctor first'),
+    ).toBeOnTheScreen();
     expect(screen.queryByText(/fever/)).toBeNull();
   });
 });

@@ -46,7 +46,11 @@ function NoticeBubble({ notice }: { notice: DoctorNotice }): ReactElement {
   );
 }
 
-function FoodChips({ mentions }: { mentions: FoodMention[] }): ReactElement {
+function FoodMentionChips({
+  mentions,
+}: {
+  mentions: FoodMention[];
+}): ReactElement {
   const navigation = useNavigation();
   // After the most relevant food, short names come first so that the chips wrap into fewer lines.
   const orderedMentions = [
@@ -89,7 +93,7 @@ export function CoachMessage({ row }: { row: CoachRow }): ReactElement {
         </View>
       )}
       {reply && reply.foodMentions.length > 0 && (
-        <FoodChips mentions={reply.foodMentions} />
+        <FoodMentionChips mentions={reply.foodMentions} />
       )}
     </View>
   );

@@ -64,6 +64,9 @@ const useNodeStyles = createStylesHook(colors => ({
   body: { gap: SPACE.sm },
   paragraph: {},
   strong: BOLD_TEXT,
+  // No italic font is bundled.
+  em: { fontFamily: FONTS.semiBold },
+  link: {},
   heading1: BOLD_TEXT,
   heading2: BOLD_TEXT,
   heading3: BOLD_TEXT,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { useLocalDay } from '../../context/LocalDayContext';
 import { getLocalTime } from '../../helpers/dates';
@@ -7,6 +7,7 @@ import { useStarterQuestions } from '../../hooks/useChatThread';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ChatMessage } from '../../types/api.generated';
 import { Chip } from '../common/Chip';
+import { ScrollingRow } from '../common/ScrollingRow';
 
 const RECENT_MESSAGE_COUNT = 6;
 
@@ -28,24 +29,17 @@ export function StarterChips({
     ({ createdAt }) =>
       getLocalTime(new Date(createdAt), timezone).date >= today,
   );
+  const unaskedQuestions = questions.filter(
+    question => !recentMessages.some(({ text }) => text === question.text),
+  );
 
   if (hasMessageToday || !isOnline) {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {questions
-        .filter(
-          question =>
-            !recentMessages.some(({ text }) => text === question.text),
-        )
-        .map(({ text, pictureKey }) => (
+    <View style={styles.container}>
+      <ScrollingRow>
+        {unaskedQuestions.map(({ text, pictureKey }) => (
           <Chip
             key={text}
             label={text}
@@ -53,15 +47,11 @@ export function StarterChips({
             onPress={() => onAsk(text)}
           />
         ))}
-    </ScrollView>
+      </ScrollingRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  content: {
-    gap: SPACE.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACE.sm,
-  },
+  container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACE.sm },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import {
@@ -7,17 +6,14 @@ import {
 } from 'react-native-keyboard-controller';
 import { ChatComposer } from '../../components/coach/ChatComposer';
 import { ChatWelcome } from '../../components/coach/ChatWelcome';
+import { CoachHeader } from '../../components/coach/CoachHeader';
 import { MessageList } from '../../components/coach/MessageList';
-import { PinnedNotice } from '../../components/coach/PinnedNotice';
 import { SendFailureNotice } from '../../components/coach/SendFailureNotice';
 import { StarterChips } from '../../components/coach/StarterChips';
-import { Chip } from '../../components/common/Chip';
-import { DoctorFirstBanner } from '../../components/common/DoctorFirstBanner';
-import { IconButton } from '../../components/common/IconButton';
+import { ExpandableNotice } from '../../components/common/ExpandableNotice';
 import { QueryContent } from '../../components/common/QueryContent';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Skeleton } from '../../components/common/Skeleton';
-import { TabHeader } from '../../components/common/TabHeader';
 import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorSummaryButton';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { useChat } from '../../hooks/useChat';
@@ -26,30 +22,6 @@ import { usePlan } from '../../hooks/usePlan';
 
 /** The window height, divided by the font scale, below which the layout is compact. */
 const MIN_REGULAR_HEIGHT = 700;
-
-function CoachHeader(): ReactElement {
-  const navigation = useNavigation();
-  const hasLargeText = useHasLargeText();
-  const openFoodChecker = (): void => navigation.navigate('FoodChecker');
-
-  return (
-    <TabHeader title="Coach">
-      {hasLargeText ? (
-        <IconButton
-          accessibilityLabel="Food checker"
-          icon="nutrition-outline"
-          onPress={openFoodChecker}
-        />
-      ) : (
-        <Chip
-          label="Food checker"
-          icon="nutrition-outline"
-          onPress={openFoodChecker}
-        />
-      )}
-    </TabHeader>
-  );
-}
 
 export function CoachScreen(): ReactElement {
   const chat = useChat();
@@ -66,15 +38,21 @@ export function CoachScreen(): ReactElement {
       <ScreenFrame
         header={isCompact && isKeyboardOpen ? undefined : <CoachHeader />}
       >
+        {notice && (
+          <ExpandableNotice
+            notice={notice}
+            isCompact={isCompact || isKeyboardOpen}
+            style={styles.notice}
+          >
+            <ShareDoctorSummaryButton />
+          </ExpandableNotice>
+        )}
         {chat.rows.length === 0 ? (
           <ScrollView
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.emptyThread}
           >
-            <DoctorFirstBanner notice={notice}>
-              <ShareDoctorSummaryButton />
-            </DoctorFirstBanner>
             <QueryContent
               query={chat.latestPageQuery}
               skeleton={<Skeleton shapes={[44, 132, 44, 96]} />}
@@ -89,15 +67,6 @@ export function CoachScreen(): ReactElement {
           </ScrollView>
         ) : (
           <>
-            {notice && (
-              <PinnedNotice
-                notice={notice}
-                isCompact={isCompact}
-                isKeyboardOpen={isKeyboardOpen}
-              >
-                <ShareDoctorSummaryButton />
-              </PinnedNotice>
-            )}
             <MessageList
               rows={chat.rows}
               historyStatus={chat.historyStatus}
@@ -128,6 +97,7 @@ export function CoachScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  notice: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACE.xs },
   emptyThread: {
     flexGrow: 1,
     gap: SPACE.lg,
