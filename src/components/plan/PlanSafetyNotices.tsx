@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { usePlan } from '../../hooks/usePlan';
-import { Banner } from '../common/Banner';
 import { ExpandableNotice } from '../common/ExpandableNotice';
 import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
@@ -11,12 +10,14 @@ export function PlanSafetyNotices(): ReactElement {
   return (
     <>
       {plan?.safetyRemovals.map(({ id, title, explanation }) => (
-        <Banner
+        <ExpandableNotice
           key={id}
-          tone="caution"
-          icon="shield-checkmark-outline"
-          title={`Removed: ${title}`}
-          message={explanation}
+          notice={{
+            level: 'precaution',
+            title: `Removed: ${title}`,
+            message: explanation,
+          }}
+          isExpandedByDefault
         />
       ))}
       {plan?.doctorSuggestion && (

@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReplacePlanItem } from '../../hooks/usePlan';
 import { getErrorMessage } from '../../services/apiError';
-import type { ItemReplacement } from '../../services/plan.service';
+import type { ReplacementReasonInput } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -12,15 +12,25 @@ import { InlineError } from '../common/InlineError';
 import { OptionCard } from '../common/OptionCard';
 import { ReplacementOutcome, type ItemRejection } from './ReplacementOutcome';
 
-type Reason = ItemReplacement['reason'];
-
 const OUTCOME_TITLE = 'Your plan is updated';
 
-const REASON_OPTIONS: { value: Reason; title: string }[] = [
-  { value: 'side_effect', title: 'It gave me a side effect' },
-  { value: 'too_hard', title: 'It is too hard to keep up' },
-  { value: 'unavailable', title: 'I cannot get it' },
-];
+const REASON_OPTIONS = [
+  {
+    value: 'side_effect',
+    title: 'It gave me a side effect',
+    pictureKey: 'nauseated-face',
+  },
+  {
+    value: 'too_hard',
+    title: 'It is too hard to keep up',
+    pictureKey: 'spiral-calendar',
+  },
+  {
+    value: 'unavailable',
+    title: 'I cannot get it',
+    pictureKey: 'magnifying-glass-tilted-left',
+  },
+] as const;
 
 interface ReplacementSheetProps {
   rejection: ItemRejection;
@@ -34,7 +44,7 @@ export function ReplacementSheet({
   isOpen,
   onClose,
 }: ReplacementSheetProps): ReactElement {
-  const [reason, setReason] = useState<Reason | null>(null);
+  const [reason, setReason] = useState<ReplacementReasonInput | null>(null);
   const {
     mutate: replaceItem,
     data: updatedPlan,
@@ -86,11 +96,12 @@ export function ReplacementSheet({
         your plan and not suggest it again.
       </AppText>
       <View role="radiogroup" aria-label="Reason" style={styles.options}>
-        {REASON_OPTIONS.map(({ value, title }) => (
+        {REASON_OPTIONS.map(({ value, title, pictureKey }) => (
           <OptionCard
             key={value}
             role="radio"
             title={title}
+            pictureKey={pictureKey}
             isSelected={value === reason}
             onPress={() => setReason(value)}
           />

@@ -23,7 +23,7 @@ export function PlanHistoryScreen({
         {versions => (
           <>
             <AppText color="textMuted">
-              Open a plan to see every step it has held, and why.
+              Open a plan to see its steps and their reasons.
             </AppText>
             {versions.map(version => (
               <VersionCard

@@ -58,7 +58,7 @@ export function WeeklyReviewScreen({
         requiresCheckIns &&
         isCheckInDue && (
           <Button
-            label="Check in for today"
+            label="Check in now"
             onPress={() => navigation.navigate('CheckIn', { date: today })}
           />
         )
