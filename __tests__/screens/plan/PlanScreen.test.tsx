@@ -82,12 +82,6 @@ describe('item cards', () => {
 });
 
 describe('doctor notices', () => {
-  const doctorSuggestion = {
-    level: 'doctor',
-    title: 'Worth a visit',
-    message: 'It has been 4 weeks. A doctor can look for causes.',
-  };
-
   it.each([
     ['emergency', 'You mentioned a fever. Please see a doctor.'],
     ['doctor', 'You mentioned a fever. Please see a doctor.'],
@@ -98,20 +92,14 @@ describe('doctor notices', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('expands a suggestion that is the only notice', async () => {
-    await renderPlan({ doctorSuggestion });
+  it('shows a suggestion instead of the unread review card', async () => {
+    await renderPlan({
+      doctorSuggestion: DOCTOR_NOTICE,
+      latestReview: buildPlanReview(),
+    });
 
-    expect(
-      screen.getByRole('button', { name: /Worth a visit/ }),
-    ).toBeExpanded();
-  });
-
-  it('collapses a suggestion under a red flag', async () => {
-    await renderPlan({ doctorSuggestion, doctorNotice: DOCTOR_NOTICE });
-
-    expect(
-      screen.getByRole('button', { name: /Worth a visit/ }),
-    ).toBeCollapsed();
+    expect(screen.getByText(DOCTOR_NOTICE.message)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Read' })).toBeNull();
   });
 });
 

@@ -153,7 +153,7 @@ export const MessageList = memo(function MessageList({
 });
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: SCREEN_MARGIN },
   spinner: { height: MIN_TOUCH_SIZE },
   latestButton: {

@@ -26,6 +26,10 @@ interface ExpandableNoticeProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
+export function isUrgentNotice({ level }: DoctorNotice): boolean {
+  return level !== 'precaution';
+}
+
 /** A long-lived doctor notice. It collapses to its first sentence, which names the cause. */
 export function ExpandableNotice({
   notice,

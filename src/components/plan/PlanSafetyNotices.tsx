@@ -21,10 +21,7 @@ export function PlanSafetyNotices(): ReactElement {
         />
       ))}
       {plan?.doctorSuggestion && (
-        <ExpandableNotice
-          notice={plan.doctorSuggestion}
-          isExpandedByDefault={plan.doctorNotice === null}
-        >
+        <ExpandableNotice notice={plan.doctorSuggestion} isExpandedByDefault>
           <ShareDoctorSummaryButton />
         </ExpandableNotice>
       )}

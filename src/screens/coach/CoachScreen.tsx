@@ -10,7 +10,10 @@ import { CoachHeader } from '../../components/coach/CoachHeader';
 import { MessageList } from '../../components/coach/MessageList';
 import { SendFailureNotice } from '../../components/coach/SendFailureNotice';
 import { StarterChips } from '../../components/coach/StarterChips';
-import { ExpandableNotice } from '../../components/common/ExpandableNotice';
+import {
+  ExpandableNotice,
+  isUrgentNotice,
+} from '../../components/common/ExpandableNotice';
 import { QueryContent } from '../../components/common/QueryContent';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -30,27 +33,32 @@ export function CoachScreen(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const hasLargeText = useHasLargeText();
+  const isThreadEmpty = chat.rows.length === 0;
   const isIdle = !chat.isSending && !isKeyboardOpen && chat.draftText === '';
 
   return (
     // As the outermost view it ends at the tab bar, so its padding excludes the tab bar's height.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenFrame
         header={isCompact && isKeyboardOpen ? undefined : <CoachHeader />}
       >
         {notice && (
           <ExpandableNotice
             notice={notice}
+            isExpandedByDefault={
+              isUrgentNotice(notice) && isThreadEmpty && !isKeyboardOpen
+            }
             isCompact={isCompact || isKeyboardOpen}
             style={styles.notice}
           >
             <ShareDoctorSummaryButton />
           </ExpandableNotice>
         )}
-        {chat.rows.length === 0 ? (
+        {isThreadEmpty ? (
           <ScrollView
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
+            style={styles.fill}
             contentContainerStyle={styles.emptyThread}
           >
             <QueryContent
@@ -96,7 +104,7 @@ export function CoachScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   notice: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACE.xs },
   emptyThread: {
     flexGrow: 1,

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { ExpandableNotice } from '../../components/common/ExpandableNotice';
+import {
+  ExpandableNotice,
+  isUrgentNotice,
+} from '../../components/common/ExpandableNotice';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -35,7 +38,7 @@ export function PlanScreen(): ReactElement {
             {plan.doctorNotice && (
               <ExpandableNotice
                 notice={plan.doctorNotice}
-                isExpandedByDefault={plan.doctorNotice.level !== 'precaution'}
+                isExpandedByDefault={isUrgentNotice(plan.doctorNotice)}
               >
                 <ShareDoctorSummaryButton />
               </ExpandableNotice>
