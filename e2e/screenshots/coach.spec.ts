@@ -85,3 +85,15 @@ test('coach memory', async ({ page, device, backend }) => {
   await expect(page.getByText('Nothing noted yet')).toBeVisible();
   await captureScreen(page, 'coach-memory-empty');
 });
+
+test('coach connection states', async ({ page, device, backend }) => {
+  await page.route('**/api/chat', () => undefined);
+  await openCoach(page, device, await backend.createSubscriber());
+  await captureScreen(page, 'coach-loading');
+
+  await page.route('**/api/chat', route => route.fulfill({ status: 503 }));
+  await device.restartApp();
+  await openTab(page, 'Coach');
+  await expect(page.getByText('That did not load')).toBeVisible();
+  await captureScreen(page, 'coach-error');
+});
