@@ -85,7 +85,7 @@ describe('search', () => {
     await renderFoodChecker({ 'POST /foods/suggestions': [GARLIC] });
     await fireEvent.changeText(getSearchField(), 'gar');
 
-    await pressButton('Garlic');
+    await pressButton(/^Garlic/);
 
     expect(await findHeading('Garlic')).toBeOnTheScreen();
   });
