@@ -1,10 +1,16 @@
 import { buildClaim } from '../../server/test/support/intakeBuilders';
 import { openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { createUserOnPlanDay, PLAN_CASES } from '../support/planCases';
+import { followPlan, PLAN_CASES } from '../support/planCases';
 import { captureScreen } from '../support/screenshots';
 
 const { constipation, reflux, stress } = PLAN_CASES;
+
+async function createUserOnPlanDay(backend, { answers, getScores }, planDay) {
+  const user = await backend.createSubscriber(answers);
+  await followPlan(backend, user, getScores, planDay);
+  return user;
+}
 
 async function captureAfterHeading(page, heading, name) {
   await expect(page.getByRole('heading', { name: heading })).toBeVisible();

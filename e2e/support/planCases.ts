@@ -101,13 +101,13 @@ async function logDay(backend: Backend, user, plan, scores) {
   });
 }
 
-/** Creates a subscriber who has logged each day before `targetPlanDay`. Advances the server's clock. */
-export async function createUserOnPlanDay(
+/** Logs each day and advances the server's clock until `targetPlanDay`. The app must be closed. */
+export async function followPlan(
   backend: Backend,
-  { answers, getScores },
+  user,
+  getScores,
   targetPlanDay: number,
 ) {
-  const user = await backend.createSubscriber(answers);
   const purchaseTimeMs = (await backend.getCurrentTime()).getTime();
   await user.api.post('/entitlement', {
     receipt: `sandbox:yearly:${randomUUID()}:${purchaseTimeMs}`,
@@ -118,5 +118,4 @@ export async function createUserOnPlanDay(
     await backend.advanceDays(1);
     plan = await fetchPlan(user);
   }
-  return user;
 }

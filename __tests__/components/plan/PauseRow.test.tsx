@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { PauseRow } from '../../../src/components/plan/PauseRow';
-import { MockHttpError } from '../../support/mockApi';
+import { createErrorHandler } from '../../support/mockApi';
 import { buildPauseState, buildPlan } from '../../support/planBuilders';
 import { createProviders } from '../../support/render';
 
@@ -47,12 +47,10 @@ it('derives the automatic resume date from the remaining pause days', async () =
 it("shows the server's reason for a refused pause", async () => {
   await renderRow({
     'GET /plan': buildPlan(),
-    'POST /plan/pause': () => {
-      throw new MockHttpError(409, {
-        code: 'pause_unavailable',
-        message: 'You are on day 15.',
-      });
-    },
+    'POST /plan/pause': createErrorHandler(409, {
+      code: 'pause_unavailable',
+      message: 'You are on day 15.',
+    }),
   });
   await userEvent.press(await screen.findByText(/14 pause days left/));
 

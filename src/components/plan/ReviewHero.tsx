@@ -11,8 +11,9 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { PlanChange, PlanReview } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
+import { HeroCard } from '../common/HeroCard';
+import { HeroHeading } from '../common/HeroHeading';
 import { Picture } from '../common/Picture';
-import { SummaryHero } from './SummaryHero';
 
 function ChangeTile({ change }: { change: PlanChange }): ReactElement {
   const styles = useStyles();
@@ -44,10 +45,11 @@ export function ReviewHero({ review }: { review: PlanReview }): ReactElement {
   const adjustments = listAdjustments(review);
 
   return (
-    <SummaryHero
-      overline={`${review.title} · ${formatDate(review.date, 'short')}`}
-      title={describeReviewOutcome(review)}
-    >
+    <HeroCard>
+      <HeroHeading
+        overline={`${review.title} · ${formatDate(review.date, 'short')}`}
+        title={describeReviewOutcome(review)}
+      />
       {adjustments.length > 0 && (
         <View style={styles.tiles}>
           {adjustments.map((change, index) => (
@@ -55,7 +57,7 @@ export function ReviewHero({ review }: { review: PlanReview }): ReactElement {
           ))}
         </View>
       )}
-    </SummaryHero>
+    </HeroCard>
   );
 }
 

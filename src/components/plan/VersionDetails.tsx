@@ -6,10 +6,10 @@ import type { PlanVersion, PlanVersionItem } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Callout } from '../common/Callout';
-import { HeroTile, HeroTileRow } from '../common/HeroCard';
+import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
+import { HeroHeading } from '../common/HeroHeading';
 import { SectionHeader } from '../common/SectionHeader';
 import { ExpandableCard } from './ExpandableCard';
-import { SummaryHero } from './SummaryHero';
 
 function VersionItemCard({ item }: { item: PlanVersionItem }): ReactElement {
   return (
@@ -37,10 +37,11 @@ export function VersionDetails({
 
   return (
     <>
-      <SummaryHero
-        overline={`Started ${formatDate(version.startDate, 'withYear')}`}
-        title={`${version.endDate === null ? 'Now in' : 'Ended in'} ${version.phase.title}`}
-      >
+      <HeroCard>
+        <HeroHeading
+          overline={`Started ${formatDate(version.startDate, 'withYear')}`}
+          title={`${version.endDate === null ? 'Now in' : 'Ended in'} ${version.phase.title}`}
+        />
         <HeroTileRow>
           <HeroTile label="Plan days">
             <AppText variant="title" color="heroText">
@@ -53,7 +54,7 @@ export function VersionDetails({
             </AppText>
           </HeroTile>
         </HeroTileRow>
-      </SummaryHero>
+      </HeroCard>
       {version.endDate !== null && (
         <Banner
           tone="neutral"

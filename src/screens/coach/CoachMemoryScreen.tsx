@@ -46,6 +46,12 @@ export function CoachMemoryScreen(): ReactElement {
     setIsConfirming(true);
   }
 
+  function closeConfirmation(): void {
+    if (!clearMutation.isPending) {
+      setIsConfirming(false);
+    }
+  }
+
   function handleCleared(): void {
     setIsConfirming(false);
     showToast('Memory cleared');
@@ -95,7 +101,7 @@ export function CoachMemoryScreen(): ReactElement {
         onConfirm={() =>
           clearMutation.mutate(undefined, { onSuccess: handleCleared })
         }
-        onClose={() => setIsConfirming(false)}
+        onClose={closeConfirmation}
       />
     </Screen>
   );
