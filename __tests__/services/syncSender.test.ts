@@ -1,6 +1,6 @@
 import { createFakeClock, createFakePlatform } from '../support/fakePlatform';
 import { createFakeSyncServer, startDevice } from '../support/fakeSyncServer';
-import { mockApi, MockHttpError } from '../support/mockApi';
+import { createErrorHandler, mockApi } from '../support/mockApi';
 import {
   buildCheckIn,
   buildCheckInWrite,
@@ -16,11 +16,7 @@ function startServer(overrides = {}, deliverRequest = undefined) {
 }
 
 function failCheckIns(status, body) {
-  return startServer({
-    'POST /checkins': () => {
-      throw new MockHttpError(status, body);
-    },
-  });
+  return startServer({ 'POST /checkins': createErrorHandler(status, body) });
 }
 
 async function startDeviceWithCheckIn(overrides = {}) {

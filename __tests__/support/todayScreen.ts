@@ -1,12 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeClock, createFakePlatform } from './fakePlatform';
 import { emitForeground } from './foreground';
 import { renderApp } from './render';
 import { buildTodayHandlers } from './trackingBuilders';
-
-export async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 export async function renderToday(handlers = {}, time = undefined) {
   const clock = createFakeClock(time);

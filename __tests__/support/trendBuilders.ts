@@ -54,7 +54,7 @@ export function buildTrends(overrides: Partial<Trends> = {}): Trends {
     firstCheckInDate: '2027-01-11',
     mainMetric: 'bloating',
     highlight: null,
-    overview: { title: 'Bloating is about the same', message: '' },
+    overview: { title: 'Bloating is steady since intake', message: '' },
     weeks: [week],
     featuredWeek: week,
     sinceIntake: week,

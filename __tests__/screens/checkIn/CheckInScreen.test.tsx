@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ciphertextStorage } from '../../../src/storage/encryptedStorage';
-import { pressControl, renderToday } from '../../support/todayScreen';
+import { pressButton, pressControl } from '../../support/screenActions';
+import { renderToday } from '../../support/todayScreen';
 import {
   buildCheckIn,
   buildCheckInList,
@@ -9,10 +10,10 @@ import {
 
 async function openCheckIn(handlers = {}, time = undefined) {
   const { listBodies, resumeAt } = await renderToday(handlers, time);
-  await pressControl('button', 'Check in');
+  await pressButton('Check in');
 
   async function saveCheckIn() {
-    await pressControl('button', 'Save check-in');
+    await pressButton('Save check-in');
     await waitFor(() => expect(listBodies('POST /checkins')).not.toEqual([]));
     return listBodies('POST /checkins')[0];
   }
@@ -53,7 +54,7 @@ it("does not preselect yesterday's scores", async () => {
   });
   await setScore('Gas', 2);
 
-  await pressControl('button', 'Save check-in');
+  await pressButton('Save check-in');
 
   expect(
     await screen.findByText('Still to answer: bloating, pain, energy, mood.'),
@@ -83,7 +84,7 @@ it.each([
     await answerRequiredFields();
     await typeNote(note);
 
-    await pressControl('button', 'Save check-in');
+    await pressButton('Save check-in');
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
@@ -97,7 +98,7 @@ it('stays open when the device cannot store the check-in', async () => {
     .spyOn(ciphertextStorage, 'setItem')
     .mockRejectedValue(new Error('Disk full'));
 
-  await pressControl('button', 'Save check-in');
+  await pressButton('Save check-in');
 
   expect(
     await screen.findByText(/could not save this on your phone/),
@@ -112,10 +113,10 @@ describe('warnings', () => {
       doctorNotice: NOTE_NOTICE,
     });
     await renderToday({ 'GET /checkins': buildCheckInList([checkIn]) });
-    await pressControl('button', 'Edit today’s check-in');
+    await pressButton('Edit today’s check-in');
     await setScore('Gas', 9);
 
-    await pressControl('button', 'Save check-in');
+    await pressButton('Save check-in');
     await screen.findByText('Check-in saved');
 
     expect(await screen.findByText('See a doctor')).toBeVisible();
@@ -167,7 +168,7 @@ describe("the server's notice for a synced note", () => {
   it('stays on Today after it is acknowledged', async () => {
     await syncFlaggedNote();
 
-    await pressControl('button', 'I understand');
+    await pressButton('I understand');
     await screen.findByText('Checked in today');
 
     expect(screen.getByText('You mentioned blood.')).toBeVisible();
@@ -200,7 +201,7 @@ describe('midnight', () => {
     await answerRequiredFields();
     await resumeAt('2027-01-16T07:00:00Z');
 
-    await pressControl('button', 'Save check-in');
+    await pressButton('Save check-in');
 
     expect(await screen.findByText(/today or yesterday only/)).toBeVisible();
   });
@@ -221,7 +222,7 @@ describe('unsaved input', () => {
       await typeNote('New note');
 
       await pressControl('radio', 'Yesterday');
-      await pressControl('button', choice);
+      await pressButton(choice);
 
       expect(screen.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
       expect(screen.getByLabelText('Note')).toHaveDisplayValue(expectedNote);
@@ -232,8 +233,8 @@ describe('unsaved input', () => {
     await openCheckIn();
     await typeNote('New note');
 
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('New note');
   });
@@ -242,8 +243,8 @@ describe('unsaved input', () => {
     await openCheckIn();
     await typeNote('New note');
 
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
 
     expect(screen.queryByLabelText('Note')).toBeNull();
   });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { MockHttpError } from '../../support/mockApi';
-import { pressControl, renderToday } from '../../support/todayScreen';
+import { createErrorHandler } from '../../support/mockApi';
+import { pressButton } from '../../support/screenActions';
+import { renderToday } from '../../support/todayScreen';
 
 async function openForm(buttonName, handlers = {}) {
   const app = await renderToday(handlers);
-  await pressControl('button', /Manage supplements/);
-  await pressControl('button', buttonName);
+  await pressButton(/Manage supplements/);
+  await pressButton(buttonName);
   return app;
 }
 
@@ -20,7 +21,7 @@ it.each([
   const { listBodies } = await openForm('Add a supplement');
   await typeName(name);
 
-  await pressControl('button', 'Save supplement');
+  await pressButton('Save supplement');
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
   expect(listBodies('PUT')).toEqual([]);
@@ -59,7 +60,7 @@ it('keeps the input when saving fails', async () => {
   await openForm('Add a supplement');
   await typeName('Turmeric');
 
-  await pressControl('button', 'Save supplement');
+  await pressButton('Save supplement');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /Check your connection/,
@@ -69,16 +70,14 @@ it('keeps the input when saving fails', async () => {
 
 it("shows the server's field error", async () => {
   await openForm(/Psyllium husk/, {
-    'PUT /supplements/psyllium-entry': () => {
-      throw new MockHttpError(422, {
-        code: 'validation_failed',
-        message: 'Invalid.',
-        fields: { dose: 'Check this dose.' },
-      });
-    },
+    'PUT /supplements/psyllium-entry': createErrorHandler(422, {
+      code: 'validation_failed',
+      message: 'Invalid.',
+      fields: { dose: 'Check this dose.' },
+    }),
   });
 
-  await pressControl('button', 'Save supplement');
+  await pressButton('Save supplement');
 
   expect(await screen.findByText('Check this dose.')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPlan, buildPlanItem } from '../../support/planBuilders';
-import { pressControl, renderToday } from '../../support/todayScreen';
+import { pressButton, pressControl } from '../../support/screenActions';
+import { renderToday } from '../../support/todayScreen';
 import {
   buildCheckIn,
   buildCheckInList,
@@ -41,7 +42,7 @@ it("logs a habit under yesterday's date from yesterday's routine", async () => {
     }),
   });
 
-  await pressControl('button', /Yesterday’s routine/);
+  await pressButton(/Yesterday’s routine/);
   await pressControl('checkbox', /Drink water/);
 
   await waitFor(() =>
@@ -121,7 +122,7 @@ it('shows the reason for a rejected log until it is dismissed', async () => {
   await pressControl('checkbox', /Walk after dinner/);
   expect(await screen.findByText('Not in your routine.')).toBeVisible();
 
-  await pressControl('button', 'Dismiss Walk after dinner, Jan 15');
+  await pressButton('Dismiss Walk after dinner, Jan 15');
 
   await waitFor(() =>
     expect(screen.queryByText('Not in your routine.')).toBeNull(),

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/layout';
+import { StyleSheet, View } from 'react-native';
 import {
   MAX_SCORE,
   METRICS,
   METRIC_LABELS,
   type Metric,
 } from '../../constants/metrics';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { createStylesHook } from '../../hooks/useTheme';
+import { useTileGridStyles } from '../../hooks/useTileGridStyles';
 import { AppText } from './AppText';
 import { ProgressMeter } from './ProgressMeter';
 
@@ -17,18 +15,18 @@ export function ScoreTiles({
 }: {
   scores: Record<Metric, number>;
 }): ReactElement {
-  const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const { gridStyle, tileStyle } = useTileGridStyles();
 
   return (
-    <View style={styles.tiles}>
+    <View style={gridStyle}>
       {METRICS.map(metric => (
-        <View
-          key={metric}
-          accessible
-          style={[styles.tile, hasLargeText && styles.wideTile]}
-        >
-          <AppText variant="label" color="textMuted">
+        <View key={metric} accessible style={tileStyle}>
+          <AppText
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            variant="label"
+            color="textMuted"
+          >
             {METRIC_LABELS[metric]}
           </AppText>
           <AppText variant="heading">{scores[metric]}</AppText>
@@ -43,16 +41,6 @@ export function ScoreTiles({
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.background,
-  },
-  wideTile: { flexBasis: '40%' },
+const styles = StyleSheet.create({
   meter: { width: '64%', height: 4, marginVertical: 2 },
-}));
+});

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS } from '../../constants/colors';
 import { TREND_LABELS } from '../../constants/trends';
+import { measureChange } from '../../helpers/metricChange';
 import { formatMean } from '../../helpers/trendText';
 import type { MetricChange } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { measureChange } from './TrendBadge';
 
 interface ChangeIndicatorProps {
   change: MetricChange;

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+  type ViewStyle,
+} from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import {
   MAX_SCORE,
@@ -19,6 +24,8 @@ import { BAR_OPACITY } from './DayBar';
 import { RegularStoolRow } from './RegularStoolRow';
 
 const DOT_SIZE = 12;
+/** At a font scale of 1. */
+const COLUMN_WIDTHS = { name: 58, values: 56, indicator: 44 };
 
 function getOffset(score: number): DimensionValue {
   return `${(100 * score) / MAX_SCORE}%`;
@@ -78,7 +85,12 @@ function ChangeTrack({
 function ChangeRow({ metric, change }: ChangeRowProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
   const { mean, previousMean } = change;
+  const getColumnStyle = (column: keyof typeof COLUMN_WIDTHS): ViewStyle =>
+    hasLargeText
+      ? styles[column]
+      : { minWidth: COLUMN_WIDTHS[column] * fontScale };
 
   return (
     <View
@@ -87,10 +99,7 @@ function ChangeRow({ metric, change }: ChangeRowProps): ReactElement {
       aria-label={describeMetricChange(metric, change, 'at your intake')}
       style={styles.row}
     >
-      <AppText
-        variant="smallStrong"
-        style={hasLargeText ? styles.fullWidth : styles.name}
-      >
+      <AppText variant="smallStrong" style={getColumnStyle('name')}>
         {METRIC_LABELS[metric]}
       </AppText>
       {!hasLargeText && <ChangeTrack metric={metric} change={change} />}
@@ -98,7 +107,7 @@ function ChangeRow({ metric, change }: ChangeRowProps): ReactElement {
         variant="small"
         color="textMuted"
         align="right"
-        style={styles.values}
+        style={getColumnStyle('values')}
       >
         {previousMean}
         {mean === null ? ` of ${MAX_SCORE}` : ' to '}
@@ -107,7 +116,7 @@ function ChangeRow({ metric, change }: ChangeRowProps): ReactElement {
         )}
       </AppText>
       {change.label !== 'not_enough_check_ins' && (
-        <View style={[styles.indicator, hasLargeText && styles.trailing]}>
+        <View style={[styles.trailing, getColumnStyle('indicator')]}>
           <ChangeIndicator change={change} />
         </View>
       )}
@@ -161,11 +170,10 @@ const useStyles = createStylesHook(colors => ({
     columnGap: 6,
   },
   legendLabel: { marginRight: SPACE.sm },
-  name: { width: 58 },
-  fullWidth: { width: '100%' },
-  values: { minWidth: 54 },
-  indicator: { minWidth: 42, alignItems: 'flex-end' },
-  trailing: { marginLeft: 'auto' },
+  name: { width: '100%' },
+  values: { flexShrink: 1 },
+  indicator: { flexGrow: 1 },
+  trailing: { alignItems: 'flex-end' },
   track: {
     flex: 1,
     height: DOT_SIZE,

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/layout';
 import { METRIC_LABELS, METRICS, type Metric } from '../../constants/metrics';
 import { describeMetricChange, formatMean } from '../../helpers/trendText';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
+import { useTileGridStyles } from '../../hooks/useTileGridStyles';
 import type { MetricChange, PeriodSummary } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -28,7 +27,7 @@ function MetricTile({
 }: MetricTileProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const tileStyle = [styles.tile, useHasLargeText() && styles.halfWidth];
+  const { tileStyle } = useTileGridStyles();
   const label = describeMetricChange(metric, change);
   const isSelected = selection?.metric === metric;
   const content = (
@@ -81,12 +80,12 @@ export function MetricTiles({
   week,
   selection,
 }: MetricTilesProps): ReactElement {
-  const styles = useStyles();
+  const { gridStyle } = useTileGridStyles();
   return (
     <View
       role={selection && 'radiogroup'}
       aria-label={selection && 'Score to chart'}
-      style={styles.row}
+      style={gridStyle}
     >
       {METRICS.map(metric => (
         <MetricTile
@@ -101,16 +100,6 @@ export function MetricTiles({
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.background,
-    paddingVertical: SPACE.sm,
-  },
-  halfWidth: { flexBasis: '40%' },
   selectable: {
     paddingVertical: 6,
     borderWidth: 2,
