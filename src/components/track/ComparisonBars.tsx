@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { ProgressMeter } from '../common/ProgressMeter';
+
+/** At a font scale of 1. */
+const LABEL_WIDTH = 140;
 
 export interface ComparisonRow {
   label: string;
@@ -24,6 +27,7 @@ export function ComparisonBars({
   rows,
 }: ComparisonBarsProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.rows}>
       <AppText variant="label" color="textMuted">
@@ -34,7 +38,7 @@ export function ComparisonBars({
           <AppText
             variant="small"
             color="textMuted"
-            style={hasLargeText ? styles.fullWidth : styles.label}
+            style={{ width: hasLargeText ? '100%' : labelWidth }}
           >
             {label}
           </AppText>
@@ -55,8 +59,6 @@ export function ComparisonBars({
 const styles = StyleSheet.create({
   rows: { gap: SPACE.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  label: { width: 140 },
-  fullWidth: { width: '100%' },
   meter: { flex: 1, minWidth: 40 },
   value: { minWidth: 40, paddingLeft: SPACE.sm },
 });

@@ -45,7 +45,7 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   slot: { width: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   content: { flex: 1 },
 });
