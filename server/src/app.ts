@@ -1,10 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { StartupError } from './common/startup.ts';
 import { Keyring } from './database/keyring.ts';
 import type { AppOptions, Dependencies } from './dependencies.ts';
@@ -16,7 +13,9 @@ import {
 } from './plugins/errorHandler.ts';
 import { logSerializers } from './plugins/logSerializers.ts';
 import { openApiPlugin } from './plugins/openApi.ts';
+import { requestLogPlugin } from './plugins/requestLog.ts';
 import { responseHeadersPlugin } from './plugins/responseHeaders.ts';
+import { compileSerializer } from './plugins/responseSerializer.ts';
 import { ROUTE_MODULES } from './routes.ts';
 
 const BODY_LIMIT_BYTES = 128 * 1024;
@@ -32,6 +31,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: sendErrorResponse,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: config.LOG_LEVEL,
       serializers: logSerializers,
@@ -39,8 +39,9 @@ export function buildApp(options: AppOptions): FastifyInstance {
     },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
 
+  app.register(requestLogPlugin);
   app.register(helmet);
   app.register(rateLimit, { global: false, max: config.RATE_LIMIT_PER_MINUTE });
   app.register(responseHeadersPlugin, dependencies);

@@ -1,6 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
 import { utc } from '@date-fns/utc';
-import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -24,7 +23,9 @@ export function getLocalDate(time: Date, timezone: string): IsoDate {
 }
 
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
-  return formatUtcDate(addDays(date, dayCount, { in: utc }));
+  return formatUtcDate(
+    new Date(Date.parse(date) + dayCount * millisecondsInDay),
+  );
 }
 
 /** Returns `endDate` minus `startDate` in days: 0 for equal dates, negative when `endDate` is earlier. */

@@ -1,4 +1,10 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createSecretKey,
+  randomBytes,
+  type KeyObject,
+} from 'node:crypto';
 
 export const KEY_BYTE_COUNT = 32;
 
@@ -18,7 +24,7 @@ export interface RecordCipher {
 
 /** Returns format version, nonce, ciphertext and tag. `userId` is authenticated as associated data. */
 export function encryptBytes(
-  key: Buffer,
+  key: KeyObject,
   userId: string,
   plaintext: Buffer,
 ): Buffer {
@@ -36,7 +42,7 @@ export function encryptBytes(
 }
 
 export function decryptBytes(
-  key: Buffer,
+  key: KeyObject,
   userId: string,
   record: Buffer,
 ): Buffer {
@@ -63,10 +69,12 @@ export function createRecordCipher(
   userKey: Buffer,
   userId: string,
 ): RecordCipher {
+  // A cipher imports a `Buffer` key again for every record.
+  const key = createSecretKey(userKey);
   return {
     encrypt: value =>
-      encryptBytes(userKey, userId, Buffer.from(JSON.stringify(value))),
+      encryptBytes(key, userId, Buffer.from(JSON.stringify(value))),
     decrypt: <Value>(ciphertext: Encrypted<Value>) =>
-      JSON.parse(decryptBytes(userKey, userId, ciphertext).toString()) as Value,
+      JSON.parse(decryptBytes(key, userId, ciphertext).toString()) as Value,
   };
 }

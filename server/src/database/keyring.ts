@@ -1,4 +1,10 @@
-import { createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import {
+  createHmac,
+  createSecretKey,
+  hkdfSync,
+  randomBytes,
+  type KeyObject,
+} from 'node:crypto';
 import {
   createRecordCipher,
   decryptBytes,
@@ -15,12 +21,12 @@ function deriveKey(masterKey: Buffer, purpose: string): Buffer {
 
 /** Every use of the master key: wrapping the per-user keys, and keyed hashes. */
 export class Keyring {
-  private readonly wrappingKey: Buffer;
+  private readonly wrappingKey: KeyObject;
   private readonly emailHashKey: Buffer;
   private readonly codeHashKey: Buffer;
 
   constructor(masterKey: Buffer) {
-    this.wrappingKey = deriveKey(masterKey, 'key-wrapping');
+    this.wrappingKey = createSecretKey(deriveKey(masterKey, 'key-wrapping'));
     this.emailHashKey = deriveKey(masterKey, 'email-hash');
     this.codeHashKey = deriveKey(masterKey, 'code-hash');
   }

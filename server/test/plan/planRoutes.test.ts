@@ -87,7 +87,7 @@ describe('GET /plan', () => {
     );
   });
 
-  it('takes two prepared queries after authentication when nothing is due', async () => {
+  it('takes one prepared query after authentication when nothing is due', async () => {
     const user = await createPlanUser(server);
     await user.getPlan();
     const querySpy = vi.spyOn(server.database.$client, 'query');
@@ -96,10 +96,7 @@ describe('GET /plan', () => {
     const queryNames = querySpy.mock.calls.map(([query]) => query.name);
     querySpy.mockRestore();
 
-    expect(queryNames.slice(1)).toEqual([
-      'select_current_intake',
-      'select_current_plan',
-    ]);
+    expect(queryNames.slice(1)).toEqual(['select_current_plan']);
   });
 
   it('creates one plan under concurrent first reads', async () => {

@@ -1,4 +1,6 @@
-import { and, between, eq, gt, sql } from 'drizzle-orm';
+import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import {
   addDaysToDate,
   type DateRange,
@@ -11,11 +13,25 @@ import { getOnlyRow } from '../../database/rows.ts';
 import { checkIns } from '../../database/schema/checkIns.ts';
 import type { CheckIn, CheckInList } from './checkIn.schemas.ts';
 
-type CheckInRow = typeof checkIns.$inferSelect;
+/** Formats as `toISOString` does, which saves a `Date` for each value. */
+function formatTimestamp(column: PgColumn): SQL<string> {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+const ROW_FIELDS = {
+  id: checkIns.id,
+  date: checkIns.date,
+  details: checkIns.details,
+  streakStartDate: checkIns.streakStartDate,
+  createdAt: formatTimestamp(checkIns.createdAt),
+  updatedAt: formatTimestamp(checkIns.updatedAt),
+};
+
+type CheckInRow = SelectResultFields<typeof ROW_FIELDS>;
 
 const getRangeQuery = definePreparedQuery(database =>
   database
-    .select()
+    .select(ROW_FIELDS)
     .from(checkIns)
     .where(
       and(
@@ -43,8 +59,8 @@ function decryptCheckIn(cipher: RecordCipher, row: CheckInRow): CheckIn {
     id: row.id,
     date: row.date,
     ...cipher.decrypt(row.details),
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
   };
 }
 
@@ -83,7 +99,7 @@ export async function listAllCheckIns({
   userId,
 }: UserContext): Promise<CheckIn[]> {
   const rows = await database
-    .select()
+    .select(ROW_FIELDS)
     .from(checkIns)
     .where(eq(checkIns.userId, userId))
     .orderBy(checkIns.date);
@@ -138,6 +154,6 @@ export async function upsertCheckIn(
       target: [checkIns.userId, checkIns.date],
       set: changes,
     })
-    .returning();
+    .returning(ROW_FIELDS);
   return decryptCheckIn(cipher, getOnlyRow(rows));
 }

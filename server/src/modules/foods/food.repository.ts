@@ -1,11 +1,17 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
+import type { DateRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { currentIntake } from '../../database/currentIntake.ts';
+import type { Encrypted, RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
+import { checkIns } from '../../database/schema/checkIns.ts';
 import {
   foodChecks,
   foodMarkings,
   type FoodCheckContent,
 } from '../../database/schema/foods.ts';
+import type { CheckInDetails } from '../checkIns/checkIn.schemas.ts';
 import type { FoodMarking } from './verdictTypes.ts';
 
 const RECENT_CHECK_COUNT = 30;
@@ -13,6 +19,12 @@ const RECENT_CHECK_COUNT = 30;
 interface FoodCheck extends FoodCheckContent {
   id: number;
   createdAt: Date;
+}
+
+interface ProfileRecords {
+  answers: IntakeAnswers;
+  checkIns: CheckInDetails[];
+  markings: Map<string, FoodMarking>;
 }
 
 const getInsertQuery = definePreparedQuery(database =>
@@ -26,13 +38,39 @@ const getInsertQuery = definePreparedQuery(database =>
     .prepare('insert_food_check'),
 );
 
-const getMarkingsQuery = definePreparedQuery(database =>
-  database
-    .select({ markings: foodMarkings.markings })
-    .from(foodMarkings)
-    .where(eq(foodMarkings.userId, sql.placeholder('userId')))
-    .prepare('find_food_markings'),
-);
+const getProfileQuery = definePreparedQuery(database => {
+  const userId = sql.placeholder('userId');
+  const checkInDetails = database
+    .select({ details: sql`encode(${checkIns.details}, 'hex')` })
+    .from(checkIns)
+    .where(
+      and(
+        eq(checkIns.userId, userId),
+        between(
+          checkIns.date,
+          sql.placeholder('startDate'),
+          sql.placeholder('endDate'),
+        ),
+      ),
+    );
+  return database
+    .select({
+      answers: currentIntake.answers,
+      // pg parses a JSON array natively, and a SQL array one character at a time.
+      checkIns: sql<string[]>`to_json(array${checkInDetails})`,
+      markings: foodMarkings.markings,
+    })
+    .from(currentIntake)
+    .leftJoin(foodMarkings, eq(foodMarkings.userId, userId))
+    .prepare('select_food_profile');
+});
+
+function decryptMarkings(
+  cipher: RecordCipher,
+  markings: Encrypted<Record<string, FoodMarking>> | null = null,
+): Map<string, FoodMarking> {
+  return new Map(markings && Object.entries(cipher.decrypt(markings)));
+}
 
 export async function insertFoodCheck(
   { database, cipher, userId, now }: UserContext,
@@ -78,8 +116,32 @@ export async function loadFoodMarkings({
   cipher,
   userId,
 }: UserContext): Promise<Map<string, FoodMarking>> {
-  const [row] = await getMarkingsQuery(database).execute({ userId });
-  return new Map(row && Object.entries(cipher.decrypt(row.markings)));
+  const [row] = await database
+    .select()
+    .from(foodMarkings)
+    .where(eq(foodMarkings.userId, userId));
+  return decryptMarkings(cipher, row?.markings);
+}
+
+/** Reads what a verdict depends on in one query. Returns null for a user with no intake. */
+export async function findProfileRecords(
+  { database, cipher, userId }: UserContext,
+  checkInRange: DateRange,
+): Promise<ProfileRecords | null> {
+  const [row] = await getProfileQuery(database).execute({
+    ...checkInRange,
+    userId,
+  });
+  if (!row?.answers) {
+    return null;
+  }
+  return {
+    answers: cipher.decrypt(row.answers),
+    checkIns: row.checkIns.map(details =>
+      cipher.decrypt<CheckInDetails>(Buffer.from(details, 'hex')),
+    ),
+    markings: decryptMarkings(cipher, row.markings),
+  };
 }
 
 export async function saveFoodMarkings(

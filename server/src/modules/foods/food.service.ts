@@ -3,14 +3,15 @@ import { capitalizeText, tokenizeText } from '../../common/text.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { FoodSource } from '../../database/schema/foods.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
-import { listCheckIns } from '../checkIns/checkIn.repository.ts';
+import type { CheckInDetails } from '../checkIns/checkIn.schemas.ts';
 import { calculateMean } from '../checkIns/weeklyMeans.ts';
 import type { CoachModel } from '../coach/coachModel.ts';
 import { callCoachModel } from '../coach/modelCall.service.ts';
-import { getCurrentIntake } from '../intake/intake.service.ts';
+import { createIntakeRequiredError } from '../intake/intake.service.ts';
 import { buildTextNotice } from '../triage/textNotice.ts';
 import { findFoodMatch } from './findFood.ts';
 import {
+  findProfileRecords,
   insertFoodCheck,
   listRecentFoodChecks,
   loadFoodMarkings,
@@ -30,14 +31,9 @@ import type { FoodProfile } from './verdictTypes.ts';
 const RECENT_DAY_COUNT = 7;
 const MAX_RECENT_FOODS = 10;
 
-async function loadRecentMeans(
-  context: UserContext,
-): Promise<FoodProfile['recentMeans']> {
-  const startDate = addDaysToDate(context.today, 1 - RECENT_DAY_COUNT);
-  const checkIns = await listCheckIns(context, {
-    startDate,
-    endDate: context.today,
-  });
+function calculateRecentMeans(
+  checkIns: CheckInDetails[],
+): FoodProfile['recentMeans'] {
   const bloating = calculateMean(checkIns, 'bloating');
   const gas = calculateMean(checkIns, 'gas');
   const pain = calculateMean(checkIns, 'pain');
@@ -49,11 +45,15 @@ async function loadRecentMeans(
 export async function loadFoodProfile(
   context: UserContext,
 ): Promise<FoodProfile> {
-  return {
-    answers: (await getCurrentIntake(context)).answers,
-    recentMeans: await loadRecentMeans(context),
-    markings: await loadFoodMarkings(context),
-  };
+  const records = await findProfileRecords(context, {
+    startDate: addDaysToDate(context.today, 1 - RECENT_DAY_COUNT),
+    endDate: context.today,
+  });
+  if (records === null) {
+    throw createIntakeRequiredError();
+  }
+  const { answers, checkIns, markings } = records;
+  return { answers, markings, recentMeans: calculateRecentMeans(checkIns) };
 }
 
 function normalizeName(name: string): string {
@@ -103,12 +103,13 @@ export async function checkFood(
   coachModel: CoachModel,
   { food, isSpellingConfirmed }: FoodCheckRequest,
 ): Promise<FoodCheckResponse> {
+  const match = findFoodMatch(food);
+  const isCatalogName = food.toLowerCase() === match?.wording.toLowerCase();
   const response = {
     result: null,
     suggestions: [],
-    notice: buildTextNotice(food),
+    notice: isCatalogName ? null : buildTextNotice(food),
   };
-  const match = findFoodMatch(food);
   if (match !== null) {
     return {
       ...response,

@@ -1,6 +1,7 @@
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { UserContext } from '../../common/userContext.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { currentIntake } from '../../database/currentIntake.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { intakes } from '../../database/schema/intakes.ts';
 
@@ -17,22 +18,16 @@ export interface StoredIntake extends CurrentIntake {
 }
 
 const getCurrentIntakeQuery = definePreparedQuery(database =>
+  database.select().from(currentIntake).prepare('select_current_intake'),
+);
+
+const getIntakesQuery = definePreparedQuery(database =>
   database
-    .select({
-      id: intakes.id,
-      completedAt: intakes.completedAt,
-      answers: intakes.planAnswers,
-    })
+    .select()
     .from(intakes)
-    .where(
-      and(
-        eq(intakes.userId, sql.placeholder('userId')),
-        isNotNull(intakes.planAnswers),
-      ),
-    )
-    .orderBy(desc(intakes.sequenceNumber))
-    .limit(1)
-    .prepare('select_current_intake'),
+    .where(eq(intakes.userId, sql.placeholder('userId')))
+    .orderBy(intakes.sequenceNumber)
+    .prepare('select_intakes'),
 );
 
 export async function selectCurrentIntake({
@@ -60,11 +55,7 @@ export async function selectIntakes({
   cipher,
   userId,
 }: UserContext): Promise<StoredIntake[]> {
-  const rows = await database
-    .select()
-    .from(intakes)
-    .where(eq(intakes.userId, userId))
-    .orderBy(intakes.sequenceNumber);
+  const rows = await getIntakesQuery(database).execute({ userId });
   return rows.map(row => ({
     id: row.id,
     completedAt: row.completedAt,

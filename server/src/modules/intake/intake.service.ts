@@ -29,15 +29,19 @@ export function findCurrentIntake(
   return selectCurrentIntake(context);
 }
 
+export function createIntakeRequiredError(): ApiError {
+  return new ApiError(
+    'intake_required',
+    'Answer a few questions first, so we can build your plan.',
+  );
+}
+
 export async function getCurrentIntake(
   context: UserContext,
 ): Promise<CurrentIntake> {
   const intake = await findCurrentIntake(context);
   if (intake === null) {
-    throw new ApiError(
-      'intake_required',
-      'Answer a few questions first, so we can build your plan.',
-    );
+    throw createIntakeRequiredError();
   }
   return intake;
 }

@@ -1,6 +1,8 @@
 import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { DateRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { currentIntake } from '../../database/currentIntake.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { plans } from '../../database/schema/plans.ts';
@@ -23,13 +25,24 @@ const getCurrentPlanQuery = definePreparedQuery(database => {
     .select({
       plan: plans,
       trackedItemIds: sql<string[]>`array${trackedItems}`,
+      currentAnswers: currentIntake.answers,
     })
     .from(plans)
+    .leftJoin(currentIntake, eq(currentIntake.id, plans.intakeId))
     .where(eq(plans.userId, userId))
     .orderBy(desc(plans.version))
     .limit(1)
     .prepare('select_current_plan');
 });
+
+const getPausedRangesQuery = definePreparedQuery(database =>
+  database
+    .select({ pausedRanges: plans.pausedRanges })
+    .from(plans)
+    .where(eq(plans.userId, sql.placeholder('userId')))
+    .orderBy(plans.version)
+    .prepare('select_paused_ranges'),
+);
 
 function decryptPlan(
   cipher: RecordCipher,
@@ -64,11 +77,18 @@ export async function findCurrentPlan({
 }: UserContext): Promise<{
   plan: StoredPlan;
   trackedItemIds: string[];
+  /** The answers of the plan's intake, or null when a later intake has replaced it. */
+  currentAnswers: IntakeAnswers | null;
 } | null> {
   const [row] = await getCurrentPlanQuery(database).execute({ userId });
   return row === undefined
     ? null
-    : { ...row, plan: decryptPlan(cipher, row.plan) };
+    : {
+        ...row,
+        plan: decryptPlan(cipher, row.plan),
+        currentAnswers:
+          row.currentAnswers && cipher.decrypt(row.currentAnswers),
+      };
 }
 
 export async function findPlan(
@@ -122,11 +142,7 @@ export async function listPausedRanges(
   { database, userId }: UserContext,
   range: DateRange,
 ): Promise<DateRange[]> {
-  const rows = await database
-    .select({ pausedRanges: plans.pausedRanges })
-    .from(plans)
-    .where(eq(plans.userId, userId))
-    .orderBy(plans.version);
+  const rows = await getPausedRangesQuery(database).execute({ userId });
   return rows
     .flatMap(row => row.pausedRanges)
     .filter(

@@ -155,17 +155,32 @@ function updatePlan(
   });
 }
 
-/** When nothing is due, this takes two prepared queries, two decryptions and no lock. */
-export async function getPlan(context: UserContext): Promise<Plan> {
-  const intake = await getCurrentIntake(context);
+/** Returns null when the plan is missing or an update is due. */
+async function findUpToDatePlan(
+  context: UserContext,
+): ReturnType<typeof findCurrentPlan> {
   const current = await findCurrentPlan(context);
-  if (
-    current?.plan.intakeId !== intake.id ||
-    isUpdateDue(current.plan.state, intake.answers, current.plan, context.today)
-  ) {
-    return updatePlan(context);
+  if (!current?.currentAnswers) {
+    return null;
   }
-  return buildPlanView(current.plan, current.trackedItemIds, context.today);
+  const { plan, currentAnswers } = current;
+  return isUpdateDue(plan.state, currentAnswers, plan, context.today)
+    ? null
+    : current;
+}
+
+export async function applyDueUpdates(context: UserContext): Promise<void> {
+  if ((await findUpToDatePlan(context)) === null) {
+    await updatePlan(context);
+  }
+}
+
+/** When nothing is due, this takes one prepared query, two decryptions and no lock. */
+export async function getPlan(context: UserContext): Promise<Plan> {
+  const current = await findUpToDatePlan(context);
+  return current === null
+    ? updatePlan(context)
+    : buildPlanView(current.plan, current.trackedItemIds, context.today);
 }
 
 export function pausePlan(context: UserContext): Promise<Plan> {

@@ -1,6 +1,7 @@
 import { addDaysToDate } from '../../common/dates.ts';
 import { ApiError } from '../../common/errors.ts';
 import type { UserContext } from '../../common/userContext.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
 import { findCurrentIntake } from '../intake/intake.service.ts';
 import { listRedFlags } from '../intake/redFlags.ts';
@@ -18,22 +19,22 @@ import {
   endSupplementEntry,
   insertSupplementEntry,
   listActiveSupplementEntries,
-  listSupplementEntries,
   listSupplementEntriesById,
+  selectEntriesWithAnswers,
   updateSupplementEntry,
 } from './supplementEntry.repository.ts';
 
 const MAX_ACTIVE_ENTRY_COUNT = 30;
 
+function buildCautionProfile(answers: IntakeAnswers): CautionProfile {
+  return { answers, hasRedFlag: listRedFlags(answers).length > 0 };
+}
+
 async function findCautionProfile(
   context: UserContext,
 ): Promise<CautionProfile | null> {
   const intake = await findCurrentIntake(context);
-  if (intake === null) {
-    return null;
-  }
-  const { answers } = intake;
-  return { answers, hasRedFlag: listRedFlags(answers).length > 0 };
+  return intake && buildCautionProfile(intake.answers);
 }
 
 function buildSupplement(
@@ -114,10 +115,11 @@ function editEntry(
 export async function getSupplementList(
   context: UserContext,
 ): Promise<SupplementList> {
-  const [entries, profile] = await Promise.all([
-    listSupplementEntries(context, getCurrentRange(context.today)),
-    findCautionProfile(context),
-  ]);
+  const { entries, answers } = await selectEntriesWithAnswers(
+    context,
+    getCurrentRange(context.today),
+  );
+  const profile = answers && buildCautionProfile(answers);
   return {
     supplements: entries
       .filter(hasExpectedDate)

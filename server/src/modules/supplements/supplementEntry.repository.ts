@@ -1,6 +1,7 @@
 import {
   and,
   eq,
+  getTableColumns,
   gte,
   inArray,
   isNull,
@@ -11,6 +12,8 @@ import {
 } from 'drizzle-orm';
 import type { DateRange, IsoDate } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
+import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { currentIntake } from '../../database/currentIntake.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
@@ -22,22 +25,35 @@ type EntryRow = typeof supplementEntries.$inferSelect;
 /** `active` is derived from `endDate`. */
 type EntryValues = Omit<SupplementEntry, 'active'>;
 
+const RANGE_CONDITION = and(
+  eq(supplementEntries.userId, sql.placeholder('userId')),
+  lte(supplementEntries.startDate, sql.placeholder('endDate')),
+  or(
+    isNull(supplementEntries.endDate),
+    gte(supplementEntries.endDate, sql.placeholder('startDate')),
+  ),
+);
+
 const getRangeQuery = definePreparedQuery(database =>
   database
     .select()
     .from(supplementEntries)
-    .where(
-      and(
-        eq(supplementEntries.userId, sql.placeholder('userId')),
-        lte(supplementEntries.startDate, sql.placeholder('endDate')),
-        or(
-          isNull(supplementEntries.endDate),
-          gte(supplementEntries.endDate, sql.placeholder('startDate')),
-        ),
-      ),
-    )
+    .where(RANGE_CONDITION)
     .orderBy(supplementEntries.sequenceNumber)
     .prepare('select_supplement_entries_in_range'),
+);
+
+const getRangeWithAnswersQuery = definePreparedQuery(database =>
+  database
+    .select({
+      ...getTableColumns(supplementEntries),
+      answers: currentIntake.answers,
+    })
+    .from(supplementEntries)
+    .leftJoin(currentIntake, sql`true`)
+    .where(RANGE_CONDITION)
+    .orderBy(supplementEntries.sequenceNumber)
+    .prepare('select_supplement_entries_with_answers'),
 );
 
 function matchEntry(userId: string, id: string): SQL | undefined {
@@ -91,6 +107,22 @@ export async function listSupplementEntries(
 ): Promise<SupplementEntry[]> {
   const rows = await getRangeQuery(database).execute({ ...range, userId });
   return rows.map(row => decryptEntry(cipher, row));
+}
+
+/** Adds the current intake's `answers` to `listSupplementEntries`. They are null without an intake or an entry. */
+export async function selectEntriesWithAnswers(
+  { database, cipher, userId }: UserContext,
+  range: DateRange,
+): Promise<{ entries: SupplementEntry[]; answers: IntakeAnswers | null }> {
+  const rows = await getRangeWithAnswersQuery(database).execute({
+    ...range,
+    userId,
+  });
+  const answers = rows[0]?.answers;
+  return {
+    entries: rows.map(row => decryptEntry(cipher, row)),
+    answers: answers ? cipher.decrypt(answers) : null,
+  };
 }
 
 export function listActiveSupplementEntries(

@@ -44,18 +44,30 @@ function listMatchKeys(text: string): string[] {
   );
 }
 
-const SUPPLEMENT_INDEX = LISTED_SUPPLEMENTS.map(supplement => ({
-  supplement,
-  matchKeys: [supplement.name, ...supplement.aliases].map(name =>
-    buildMatchKey(tokenizeName(name)),
-  ),
-}));
+function indexSupplements(): Map<string, ListedSupplement[]> {
+  const supplementsByKey = new Map<string, ListedSupplement[]>();
+  for (const supplement of LISTED_SUPPLEMENTS) {
+    for (const name of [supplement.name, ...supplement.aliases]) {
+      const key = buildMatchKey(tokenizeName(name));
+      supplementsByKey.set(key, [
+        ...(supplementsByKey.get(key) ?? []),
+        supplement,
+      ]);
+    }
+  }
+  return supplementsByKey;
+}
+
+const SUPPLEMENTS_BY_KEY = indexSupplements();
 
 /** Returns the supplements of the caution table that `text` names, in table order. */
 export function findListedSupplements(text: string): ListedSupplement[] {
-  const spellings = [text, text.replace(CAMEL_CASE_BOUNDARY_PATTERN, ' ')];
-  const textKeys = new Set(spellings.flatMap(listMatchKeys));
-  return SUPPLEMENT_INDEX.filter(({ matchKeys }) =>
-    matchKeys.some(matchKey => textKeys.has(matchKey)),
-  ).map(({ supplement }) => supplement);
+  const spellings = new Set([
+    text,
+    text.replace(CAMEL_CASE_BOUNDARY_PATTERN, ' '),
+  ]);
+  const matches = [...spellings]
+    .flatMap(listMatchKeys)
+    .flatMap(key => SUPPLEMENTS_BY_KEY.get(key) ?? []);
+  return LISTED_SUPPLEMENTS.filter(supplement => matches.includes(supplement));
 }

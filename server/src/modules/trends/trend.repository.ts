@@ -16,6 +16,8 @@ import {
 } from '../insights/inputFingerprint.ts';
 import type { Trends } from './trend.schemas.ts';
 
+const MAX_DATE = '9999-12-31';
+
 function buildCountQuery(column: PgColumn, condition: SQL): SQL {
   return sql`(select count(${column}) from ${column.table} where ${condition})`;
 }
@@ -45,6 +47,37 @@ const getSnapshotQuery = definePreparedQuery(database =>
     .prepare('select_trend_snapshot'),
 );
 
+const getUpsertQuery = definePreparedQuery(database =>
+  database
+    .insert(trendSnapshots)
+    .values({
+      inputFingerprint: sql.placeholder('inputFingerprint'),
+      trends: sql.placeholder('trends'),
+      userId: sql.placeholder('userId'),
+    })
+    .onConflictDoUpdate({
+      target: trendSnapshots.userId,
+      set: {
+        inputFingerprint: sql`excluded.input_fingerprint`,
+        trends: sql`excluded.trends`,
+      },
+    })
+    .prepare('upsert_trend_snapshot'),
+);
+
+const getCheckInRangeQuery = definePreparedQuery(database =>
+  database
+    .select({ startDate: min(checkIns.date), endDate: max(checkIns.date) })
+    .from(checkIns)
+    .where(
+      and(
+        eq(checkIns.userId, sql.placeholder('userId')),
+        lt(checkIns.date, sql.placeholder('beforeDate')),
+      ),
+    )
+    .prepare('select_check_in_range'),
+);
+
 /** `cachedTrends` is null unless it was stored with the same `cacheKey`, plan, intakes and diary in `range`. */
 export async function selectSnapshot(
   { database, cipher, userId }: UserContext,
@@ -66,27 +99,22 @@ export async function upsertSnapshot(
   trends: Trends,
   inputFingerprint: string,
 ): Promise<void> {
-  const changes = { inputFingerprint, trends: cipher.encrypt(trends) };
-  await database
-    .insert(trendSnapshots)
-    .values({ ...changes, userId })
-    .onConflictDoUpdate({ target: trendSnapshots.userId, set: changes });
+  await getUpsertQuery(database).execute({
+    userId,
+    inputFingerprint,
+    trends: cipher.encrypt(trends),
+  });
 }
 
 /** Returns the first and last date with a check-in, optionally among those before `beforeDate`. */
 export async function findCheckInRange(
   { database, userId }: UserContext,
-  beforeDate?: IsoDate,
+  beforeDate: IsoDate = MAX_DATE,
 ): Promise<DateRange | null> {
-  const rows = await database
-    .select({ startDate: min(checkIns.date), endDate: max(checkIns.date) })
-    .from(checkIns)
-    .where(
-      and(
-        eq(checkIns.userId, userId),
-        beforeDate === undefined ? undefined : lt(checkIns.date, beforeDate),
-      ),
-    );
+  const rows = await getCheckInRangeQuery(database).execute({
+    userId,
+    beforeDate,
+  });
   const { startDate, endDate } = getOnlyRow(rows);
   return startDate === null || endDate === null ? null : { startDate, endDate };
 }

@@ -15,7 +15,7 @@ import { getWeeklyFindings } from '../insights/insights.service.ts';
 import { describePatterns } from '../insights/patternWording.ts';
 import { listIntakes } from '../intake/intake.service.ts';
 import { listPausedRanges } from '../plan/plan.repository.ts';
-import { getPlan } from '../plan/plan.service.ts';
+import { applyDueUpdates } from '../plan/plan.service.ts';
 import { listPlanItemsInRange } from '../plan/planItem.repository.ts';
 import type { SupplementEntry } from '../supplements/supplement.schemas.ts';
 import {
@@ -107,24 +107,29 @@ async function loadRecords(context: UserContext): Promise<TrendRecords> {
   const { today } = context;
   const intakes = await loadIntakes(context);
   if (intakes.length > 0) {
-    // Applies a due review or phase change, so that the items match `GET /plan`.
-    await getPlan(context);
+    // The items must match those of `GET /plan`.
+    await applyDueUpdates(context);
   }
   const inputRange = getInputRange(today);
   const recentRange = getTrailingRange(today, RECENT_DAY_COUNT);
-  const dailyLogs = await listDailyLogs(context, recentRange);
+  const [dailyLogs, planItems, pausedRanges, checkInRange] = await Promise.all([
+    listDailyLogs(context, recentRange),
+    listPlanItemsInRange(context, inputRange),
+    listPausedRanges(context, recentRange),
+    findCheckInRange(context),
+  ]);
   const remedies = listTrackedRemedies(
     await loadEntries(context, inputRange, dailyLogs),
-    await listPlanItemsInRange(context, inputRange),
+    planItems,
   );
   return {
     today,
     intakes,
     dailyLogs,
     remedies,
+    pausedRanges,
     checkIns: await loadCheckIns(context, remedies),
-    pausedRanges: await listPausedRanges(context, recentRange),
-    firstCheckInDate: (await findCheckInRange(context))?.startDate ?? null,
+    firstCheckInDate: checkInRange?.startDate ?? null,
   };
 }
 

@@ -1,0 +1,21 @@
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { intakes } from './schema/intakes.ts';
+
+/** The current intake of the placeholder `userId`. A hot query joins it to save a round trip. */
+export const currentIntake = new QueryBuilder({ casing: 'snake_case' })
+  .select({
+    id: intakes.id,
+    completedAt: intakes.completedAt,
+    answers: intakes.planAnswers,
+  })
+  .from(intakes)
+  .where(
+    and(
+      eq(intakes.userId, sql.placeholder('userId')),
+      isNotNull(intakes.planAnswers),
+    ),
+  )
+  .orderBy(desc(intakes.sequenceNumber))
+  .limit(1)
+  .as('current_intake');
