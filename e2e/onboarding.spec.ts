@@ -225,3 +225,18 @@ test('changes nothing when a redo is left', async ({
   const { answers } = (await member.api.get('/intakes/current')).data;
   expect(answers.symptoms).toEqual(['bloating']);
 });
+
+test.describe('with large text on a small phone', () => {
+  test.use({ fontScale: 2, viewport: { width: 320, height: 568 } });
+
+  test('scrolls to an unanswered slider', async ({ page, device, backend }) => {
+    await device.launchApp();
+    await startIntake(page);
+    await answerQuestions(page, backend, {}, 'bloating');
+
+    await pressButton(page, 'Continue');
+
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(page.getByRole('slider')).toBeInViewport({ ratio: 0.6 });
+  });
+});

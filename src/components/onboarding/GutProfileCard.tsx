@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { MAX_SCORE } from '../../constants/metrics';
+import { splitSentences } from '../../helpers/text';
 import type { GutProfile, IntakeScore } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
@@ -9,11 +10,6 @@ import { HeroHeading } from '../common/HeroHeading';
 import { ProgressMeter } from '../common/ProgressMeter';
 
 const SYMPTOM_SCORE_COUNT = 3;
-
-function splitLastSentence(text: string): [string, string] {
-  const splitIndex = text.lastIndexOf('. ') + 1;
-  return [text.slice(0, splitIndex), text.slice(splitIndex).trim()];
-}
 
 function ScoreRow({ scores }: { scores: IntakeScore[] }): ReactElement {
   return (
@@ -48,7 +44,7 @@ export function GutProfileCard({
   profile,
   scores,
 }: GutProfileCardProps): ReactElement {
-  const [observation, conclusion] = splitLastSentence(profile.summary);
+  const sentences = splitSentences(profile.summary);
 
   return (
     <HeroCard>
@@ -58,9 +54,9 @@ export function GutProfileCard({
         titleVariant="display"
       />
       <View style={styles.group}>
-        <AppText color="heroMuted">{observation}</AppText>
+        <AppText color="heroMuted">{sentences.slice(0, -1).join(' ')}</AppText>
         <AppText variant="bodyStrong" color="heroText">
-          {conclusion}
+          {sentences.at(-1)}
         </AppText>
       </View>
       <View style={styles.group}>

@@ -78,6 +78,13 @@ export function QuestionStep({
     }
   }
 
+  function handleInvalid(): void {
+    // With large text the slider starts below the visible area.
+    if (question.type === 'slider') {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
   function handleAcknowledge(notice: AnswerNotice): void {
     setIsNoticeOpen(false);
     onChange(openNextStep(questions, acknowledgeNotice(draft, notice)));
@@ -108,7 +115,7 @@ export function QuestionStep({
           )}
           <Button
             label={isLastStep ? 'See my result' : 'Continue'}
-            onPress={() => void handleSubmit(handleContinue)()}
+            onPress={() => void handleSubmit(handleContinue, handleInvalid)()}
           />
           {canSkipToReview && (
             <TextButton

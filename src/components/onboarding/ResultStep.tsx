@@ -1,5 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { getAnswerText } from '../../helpers/intakeAnswers';
 import {
   acknowledgeNotice,
@@ -62,12 +64,14 @@ export function ResultStep({
     <Screen
       header={
         <StackHeader>
-          <HeaderChip
-            label="Change answers"
-            icon="create-outline"
-            onPress={() => onChange(openReview(draft))}
-          />
-          {headerAction}
+          <View style={styles.actions}>
+            <HeaderChip
+              label="Change answers"
+              icon="create-outline"
+              onPress={() => onChange(openReview(draft))}
+            />
+            {headerAction}
+          </View>
         </StackHeader>
       }
       footer={result && saveAction}
@@ -80,3 +84,7 @@ export function ResultStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+});

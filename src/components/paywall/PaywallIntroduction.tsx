@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { splitSentences } from '../../helpers/text';
 import type { IntakeResult } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
@@ -38,7 +39,9 @@ const BENEFITS = [
 
 /** Starts each sentence on a new line, and keeps the last two words together. */
 function formatHeadline(headline: string): string {
-  return headline.replace('. ', '.\n').replace(/ (?=\S+$)/, '\u00A0');
+  return splitSentences(headline)
+    .join('\n')
+    .replace(/ (?=\S+$)/, '\u00A0');
 }
 
 interface PaywallIntroductionProps {

@@ -69,7 +69,12 @@ const useStyles = createStylesHook(colors => ({
     gap: SPACE.sm,
     maxWidth: 360,
     padding: SPACE.md,
+    paddingBottom: 0,
   },
   badges: { justifyContent: 'center', marginTop: SPACE.sm },
-  actions: { gap: SPACE.sm, paddingHorizontal: SCREEN_MARGIN },
+  actions: {
+    gap: SPACE.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACE.md,
+  },
 }));
