@@ -174,10 +174,11 @@ describe('a rejected write', () => {
     });
   });
 
-  it("separates a note's warning from the reason", async () => {
+  it("keeps the warning of a rejected check-in's note", async () => {
     failCheckIns(402, {
       code: 'subscription_required',
-      message: 'Please see a doctor.\n\nNot subscribed.',
+      message: 'Not subscribed.',
+      doctorNotice: { message: 'Please see a doctor.' },
     });
     const device = await startDeviceWithCheckIn();
 

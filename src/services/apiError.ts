@@ -1,5 +1,5 @@
 import type { AxiosError } from 'axios';
-import type { ErrorResponse } from '../types/api.generated';
+import type { DoctorNotice, ErrorResponse } from '../types/api.generated';
 
 const CONNECTION_MESSAGE =
   'We could not reach Lovage. Check your connection and try again.';
@@ -19,6 +19,7 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   readonly fields: Partial<Record<string, string>>;
   readonly retryAfterSeconds: number | undefined;
+  readonly doctorNotice: DoctorNotice | null;
 
   constructor({
     code,
@@ -26,12 +27,14 @@ export class ApiError extends Error {
     status,
     fields = {},
     retryAfterSeconds,
+    doctorNotice = null,
   }: ApiErrorDetails) {
     super(message);
     this.code = code;
     this.status = status;
     this.fields = fields;
     this.retryAfterSeconds = retryAfterSeconds;
+    this.doctorNotice = doctorNotice;
   }
 }
 

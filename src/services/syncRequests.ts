@@ -23,22 +23,13 @@ function isRejection(error: unknown): error is ApiError {
   );
 }
 
-/** When the note raised a warning, `error.message` has it as a first paragraph. */
 function convertToRejection(write: QueuedWrite, error: ApiError): WriteResult {
-  const [firstParagraph = '', secondParagraph] = error.message.split('\n\n');
   const [fieldMessage] = Object.values(error.fields);
   return {
     status: 'rejected',
     write,
-    reason: fieldMessage ?? secondParagraph ?? firstParagraph,
-    doctorNotice:
-      secondParagraph === undefined
-        ? null
-        : {
-            level: 'doctor',
-            title: 'Please read this now',
-            message: firstParagraph,
-          },
+    reason: fieldMessage ?? error.message,
+    doctorNotice: error.doctorNotice,
   };
 }
 

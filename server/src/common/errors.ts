@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { doctorNoticeSchema } from './schemas.ts';
 
 const STATUS_BY_ERROR_CODE = {
   bad_request: 400,
@@ -38,13 +39,16 @@ export const errorResponseSchema = z
         'On 422: a message for each invalid field, keyed by its dotted path.',
       ),
     retryAfterSeconds: z.int().optional(),
+    doctorNotice: doctorNoticeSchema
+      .nullish()
+      .describe('The warning that the refused input raised.'),
   })
   .meta({ id: 'ErrorResponse' });
 
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 interface ApiErrorOptions
-  extends ErrorOptions, Pick<ErrorResponse, 'fields' | 'retryAfterSeconds'> {}
+  extends ErrorOptions, Omit<ErrorResponse, 'code' | 'message'> {}
 
 /** An expected failure. `message` is sent to the app, so it is written for the user. */
 export class ApiError extends Error {

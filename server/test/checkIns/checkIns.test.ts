@@ -178,7 +178,7 @@ describe('note screening', () => {
     });
 
     expect(response.status).toBe(status);
-    expect(response.body.message).toContain('doctor');
+    expect(response.body.doctorNotice.level).toBe('doctor');
   });
 });
 

@@ -21,20 +21,18 @@ import type { CheckIn, CheckInList, CheckInWrite } from './checkIn.schemas.ts';
 
 const DEFAULT_RANGE_DAY_COUNT = 28;
 
-/** The message starts with `doctorNotice`, so that a rejected check-in still delivers its warning. */
+/** The error carries `doctorNotice`, so that a rejected check-in still delivers its warning. */
 function createRejectionError(
   rejection: SyncRejection,
   doctorNotice: DoctorNotice | null,
 ): ApiError {
-  const message =
-    doctorNotice === null
-      ? rejection.message
-      : `${doctorNotice.message}\n\n${rejection.message}`;
-  if (rejection.code === 'subscription_required') {
-    return new ApiError('subscription_required', message);
+  const { code, message } = rejection;
+  if (code === 'subscription_required') {
+    return new ApiError(code, message, { doctorNotice });
   }
   return new ApiError('validation_failed', message, {
-    fields: { date: rejection.message },
+    fields: { date: message },
+    doctorNotice,
   });
 }
 
