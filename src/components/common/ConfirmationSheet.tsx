@@ -33,11 +33,18 @@ export function ConfirmationSheet({
   onClose,
   children,
 }: ConfirmationSheetProps): ReactElement {
+  // Closing cannot stop a request that is in flight, and would hide its failure.
+  function handleClose(): void {
+    if (!isBusy) {
+      onClose();
+    }
+  }
+
   return (
     <BottomSheet
       isOpen={isOpen}
       title={title}
-      onClose={onClose}
+      onClose={handleClose}
       footer={
         <>
           <InlineError message={error && getErrorMessage(error)} />

@@ -34,10 +34,8 @@ export function PauseSheet({
   }
 
   function handleClose(): void {
-    if (!isPending) {
-      reset();
-      onClose();
-    }
+    reset();
+    onClose();
   }
 
   return (

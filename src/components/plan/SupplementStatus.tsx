@@ -46,12 +46,6 @@ export function SupplementStatus({
       );
   }
 
-  function closeSheet(): void {
-    if (!addition.isPending) {
-      setIsSheetOpen(false);
-    }
-  }
-
   return (
     <>
       <ActionRow>
@@ -82,7 +76,7 @@ export function SupplementStatus({
         isBusy={addition.isPending}
         error={addition.error}
         onConfirm={() => addition.mutate(item.id, { onSuccess: handleAdded })}
-        onClose={closeSheet}
+        onClose={() => setIsSheetOpen(false)}
       >
         {'stopAdvice' in item && (
           <Card>

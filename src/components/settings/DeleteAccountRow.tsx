@@ -16,11 +16,8 @@ export function DeleteAccountRow(): ReactElement {
   const deletion = useDeleteAccount();
 
   function closeSheet(): void {
-    // Closing cannot stop a request that is in flight, so it must not appear to.
-    if (!deletion.isPending) {
-      setIsOpen(false);
-      deletion.reset();
-    }
+    setIsOpen(false);
+    deletion.reset();
   }
 
   return (

@@ -46,12 +46,6 @@ export function CoachMemoryScreen(): ReactElement {
     setIsConfirming(true);
   }
 
-  function closeConfirmation(): void {
-    if (!clearMutation.isPending) {
-      setIsConfirming(false);
-    }
-  }
-
   function handleCleared(): void {
     setIsConfirming(false);
     showToast('Memory cleared');
@@ -101,7 +95,7 @@ export function CoachMemoryScreen(): ReactElement {
         onConfirm={() =>
           clearMutation.mutate(undefined, { onSuccess: handleCleared })
         }
-        onClose={closeConfirmation}
+        onClose={() => setIsConfirming(false)}
       />
     </Screen>
   );
