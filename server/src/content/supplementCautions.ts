@@ -90,7 +90,7 @@ const LOW_POTASSIUM: SupplementCaution = {
 const LAXATIVE: SupplementCaution = {
   effect: 'acts as a laxative and can upset fluid and salt balance',
   conditions: ['ibd', 'eating_disorder'],
-  warningSigns: ['blood_in_stool'],
+  warningSigns: ['blood_in_stool', 'night_pain'],
 };
 const INFECTION: SupplementCaution = {
   effect: 'can cause a serious infection when immunity is low',
@@ -137,7 +137,11 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
     cautions: [
       {
         effect: 'can mask symptoms that a doctor should check first',
-        warningSigns: ['difficulty_swallowing', 'weight_loss'],
+        warningSigns: [
+          'difficulty_swallowing',
+          'weight_loss',
+          'blood_in_stool',
+        ],
       },
       MINERAL_BINDING,
       {
