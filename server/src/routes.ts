@@ -2,6 +2,7 @@ import { accountRoutes } from './modules/account/account.routes.ts';
 import { authRoutes } from './modules/auth/auth.routes.ts';
 import { checkInRoutes } from './modules/checkIns/checkIn.routes.ts';
 import { coachRoutes } from './modules/coach/coach.routes.ts';
+import { dailyLogRoutes } from './modules/dailyLogs/dailyLog.routes.ts';
 import { dataExportRoutes } from './modules/dataExport/dataExport.routes.ts';
 import { doctorSummaryRoutes } from './modules/doctorSummary/doctorSummary.routes.ts';
 import { entitlementRoutes } from './modules/entitlements/entitlement.routes.ts';
@@ -22,6 +23,7 @@ export const ROUTE_MODULES = [
   planRoutes,
   checkInRoutes,
   supplementRoutes,
+  dailyLogRoutes,
   habitRoutes,
   trendRoutes,
   coachRoutes,

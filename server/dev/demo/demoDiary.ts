@@ -1,6 +1,7 @@
 import { SeededRandom } from '../../scripts/simulation/random.ts';
 import type { ContextTagKey } from '../../src/content/contextTags.ts';
 import type { StoolPattern } from '../../src/content/intakeAnswers.ts';
+import { MAX_SCORE } from '../../src/content/metrics.ts';
 import type { CheckInDetails } from '../../src/modules/checkIns/checkIn.schemas.ts';
 import type { DemoAccount } from './demoAccounts.ts';
 
@@ -37,7 +38,6 @@ const RECOVERY_TIME_CONSTANT_DAYS = 35;
 const SCORE_NOISE = 0.5;
 /** Pain of 8 or more would raise the doctor notice. */
 const MAX_PAIN_SCORE = 7;
-const MAX_SCORE = 10;
 
 /** Every value depends on the seed and the plan day only, never on the date. */
 function createRandom(

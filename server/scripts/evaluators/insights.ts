@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { isoDateSchema, scoreSchema } from '../../src/common/schemas.ts';
 import { FACTOR_KINDS, type Diary } from '../../src/modules/insights/diary.ts';
-import {
-  analyzeDiary,
-  listNamedFactors,
-} from '../../src/modules/insights/diaryAnalysis.ts';
+import { analyzeDiary } from '../../src/modules/insights/diaryAnalysis.ts';
+import { listNamedFactors } from '../../src/modules/insights/findings.ts';
 
 function hasDistinctValues(values: string[]): boolean {
   return new Set(values).size === values.length;

@@ -1,11 +1,11 @@
 import { daysInWeek } from 'date-fns/constants';
 import { addDaysToDate } from '../../src/common/dates.ts';
 import type { Diary, Factor } from '../../src/modules/insights/diary.ts';
+import { analyzeDiary } from '../../src/modules/insights/diaryAnalysis.ts';
 import {
-  analyzeDiary,
   listNamedFactors,
-} from '../../src/modules/insights/diaryAnalysis.ts';
-import type { Finding } from '../../src/modules/insights/findings.ts';
+  type Finding,
+} from '../../src/modules/insights/findings.ts';
 import { getDirection } from '../../src/modules/insights/outcomes.ts';
 import {
   FIRST_MONDAY,

@@ -1,10 +1,13 @@
 import { addDaysToDate } from '../../src/common/dates.ts';
 import {
-  DIARY_SYMPTOMS,
-  type Diary,
-  type DiarySymptom,
-  type Factor,
-  type FactorKind,
+  MAX_SCORE,
+  SYMPTOM_METRICS,
+  type SymptomMetric,
+} from '../../src/content/metrics.ts';
+import type {
+  Diary,
+  Factor,
+  FactorKind,
 } from '../../src/modules/insights/diary.ts';
 import type { SeededRandom } from './random.ts';
 
@@ -14,7 +17,6 @@ const AUTOCORRELATION_RANGE = [0.4, 0.6] as const;
 const LEVEL_STANDARD_DEVIATION = 1.5;
 const NOISE_STANDARD_DEVIATION = 1;
 const MISSING_DAY_PROBABILITY = 0.15;
-const MAX_SCORE = 10;
 const PREVALENCE_RANGES: Record<FactorKind, [number, number]> = {
   supplement: [0.6, 0.85],
   habit: [0.4, 0.7],
@@ -31,7 +33,7 @@ export interface Effect {
   /** Added to each of `symptoms`, `lagDays` after a day with the factor. */
   points: number;
   lagDays?: number;
-  symptoms?: readonly DiarySymptom[];
+  symptoms?: readonly SymptomMetric[];
 }
 
 export interface Scenario {
@@ -111,9 +113,9 @@ function generateLevels({ scenario, dayCount, random }: Simulation): number[] {
 }
 
 function getEffectPoints(
-  { factorKey, points, lagDays = 0, symptoms = DIARY_SYMPTOMS }: Effect,
+  { factorKey, points, lagDays = 0, symptoms = SYMPTOM_METRICS }: Effect,
   series: FactorSeries[],
-  symptom: DiarySymptom,
+  symptom: SymptomMetric,
   dayIndex: number,
 ): number {
   const isExposed = series.some(
@@ -129,7 +131,7 @@ export function generateDiary(simulation: Simulation): Diary {
   );
 
   const days = generateLevels(simulation).map((level, dayIndex) => {
-    function generateScore(symptom: DiarySymptom): number {
+    function generateScore(symptom: SymptomMetric): number {
       const effectPoints = scenario.effect
         ? getEffectPoints(scenario.effect, series, symptom, dayIndex)
         : 0;

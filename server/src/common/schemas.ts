@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_SCORE } from '../content/metrics.ts';
 import { PICTURE_KEYS } from '../content/pictures.ts';
 
 const SUPPORTED_YEAR_PATTERN = /^2\d{3}-/;
@@ -33,7 +34,7 @@ export const timezoneSchema = z
 export const scoreSchema = z
   .int('Choose a whole number from 0 to 10.')
   .min(0)
-  .max(10);
+  .max(MAX_SCORE);
 
 export const pictureKeySchema = z.enum(PICTURE_KEYS).meta({ id: 'PictureKey' });
 

@@ -9,6 +9,15 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Puts a comma between two clauses too, which separates them from the lists inside them. */
+export function joinClauses(clauses: string[]): string {
+  return clauses.length === 2 ? clauses.join(', and ') : formatList(clauses);
+}
+
+export function formatSentence(...clauses: string[]): string {
+  return `${capitalizeText(joinClauses(clauses))}.`;
+}
+
 /** Lowercases `text` and removes its accents and apostrophes, for matching against content. */
 export function normalizeText(text: string): string {
   return text

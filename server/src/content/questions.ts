@@ -1,4 +1,5 @@
 import { MAX_GOAL_TEXT_LENGTH, type IntakeAnswers } from './intakeAnswers.ts';
+import { METRICS } from './metrics.ts';
 import type { PictureKey } from './pictures.ts';
 import {
   AGE_BAND_OPTIONS,
@@ -19,13 +20,7 @@ import {
 
 export type QuestionKey = keyof IntakeAnswers;
 
-export const SCORE_KEYS = [
-  'bloating',
-  'gas',
-  'pain',
-  'energy',
-  'stressLevel',
-] as const;
+export const SCORE_KEYS = [...METRICS, 'stressLevel'] as const;
 
 export type ScoreKey = (typeof SCORE_KEYS)[number];
 

@@ -49,7 +49,7 @@ describe('request', () => {
   it('compares the last 7 days with the 7 before', async () => {
     const user = await createChatUser(server);
     await user.logDays(3, { bloating: 7 });
-    await user.logDays(6, { bloating: 4 });
+    await user.logDays(7, { bloating: 4 });
 
     const { trend } = await captureRequest(user);
 
@@ -58,6 +58,16 @@ describe('request', () => {
       previousMean: 7,
       label: 'improving',
     });
+  });
+
+  it('ends the last 7 days yesterday until today has a check-in', async () => {
+    const user = await createChatUser(server);
+    await user.logDays(1, { bloating: 10 });
+    await user.logDays(6, { bloating: 3 });
+
+    const { trend } = await captureRequest(user);
+
+    expect(trend.metrics.bloating.mean).toBe(4);
   });
 
   it('judges a named food for this user', async () => {
@@ -106,6 +116,8 @@ describe('request', () => {
     [{ dietaryRestrictions: ['milk_allergy'] }, 'milk allergy'],
     [{ conditions: ['celiac'] }, 'Gluten'],
     [{ conditions: ['eating_disorder'] }, 'restrictive diet'],
+    [{ pregnancy: 'breastfeeding' }, 'restrictive diet'],
+    [{ pain: 9 }, 'restrictive diet'],
     [{ conditions: ['kidney_disease'] }, 'Magnesium'],
     [{ pregnancy: 'pregnant' }, 'Beer'],
     [{ prescriptionMedications: ['anticoagulant'] }, 'Turmeric'],

@@ -43,9 +43,13 @@ it('starts with the doctor after a warning sign', async () => {
   expect((await listQuestions(user))[0]).toBe('What should I tell my doctor?');
 });
 
-it('questions no food after an eating disorder', async () => {
+it.each([
+  { conditions: ['eating_disorder'] },
+  { pregnancy: 'breastfeeding' },
+  { pain: 9 },
+])('questions no food for %j', async answers => {
   const user = await createChatUser(server, {
-    conditions: ['eating_disorder'],
+    ...answers,
     suspectedFoods: ['onion_garlic'],
   });
 

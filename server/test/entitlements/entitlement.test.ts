@@ -45,6 +45,24 @@ describe('GET /entitlement', () => {
     expect((await subscriber.get('/entitlement')).body.active).toBe(false);
   });
 
+  it('keeps a purchase that is submitted while the expired one is verified', async () => {
+    const subscriber = await server.createSubscriber();
+    const receiptVerifier = {
+      async verifyReceipt(expiredReceipt) {
+        await subscriber.post('/entitlement', { receipt: createReceipt() });
+        return server.receiptVerifier.verifyReceipt(expiredReceipt);
+      },
+    };
+    const client = createApiClient(
+      server.buildSecondApp({ receiptVerifier }),
+      subscriber.token,
+    );
+    server.receiptVerifier.setAutoRenewal(false);
+    server.clock.advanceTime({ days: 31 });
+
+    expect((await client.get('/entitlement')).body.active).toBe(true);
+  });
+
   it('is inactive a day after the store revokes the purchase', async () => {
     const { token } = await server.createSubscriber();
     const client = createApiClient(

@@ -1,4 +1,5 @@
 import { capitalizeText } from '../../src/common/text.ts';
+import { METRICS, type Metric } from '../../src/content/metrics.ts';
 import type {
   CoachReply,
   FoodFacts,
@@ -6,10 +7,6 @@ import type {
   ReplyRequest,
   SupplementFacts,
 } from '../../src/modules/coach/coachModel.ts';
-import {
-  METRICS,
-  type Metric,
-} from '../../src/modules/checkIns/weeklyMeans.ts';
 
 const MAX_LIST_LENGTH = 3;
 const ASK_CLINICIAN = '**Ask your clinician first.**';

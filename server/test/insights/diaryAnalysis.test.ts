@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDaysToDate } from '../../src/common/dates.ts';
-import {
-  analyzeDiary,
-  listNamedFactors,
-} from '../../src/modules/insights/diaryAnalysis.ts';
+import { analyzeDiary } from '../../src/modules/insights/diaryAnalysis.ts';
+import { listNamedFactors } from '../../src/modules/insights/findings.ts';
 import {
   buildScheduledDiary,
   buildScores,

@@ -30,7 +30,7 @@ describe('GET /trends items', () => {
 
     expect(await fetchItem(user, 'Zinc')).toMatchObject({
       label: 'improving',
-      summary: 'Bloating 6.0 at intake, 4.0 since',
+      summary: 'Bloating 6.0 at intake, 4.0 lately',
       adherence: { completedCount: 7, expectedCount: 7 },
     });
   });
@@ -49,15 +49,18 @@ describe('GET /trends items', () => {
     });
   });
 
-  it('labels the change between the two values that it shows', async () => {
+  it('measures the same 7 days as the weekly review', async () => {
     const user = await createZincUser();
     await user.logDays(7, { bloating: 6 });
     await user.logDays(7, { bloating: 5 });
 
     expect(await fetchItem(user, 'Zinc')).toMatchObject({
-      label: 'steady',
-      summary: 'Bloating 6.0 at intake, 5.5 since',
+      label: 'improving',
+      summary: 'Bloating 6.0 at intake, 5.0 lately',
     });
+    expect((await user.getPlan()).latestReview.summary).toContain(
+      'your bloating is down from 6 to 5',
+    );
   });
 
   it('leaves out paused days without a dose', async () => {
@@ -91,11 +94,11 @@ describe('GET /trends items', () => {
       stoolPattern: 'hard',
     });
     await user.logDays(2, { stoolType: 2 });
-    await user.logDays(6, { stoolType: 4 });
+    await user.logDays(5, { stoolType: 4 });
 
     expect(await fetchItem(user, 'Psyllium husk')).toMatchObject({
       before: null,
-      summary: 'Regular stools on 75% of days',
+      summary: 'Regular stools on 71% of days',
     });
   });
 

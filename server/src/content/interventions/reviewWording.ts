@@ -10,26 +10,26 @@ export const PHASE_INTRODUCTIONS: Record<PhaseKey, string> = {
 /** What the end of a trial says, by how its metric moved. `unknown` stands alone, and the others follow the measurement. */
 export const TRIAL_CONCLUSIONS = {
   restriction: {
-    improved:
+    improving:
       'That is better than before, and bringing the food back is the real test.',
     steady: 'Cutting back made no clear difference.',
-    worsened: 'Cutting back did not help.',
+    worse: 'Cutting back did not help.',
     unknown:
       'The time is up. Your check-ins cannot show what it changed, so go by how you felt.',
   },
   reintroduction: {
-    improved:
+    improving:
       'You did well with the food back, so there is no reason to avoid it.',
     steady:
       'Having the food back made no clear difference, so keep eating what sits well.',
-    worsened:
+    worse:
       'Things slipped with the food back, so smaller servings may suit you better.',
     unknown: 'This test is done. Keep eating whatever amount sat well.',
   },
   withdrawal: {
-    improved: 'You did well without it, so it stays off your list.',
+    improving: 'You did well without it, so it stays off your list.',
     steady: 'You held steady without it, so it stays off your list.',
-    worsened: 'That is a step back from when you were taking it.',
+    worse: 'That is a step back from when you were taking it.',
     unknown:
       'There are too few check-ins to tell how it went. If you missed it, you can add it back in Track.',
   },

@@ -12,6 +12,7 @@ import type {
   SymptomTiming,
   WarningSign,
 } from '../intakeAnswers.ts';
+import type { Metric } from '../metrics.ts';
 
 /** A fact about a user, from the intake or recent check-ins. Every user has `general`. */
 export type Trait =
@@ -20,7 +21,7 @@ export type Trait =
   | 'severe_pain_logged'
   | 'alcohol_in_pregnancy'
   | `symptom:${Symptom}`
-  | `score:${'bloating' | 'gas' | 'pain' | 'energy' | 'stress'}`
+  | `score:${Metric | 'stress'}`
   | `stool:${StoolPattern}`
   | `timing:${SymptomTiming}`
   | `warning:${WarningSign}`

@@ -1,5 +1,6 @@
 import type { FocusAreaKey } from '../focusAreas.ts';
 import type { Remedy } from '../intakeAnswers.ts';
+import { METRICS } from '../metrics.ts';
 import type { PhaseKey } from '../phases.ts';
 import type { PictureKey } from '../pictures.ts';
 import type { SupplementSlot } from '../supplementSlots.ts';
@@ -15,13 +16,7 @@ export const INTERVENTION_KINDS = [
 export type InterventionKind = (typeof INTERVENTION_KINDS)[number];
 
 /** `stool` is the share of days without a regular stool. */
-export const TARGET_METRICS = [
-  'bloating',
-  'gas',
-  'pain',
-  'energy',
-  'stool',
-] as const;
+export const TARGET_METRICS = [...METRICS, 'stool'] as const;
 
 export type TargetMetric = (typeof TARGET_METRICS)[number];
 

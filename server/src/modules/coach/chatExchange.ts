@@ -7,14 +7,13 @@ import {
   buildPrecautionNotice,
   buildTextNotice,
 } from '../triage/textNotice.ts';
-import type { Urgency } from '../triage/triageText.ts';
+import { URGENCY_RANKS, type Urgency } from '../triage/triageText.ts';
 import type { ChatMessage } from './coach.schemas.ts';
 import type { ChatTurn, CoachReply } from './coachModel.ts';
 
 const MAX_FOOD_MENTION_COUNT = 3;
 /** In a reply these explain another food, although the catalog lists them as sweeteners. */
 const FODMAP_NAMES = ['fructose', 'sorbitol', 'mannitol'];
-const NOTICE_RANKS = { none: 0, precaution: 1, doctor: 2, emergency: 3 };
 
 interface StoredNotice {
   id: string;
@@ -55,8 +54,8 @@ function escalateNotice(
   notice: StoredNotice | null,
   urgency: Urgency,
 ): StoredNotice | null {
-  const currentRank = NOTICE_RANKS[notice?.doctorNotice.level ?? 'none'];
-  if (urgency === 'none' || NOTICE_RANKS[urgency] <= currentRank) {
+  const currentRank = URGENCY_RANKS[notice?.doctorNotice.level ?? 'none'];
+  if (urgency === 'none' || URGENCY_RANKS[urgency] <= currentRank) {
     return notice;
   }
   return {

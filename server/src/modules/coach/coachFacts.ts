@@ -1,19 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
-import {
-  addDaysToDate,
-  type DateRange,
-  type IsoDate,
-} from '../../common/dates.ts';
+import type { DateRange, IsoDate } from '../../common/dates.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { SUPPLEMENT_INTERVENTIONS } from '../../content/interventions/supplements.ts';
 import type { Intervention } from '../../content/interventions/types.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
-import {
-  calculateMean,
-  compareMeans,
-  type Metric,
-  type MetricSummary,
-} from '../checkIns/weeklyMeans.ts';
 import { findFoodMentions } from '../foods/foodMentions.ts';
 import { judgeFood } from '../foods/judgeFood.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
@@ -25,6 +15,8 @@ import {
   type CautionProfile,
 } from '../supplements/cautionCheck.ts';
 import { findListedSupplements } from '../supplements/supplementMatching.ts';
+import { getLatestPeriod, summarizePeriod } from '../trends/periodSummaries.ts';
+import { getTrailingRange } from '../trends/trendRecords.ts';
 import type {
   FoodFacts,
   PlanItemFacts,
@@ -63,19 +55,9 @@ export function summarizePlan(plan: Plan): PlanSummary {
   };
 }
 
+/** Covers two periods of 7 days that end today or yesterday. */
 export function getTrendRange(today: IsoDate): DateRange {
-  return {
-    startDate: addDaysToDate(today, 1 - 2 * daysInWeek),
-    endDate: today,
-  };
-}
-
-function calculateRoundedMean(
-  checkIns: CheckIn[],
-  metric: Metric,
-): number | null {
-  const mean = calculateMean(checkIns, metric);
-  return mean === null ? null : Number(mean.toFixed(1));
+  return getTrailingRange(today, 2 * daysInWeek + 1);
 }
 
 /** `checkIns` are those in `getTrendRange(today)`. */
@@ -83,23 +65,11 @@ export function summarizeTrend(
   checkIns: CheckIn[],
   today: IsoDate,
 ): RecentTrend {
-  const previousEndDate = addDaysToDate(today, -daysInWeek);
-  const current = checkIns.filter(({ date }) => date > previousEndDate);
-  const previous = checkIns.filter(({ date }) => date <= previousEndDate);
-  const compareMetric = (metric: Metric): MetricSummary => ({
-    mean: calculateRoundedMean(current, metric),
-    previousMean: calculateRoundedMean(previous, metric),
-    label: compareMeans(previous, current, metric),
-  });
-  return {
-    checkInCount: current.length,
-    metrics: {
-      bloating: compareMetric('bloating'),
-      gas: compareMetric('gas'),
-      pain: compareMetric('pain'),
-      energy: compareMetric('energy'),
-    },
-  };
+  const { checkInCount, metrics } = summarizePeriod(
+    checkIns,
+    getLatestPeriod(checkIns, today),
+  );
+  return { checkInCount, metrics };
 }
 
 export function listFoodFacts(text: string, profile: FoodProfile): FoodFacts[] {

@@ -1,13 +1,13 @@
 import type { DoctorNotice } from '../../common/schemas.ts';
 import type { Food } from '../../content/foods/foodTypes.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
-import type { Metric, MetricSummary } from '../checkIns/weeklyMeans.ts';
 import type { FoodJudgment } from '../foods/verdictTypes.ts';
 import type { PlanItemView } from '../plan/plan.schemas.ts';
 import type {
   CautionCheck,
   SupplementEntry,
 } from '../supplements/supplement.schemas.ts';
+import type { PeriodSummary } from '../trends/trend.schemas.ts';
 import type { Urgency } from '../triage/triageText.ts';
 
 export interface ChatTurn {
@@ -46,10 +46,7 @@ export interface PlanSummary {
 }
 
 /** The last 7 days, compared with the 7 days before them. */
-export interface RecentTrend {
-  checkInCount: number;
-  metrics: Record<Metric, MetricSummary>;
-}
+export type RecentTrend = Pick<PeriodSummary, 'checkInCount' | 'metrics'>;
 
 export interface FoodFacts extends Omit<FoodJudgment, 'swaps'> {
   name: string;

@@ -4,8 +4,9 @@ import { FOODS } from '../../content/foods/catalog.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { INTERVENTIONS } from '../../content/interventions/index.ts';
 import { LISTED_SUPPLEMENTS } from '../../content/supplementCautions.ts';
-import { describeRestrictionRisk, findHazard } from '../foods/foodSafety.ts';
+import { findHazard } from '../foods/foodSafety.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
+import { isRestrictionUnsafe } from '../intake/focusAreaSafety.ts';
 import type { Plan } from '../plan/plan.schemas.ts';
 import { explainContraindication } from '../plan/selection/exclusions.ts';
 import { deriveIntakeTraits } from '../plan/traits/intakeTraits.ts';
@@ -35,7 +36,9 @@ function listDietCandidates(answers: IntakeAnswers): Candidate[] {
     },
     {
       title: 'Cutting out foods, fasting or any restrictive diet',
-      reason: describeRestrictionRisk(answers),
+      reason: isRestrictionUnsafe(answers)
+        ? 'With your health answers, talk with your doctor before changing what you eat.'
+        : null,
     },
   ];
 }

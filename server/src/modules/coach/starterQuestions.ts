@@ -8,7 +8,7 @@ import type {
   SuspectedFood,
 } from '../../content/intakeAnswers.ts';
 import { SYMPTOM_OPTIONS } from '../../content/questionOptions.ts';
-import { describeRestrictionRisk } from '../foods/foodSafety.ts';
+import { isRestrictionUnsafe } from '../intake/focusAreaSafety.ts';
 import { requiresDoctorVisit } from '../intake/redFlags.ts';
 import type { Plan } from '../plan/plan.schemas.ts';
 import type { StarterQuestion } from './coach.schemas.ts';
@@ -58,8 +58,7 @@ function buildSymptomQuestion({
 
 function buildFoodQuestion(answers: IntakeAnswers): StarterQuestion | null {
   const [suspectedFood] = answers.suspectedFoods;
-  return suspectedFood === undefined ||
-    describeRestrictionRisk(answers) !== null
+  return suspectedFood === undefined || isRestrictionUnsafe(answers)
     ? null
     : FOOD_QUESTIONS[suspectedFood];
 }

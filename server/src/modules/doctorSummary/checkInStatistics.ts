@@ -1,16 +1,12 @@
 import { countDaysBetween } from '../../common/dates.ts';
+import type { Metric } from '../../content/metrics.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
-import { calculateMean, type Metric } from '../checkIns/weeklyMeans.ts';
+import { countStoolDays } from '../checkIns/stoolDays.ts';
+import { calculateMean } from '../checkIns/weeklyMeans.ts';
 
 export const COMPARED_CHECK_IN_COUNT = 7;
 
-const STOOL_GROUPS = [
-  { label: 'Hard (Bristol 1 to 2)', types: [1, 2] },
-  { label: 'Formed (3 to 5)', types: [3, 4, 5] },
-  { label: 'Loose (6 to 7)', types: [6, 7] },
-];
-
-export interface StoolGroupCount {
+interface StoolGroupCount {
   label: string;
   dayCount: number;
 }
@@ -49,16 +45,14 @@ export function formatMeans(checkIns: CheckIn[], metric: Metric): string {
 
 /** A check-in with an unanswered stool type is in no group. */
 export function countStoolGroups(checkIns: CheckIn[]): StoolGroupCount[] {
+  const { hardCount, regularCount, looseCount } = countStoolDays(checkIns);
+  const noMovementCount = checkIns.filter(
+    checkIn => checkIn.hasNoBowelMovement,
+  ).length;
   return [
-    ...STOOL_GROUPS.map(({ label, types }) => ({
-      label,
-      dayCount: checkIns.filter(
-        ({ stoolType }) => stoolType !== null && types.includes(stoolType),
-      ).length,
-    })),
-    {
-      label: 'No bowel movement',
-      dayCount: checkIns.filter(checkIn => checkIn.hasNoBowelMovement).length,
-    },
+    { label: 'Hard (Bristol 1 to 2)', dayCount: hardCount - noMovementCount },
+    { label: 'Formed (3 to 5)', dayCount: regularCount },
+    { label: 'Loose (6 to 7)', dayCount: looseCount },
+    { label: 'No bowel movement', dayCount: noMovementCount },
   ];
 }

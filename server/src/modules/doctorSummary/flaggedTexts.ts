@@ -5,6 +5,7 @@ import { capitalizeText, formatList } from '../../common/text.ts';
 import { SYMPTOM_CONCEPTS } from '../../content/triage/concepts.ts';
 import type { SymptomConcept } from '../../content/triage/types.ts';
 import { findConcepts } from '../triage/conceptMatcher.ts';
+import { isIncludedInAnother } from '../triage/textNotice.ts';
 import { convertToPrintableText } from './printableText.ts';
 import {
   formatShortDate,
@@ -30,10 +31,9 @@ export interface FlaggedText extends DatedText {
 
 function findWarningConcepts(text: string): SymptomConcept[] {
   const concepts = findConcepts(text);
-  const keys = new Set(concepts.map(({ key }) => key));
   return concepts.filter(
-    ({ tier, includedIn = [] }) =>
-      tier !== 'precaution' && !includedIn.some(key => keys.has(key)),
+    concept =>
+      concept.tier !== 'precaution' && !isIncludedInAnother(concept, concepts),
   );
 }
 

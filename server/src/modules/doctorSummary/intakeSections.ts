@@ -4,6 +4,7 @@ import {
   type DietaryRestriction,
   type IntakeAnswers,
 } from '../../content/intakeAnswers.ts';
+import { METRICS } from '../../content/metrics.ts';
 import {
   CONDITION_OPTIONS,
   DIETARY_RESTRICTION_OPTIONS,
@@ -15,7 +16,6 @@ import {
   SYMPTOM_OPTIONS,
   TIMING_OPTIONS,
 } from '../../content/questionOptions.ts';
-import { METRICS } from '../checkIns/weeklyMeans.ts';
 import { joinItems, joinOptionLabels, quoteUserText } from './summaryFormat.ts';
 import type {
   SummaryRecords,

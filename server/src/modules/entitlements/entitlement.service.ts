@@ -42,42 +42,60 @@ function requiresVerification(stored: StoredEntitlement, now: Date): boolean {
   );
 }
 
-function linkPurchase(
+/** The caller must hold the user lock. */
+async function linkPurchase(
   context: UserContext,
   purchase: VerifiedPurchase,
   { receipt, canTransfer }: ReceiptSubmission,
 ): Promise<void> {
+  const { database, userId, now } = context;
+  const { purchaseId, productId, startedAt, expiresAt } = purchase;
+
+  const ownerId = await lockPurchase(database, purchaseId);
+  if (ownerId !== null && ownerId !== userId) {
+    if (!canTransfer) {
+      throw new ApiError(
+        'receipt_in_use',
+        'This subscription belongs to another Lovage account.',
+      );
+    }
+    await revokeEntitlement(database, ownerId, now);
+  }
+
+  const stored = await findEntitlement(context);
+  const linkedAt = stored?.purchaseId === purchaseId ? stored.linkedAt : now;
+  await upsertEntitlement(context, {
+    purchaseId,
+    productId,
+    expiresAt,
+    receipt,
+    linkedAt,
+    checkedAt: now,
+  });
+
+  const startsAt = max([startedAt, linkedAt]);
+  await upsertPeriod(context, {
+    startsAt,
+    endsAt: max([startsAt, expiresAt]),
+  });
+}
+
+/** Stores the result of verifying `receipt`, unless a purchase or a transfer has replaced that receipt meanwhile. */
+function applyVerification(
+  context: UserContext,
+  receipt: string,
+  purchase: VerifiedPurchase | null,
+): Promise<void> {
   return runWithUserLock(context, async lockedContext => {
     const { database, userId, now } = lockedContext;
-    const { purchaseId, productId, startedAt, expiresAt } = purchase;
-
-    const ownerId = await lockPurchase(database, purchaseId);
-    if (ownerId !== null && ownerId !== userId) {
-      if (!canTransfer) {
-        throw new ApiError(
-          'receipt_in_use',
-          'This subscription belongs to another Lovage account.',
-        );
-      }
-      await revokeEntitlement(database, ownerId, now);
+    if ((await findEntitlement(lockedContext))?.receipt !== receipt) {
+      return;
     }
-
-    const stored = await findEntitlement(lockedContext);
-    const linkedAt = stored?.purchaseId === purchaseId ? stored.linkedAt : now;
-    await upsertEntitlement(lockedContext, {
-      purchaseId,
-      productId,
-      expiresAt,
-      receipt,
-      linkedAt,
-      checkedAt: now,
-    });
-
-    const startsAt = max([startedAt, linkedAt]);
-    await upsertPeriod(lockedContext, {
-      startsAt,
-      endsAt: max([startsAt, expiresAt]),
-    });
+    if (purchase === null) {
+      await revokeEntitlement(database, userId, now);
+    } else {
+      await linkPurchase(lockedContext, purchase, { receipt });
+    }
   });
 }
 
@@ -100,11 +118,7 @@ export async function getEntitlement(
     }
     return buildEntitlement(stored, context.now);
   }
-  if (purchase === null) {
-    await revokeEntitlement(context.database, context.userId, context.now);
-  } else {
-    await linkPurchase(context, purchase, { receipt: stored.receipt });
-  }
+  await applyVerification(context, stored.receipt, purchase);
   return getStoredEntitlement(context);
 }
 
@@ -129,7 +143,9 @@ export async function submitReceipt(
   }
   // An expired purchase must not replace an active one.
   if (purchase.expiresAt > context.now) {
-    await linkPurchase(context, purchase, submission);
+    await runWithUserLock(context, lockedContext =>
+      linkPurchase(lockedContext, purchase, submission),
+    );
   }
   return getStoredEntitlement(context);
 }

@@ -5,7 +5,8 @@ import {
   pictureKeySchema,
 } from '../../common/schemas.ts';
 import { isCatalogKey } from '../../content/foods/catalog.ts';
-import { FOOD_MARKINGS, FOOD_METRICS, FOOD_VERDICTS } from './verdictTypes.ts';
+import { SYMPTOM_METRICS } from '../../content/metrics.ts';
+import { FOOD_MARKINGS, FOOD_VERDICTS } from './verdictTypes.ts';
 
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 60;
@@ -52,7 +53,7 @@ const foodResultSchema = recentFoodSchema
       ),
     reason: z.string(),
     personalReason: z.string(),
-    relatedMetrics: z.array(z.enum(FOOD_METRICS)),
+    relatedMetrics: z.array(z.enum(SYMPTOM_METRICS)),
     portion: z.string().nullable(),
     swaps: z.array(foodSummarySchema),
     clinicianNote: z.string().nullable(),

@@ -1,3 +1,4 @@
+import { roundToTenth } from '../../common/numbers.ts';
 import {
   CONDITION_PHRASES,
   REMEDY_PHRASES,
@@ -12,17 +13,14 @@ import {
 } from '../../content/foods/remedyRules.ts';
 import { TRIGGER_GROUPS } from '../../content/foods/triggerGroups.ts';
 import type { Symptom } from '../../content/intakeAnswers.ts';
+import { SYMPTOM_METRICS, type SymptomMetric } from '../../content/metrics.ts';
 import { formatTriggerGroups, listTriggerGroups } from './foodReason.ts';
-import {
-  FOOD_METRICS,
-  type FoodMetric,
-  type FoodProfile,
-} from './verdictTypes.ts';
+import type { FoodProfile } from './verdictTypes.ts';
 
 const MIN_NOTABLE_SCORE = 4;
 const MIN_STRONG_SCORE = 7;
 const MIN_STRONG_GROUP_COUNT = 2;
-const METRIC_SYMPTOMS: Record<FoodMetric, Symptom> = {
+const METRIC_SYMPTOMS: Record<SymptomMetric, Symptom> = {
   bloating: 'bloating',
   gas: 'gas',
   pain: 'cramps',
@@ -46,17 +44,17 @@ function listAggravatingGroups(food: Food, symptom: Symptom): TriggerGroup[] {
 /** Returns the recent mean as it is displayed, or the intake score when there are no check-ins. */
 function getScore(
   { answers, recentMeans }: FoodProfile,
-  metric: FoodMetric,
+  metric: SymptomMetric,
 ): number {
-  return Number((recentMeans ?? answers)[metric].toFixed(1));
+  return roundToTenth((recentMeans ?? answers)[metric]);
 }
 
 /** Returns the metrics that `food` can raise and that the user reported, highest score first. */
 export function listRelatedMetrics(
   food: Food,
   profile: FoodProfile,
-): FoodMetric[] {
-  return FOOD_METRICS.filter(metric => {
+): SymptomMetric[] {
+  return SYMPTOM_METRICS.filter(metric => {
     const symptom = METRIC_SYMPTOMS[metric];
     const isReported =
       profile.answers.symptoms.includes(symptom) ||

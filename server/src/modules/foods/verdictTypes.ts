@@ -1,19 +1,18 @@
 import type { Food } from '../../content/foods/foodTypes.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import type { SymptomMetric } from '../../content/metrics.ts';
 
 /** In order of severity. */
 export const FOOD_VERDICTS = ['fine', 'caution', 'trigger'] as const;
 export const FOOD_MARKINGS = ['agrees', 'bothers'] as const;
-export const FOOD_METRICS = ['bloating', 'gas', 'pain'] as const;
 
 export type FoodVerdict = (typeof FOOD_VERDICTS)[number];
-export type FoodMetric = (typeof FOOD_METRICS)[number];
 export type FoodMarking = (typeof FOOD_MARKINGS)[number];
 
 export interface FoodProfile {
   answers: IntakeAnswers;
   /** Means of the last 7 days' check-ins, or null when there are none. */
-  recentMeans: Record<FoodMetric, number> | null;
+  recentMeans: Record<SymptomMetric, number> | null;
   /** All of the user's markings by food key, since swaps are judged too. */
   markings: ReadonlyMap<string, FoodMarking>;
 }
@@ -25,7 +24,7 @@ export interface FoodAssessment {
   reason: string;
   /** The "For you" text. */
   personalReason: string;
-  relatedMetrics: FoodMetric[];
+  relatedMetrics: SymptomMetric[];
 }
 
 export interface FoodJudgment extends FoodAssessment {

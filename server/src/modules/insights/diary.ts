@@ -1,11 +1,10 @@
 import type { IsoDate } from '../../common/dates.ts';
 import type { ContextTagKey } from '../../content/contextTags.ts';
+import type { SymptomMetric } from '../../content/metrics.ts';
 
 export const FACTOR_KINDS = ['supplement', 'habit', 'tag'] as const;
-export const DIARY_SYMPTOMS = ['bloating', 'gas', 'pain'] as const;
 
 export type FactorKind = (typeof FACTOR_KINDS)[number];
-export type DiarySymptom = (typeof DIARY_SYMPTOMS)[number];
 
 export interface Factor {
   /** Unique within a diary. */
@@ -22,7 +21,7 @@ export interface LabeledFactor extends Factor {
 }
 
 /** A day with a check-in. `factorKeys` lists the factors that were logged for `date`. */
-export interface DiaryDay extends Record<DiarySymptom, number> {
+export interface DiaryDay extends Record<SymptomMetric, number> {
   date: IsoDate;
   factorKeys: string[];
 }

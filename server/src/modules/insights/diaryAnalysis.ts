@@ -7,12 +7,12 @@ import {
   listExposures,
   type Exposure,
 } from './exposures.ts';
-import type { Finding } from './findings.ts';
+import { listNamedFactors, type Finding } from './findings.ts';
 import { runHypothesisTests, type RegressionModel } from './hypothesisTests.ts';
 import { getAverages } from './outcomes.ts';
 import type { Column } from './regression.ts';
 
-export const MIN_CHECK_IN_COUNT = 15;
+export const MIN_DIARY_DAY_COUNT = 15;
 
 const HIGH_CONFIDENCE_MAX_P = 0.02;
 const LOW_CONFIDENCE_MAX_P = 0.1;
@@ -73,12 +73,6 @@ function selectFindings<DiaryFactor extends Factor>(
   ];
 }
 
-export function listNamedFactors<DiaryFactor extends Factor>(
-  finding: Finding<DiaryFactor>,
-): DiaryFactor[] {
-  return [finding.factor, ...finding.correlatedFactors];
-}
-
 /**
  * Returns every `high` finding in selection order, or at most one `low` finding.
  * `diary.days` must have distinct dates, in any order. docs/insights.md describes the method.
@@ -86,7 +80,7 @@ export function listNamedFactors<DiaryFactor extends Factor>(
 export function analyzeDiary<DiaryFactor extends Factor>(
   diary: Diary<DiaryFactor>,
 ): Finding<DiaryFactor>[] {
-  if (diary.days.length < MIN_CHECK_IN_COUNT) {
+  if (diary.days.length < MIN_DIARY_DAY_COUNT) {
     return [];
   }
   const days = diary.days.toSorted((left, right) =>

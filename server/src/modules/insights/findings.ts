@@ -1,8 +1,9 @@
 import type { IsoDate } from '../../common/dates.ts';
-import type { DiarySymptom, Factor, LabeledFactor } from './diary.ts';
+import type { SymptomMetric } from '../../content/metrics.ts';
+import type { Factor, LabeledFactor } from './diary.ts';
 
 /** `overall` is the day's mean of bloating, gas and pain. */
-export type Outcome = 'overall' | DiarySymptom;
+export type Outcome = 'overall' | SymptomMetric;
 
 /** When the outcome is measured, relative to the day of the factor. */
 export type Timing = 'same_day' | 'next_day';
@@ -42,4 +43,10 @@ export interface WeeklyFindings {
   checkInCount: number;
   /** Every `high` finding, strongest first, or at most one `low` finding. */
   findings: Finding[];
+}
+
+export function listNamedFactors<DiaryFactor extends Factor>(
+  finding: Finding<DiaryFactor>,
+): DiaryFactor[] {
+  return [finding.factor, ...finding.correlatedFactors];
 }

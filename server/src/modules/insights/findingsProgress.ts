@@ -1,4 +1,4 @@
-import { MIN_CHECK_IN_COUNT } from './diaryAnalysis.ts';
+import { MIN_DIARY_DAY_COUNT } from './diaryAnalysis.ts';
 
 export interface FindingsProgress {
   /** `collecting` needs more check-ins, `scheduled` is analyzed next Monday, and `analyzed` has a result. */
@@ -14,7 +14,7 @@ function buildProgress(
 ): FindingsProgress {
   return {
     status,
-    requiredCheckInCount: MIN_CHECK_IN_COUNT,
+    requiredCheckInCount: MIN_DIARY_DAY_COUNT,
     remainingCheckInCount,
   };
 }
@@ -24,11 +24,11 @@ export function getFindingsProgress(
   checkInCount: number,
   nextCheckInCount: number,
 ): FindingsProgress {
-  if (checkInCount >= MIN_CHECK_IN_COUNT) {
+  if (checkInCount >= MIN_DIARY_DAY_COUNT) {
     return buildProgress('analyzed');
   }
-  if (nextCheckInCount >= MIN_CHECK_IN_COUNT) {
+  if (nextCheckInCount >= MIN_DIARY_DAY_COUNT) {
     return buildProgress('scheduled');
   }
-  return buildProgress('collecting', MIN_CHECK_IN_COUNT - nextCheckInCount);
+  return buildProgress('collecting', MIN_DIARY_DAY_COUNT - nextCheckInCount);
 }

@@ -1,13 +1,9 @@
+import { SYMPTOM_METRICS } from '../../content/metrics.ts';
 import {
   createPraisWinstenTransform,
   estimateAutocorrelation,
 } from './autocorrelation.ts';
-import {
-  DIARY_SYMPTOMS,
-  type DiaryDay,
-  type Factor,
-  type FactorKind,
-} from './diary.ts';
+import type { DiaryDay, Factor, FactorKind } from './diary.ts';
 import type { Exposure } from './exposures.ts';
 import type { Direction, Outcome } from './findings.ts';
 import { getDirection, getOutcomeScore } from './outcomes.ts';
@@ -18,7 +14,7 @@ import {
   type EffectEstimate,
 } from './regression.ts';
 
-const OUTCOMES: Outcome[] = ['overall', ...DIARY_SYMPTOMS];
+const OUTCOMES: Outcome[] = ['overall', ...SYMPTOM_METRICS];
 const MIN_EFFECT_POINTS = 0.75;
 const EXPECTED_DIRECTION_WEIGHT = 0.8;
 const UNEXPECTED_DIRECTION_WEIGHT = 0.2;

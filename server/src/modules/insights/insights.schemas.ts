@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pictureKeySchema } from '../../common/schemas.ts';
-import { DIARY_SYMPTOMS } from './diary.ts';
+import { SYMPTOM_METRICS } from '../../content/metrics.ts';
 
 const groupAverageSchema = z.object({ mean: z.number(), dayCount: z.int() });
 
@@ -14,7 +14,7 @@ const patternFindingSchema = z
     direction: z.enum(['decrease', 'increase']),
     confidence: z.enum(['high', 'low']),
     timing: z.enum(['same_day', 'next_day']),
-    outcome: z.enum(['overall', ...DIARY_SYMPTOMS]),
+    outcome: z.enum(['overall', ...SYMPTOM_METRICS]),
     averages: z
       .object({
         withFactor: groupAverageSchema,

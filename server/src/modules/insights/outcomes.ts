@@ -1,11 +1,13 @@
 import { mean } from 'simple-statistics';
-import { DIARY_SYMPTOMS, type DiaryDay } from './diary.ts';
+import { roundToTenth } from '../../common/numbers.ts';
+import { SYMPTOM_METRICS } from '../../content/metrics.ts';
+import type { DiaryDay } from './diary.ts';
 import type { Exposure } from './exposures.ts';
 import type { Averages, Direction, GroupAverage, Outcome } from './findings.ts';
 
 export function getOutcomeScore(day: DiaryDay, outcome: Outcome): number {
   return outcome === 'overall'
-    ? mean(DIARY_SYMPTOMS.map(symptom => day[symptom]))
+    ? mean(SYMPTOM_METRICS.map(symptom => day[symptom]))
     : day[outcome];
 }
 
@@ -15,7 +17,7 @@ export function getDirection(difference: number): Direction {
 
 function getGroupAverage(days: DiaryDay[], outcome: Outcome): GroupAverage {
   const scores = days.map(day => getOutcomeScore(day, outcome));
-  return { mean: Math.round(mean(scores) * 10) / 10, dayCount: days.length };
+  return { mean: roundToTenth(mean(scores)), dayCount: days.length };
 }
 
 /** Returns the means of `outcome` with and without `exposure`, or null unless they differ in `direction`. */

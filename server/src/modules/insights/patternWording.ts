@@ -3,8 +3,12 @@ import { CONTEXT_TAGS } from '../../content/contextTags.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import type { PictureKey } from '../../content/pictures.ts';
 import type { FactorKind } from './diary.ts';
-import { listNamedFactors } from './diaryAnalysis.ts';
-import type { Finding, Timing, WeeklyFindings } from './findings.ts';
+import {
+  listNamedFactors,
+  type Finding,
+  type Timing,
+  type WeeklyFindings,
+} from './findings.ts';
 import type { FindingsProgress } from './findingsProgress.ts';
 import type {
   PatternFinding,

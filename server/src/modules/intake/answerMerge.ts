@@ -9,15 +9,9 @@ import {
   type Symptom,
 } from '../../content/intakeAnswers.ts';
 import { SEVERE_PAIN_SCORE } from '../../content/redFlags.ts';
-import { triageText, type Urgency } from '../triage/triageText.ts';
+import { triageText, URGENCY_RANKS } from '../triage/triageText.ts';
 import { hasNewSymptomsOver50 } from './redFlags.ts';
 import { listFailedRemedies } from './remedyOutcomes.ts';
-
-const URGENCY_RANK: Record<Urgency, number> = {
-  none: 0,
-  doctor: 1,
-  emergency: 2,
-};
 
 /** Returns the keys that are in either list, in the order of `optionKeys`. */
 function mergeSelections<Key>(
@@ -54,9 +48,9 @@ function mergeAgeAndDuration(
 }
 
 function mergeGoalText(currentText: string, newText: string): string {
-  const newRank = URGENCY_RANK[triageText(newText).urgency];
-  const currentRank = URGENCY_RANK[triageText(currentText).urgency];
-  return newRank > URGENCY_RANK.none && newRank >= currentRank
+  const newRank = URGENCY_RANKS[triageText(newText).urgency];
+  const currentRank = URGENCY_RANKS[triageText(currentText).urgency];
+  return newRank > URGENCY_RANKS.none && newRank >= currentRank
     ? newText
     : currentText;
 }

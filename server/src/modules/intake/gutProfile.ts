@@ -1,4 +1,4 @@
-import { formatList } from '../../common/text.ts';
+import { formatList, formatSentence } from '../../common/text.ts';
 import {
   DURATION_PHRASES,
   STOOL_PATTERN_PHRASES,
@@ -6,20 +6,20 @@ import {
   TIMING_PHRASES,
 } from '../../content/answerPhrases.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { SYMPTOM_METRICS } from '../../content/metrics.ts';
 import { DOCTOR_VISIT_CLOSING, PROFILE_RULES } from '../../content/profiles.ts';
 import type { AnswerSignals } from './answerSignals.ts';
 import type { GutProfile } from './intakeResult.schemas.ts';
 import { getFirstMatchingRule, renderRuleText } from './ruleMatching.ts';
-import { formatSentence } from './sentences.ts';
 
 /** Lists the selected symptoms, then those that were only rated. */
 export function listSymptomPhrases(
   answers: IntakeAnswers,
   { labelsBySignal, terms }: AnswerSignals,
 ): string[] {
-  const ratedPhrases = (['bloating', 'gas', 'pain'] as const)
-    .filter(key => labelsBySignal.has(key))
-    .map(key => (key === 'pain' ? terms.pain : SYMPTOM_PHRASES[key]));
+  const ratedPhrases = SYMPTOM_METRICS.filter(key =>
+    labelsBySignal.has(key),
+  ).map(key => (key === 'pain' ? terms.pain : SYMPTOM_PHRASES[key]));
   const selectedPhrases = answers.symptoms.map(
     symptom => SYMPTOM_PHRASES[symptom],
   );

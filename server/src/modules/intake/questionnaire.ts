@@ -1,4 +1,5 @@
 import type { DoctorNotice } from '../../common/schemas.ts';
+import { MAX_SCORE } from '../../content/metrics.ts';
 import {
   QUESTIONS,
   type ChoiceQuestionContent,
@@ -13,7 +14,7 @@ import type {
   SliderStep,
 } from './questionnaire.schemas.ts';
 import { buildDoctorNotice, type RedFlagAnswers } from './redFlags.ts';
-import { getScoreWord, MAX_SCORE } from './scores.ts';
+import { getScoreWord } from './scores.ts';
 
 const UNFLAGGED_ANSWERS: RedFlagAnswers = {
   pain: 0,

@@ -1,5 +1,5 @@
 import type { DoctorNotice } from '../../common/schemas.ts';
-import { formatList } from '../../common/text.ts';
+import { formatList, joinClauses } from '../../common/text.ts';
 import {
   CONDITION_PHRASES,
   MEDICATION_PHRASES,
@@ -16,7 +16,6 @@ import {
 import { NOTICE_WORDING } from '../../content/triage/notices.ts';
 import { buildTextNotice } from '../triage/textNotice.ts';
 import { triageText } from '../triage/triageText.ts';
-import { joinClauses } from './sentences.ts';
 
 export type RedFlagAnswers = Pick<
   IntakeAnswers,

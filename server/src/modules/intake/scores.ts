@@ -1,4 +1,5 @@
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import { MAX_SCORE } from '../../content/metrics.ts';
 import {
   SCORE_KEYS,
   SCORE_SCALES,
@@ -6,8 +7,6 @@ import {
   type ScoreKey,
 } from '../../content/questions.ts';
 import type { IntakeScore } from './intakeResult.schemas.ts';
-
-export const MAX_SCORE = 10;
 
 const MIN_SCORE_BY_BAND: [ScoreBand, number][] = [
   ['veryHigh', 8],

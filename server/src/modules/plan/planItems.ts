@@ -7,6 +7,7 @@ import type {
   Intervention,
   TargetMetric,
 } from '../../content/interventions/types.ts';
+import { SYMPTOM_METRICS } from '../../content/metrics.ts';
 import { filterCheckIns } from './observations.ts';
 import { getLastDateOfPlanDay, getPlanDay } from './planClock.ts';
 import { listCurrentItems, updateState, type PlanDraft } from './planDraft.ts';
@@ -38,7 +39,6 @@ const UNMEASURED_TRAITS: Trait[] = [
   'symptom:nausea',
   'medication:antibiotic',
 ];
-const SIDE_EFFECT_METRICS: TargetMetric[] = ['bloating', 'gas', 'pain'];
 
 function measureCurrentValue(
   { state, checkIns }: PlanDraft,
@@ -94,7 +94,7 @@ export function createItem(
     baseline,
     sideEffectBaselines:
       kind === 'supplement'
-        ? SIDE_EFFECT_METRICS.map(metric => measureCurrentValue(draft, metric))
+        ? SYMPTOM_METRICS.map(metric => measureCurrentValue(draft, metric))
         : [],
     isInitial: false,
     isAmountIncreased: false,

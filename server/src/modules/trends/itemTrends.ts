@@ -1,17 +1,21 @@
 import { countDaysBetween, isDateInRange } from '../../common/dates.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import type { TargetMetric } from '../../content/interventions/types.ts';
+import { countStoolDays } from '../checkIns/stoolDays.ts';
 import { isHabitDone, isSupplementTaken } from '../dailyLogs/adherence.ts';
 import { filterCheckIns } from '../plan/observations.ts';
 import {
-  countStoolDays,
   measureCheckIns,
   measureIntake,
   type CheckInScores,
   type Measurement,
 } from '../plan/traits/measurements.ts';
 import { describeItem, MIN_ACTIVE_DAY_COUNT } from './itemWording.ts';
-import { getMainMetric, labelChange } from './periodSummaries.ts';
+import {
+  getLatestPeriod,
+  getMainMetric,
+  labelChange,
+} from './periodSummaries.ts';
 import {
   calculateRemedyAdherence,
   hasStarted,
@@ -77,7 +81,7 @@ function measureBaseline(
 }
 
 /** As in adherence, a paused day counts only when `remedy` was completed on it. */
-function listCheckInsSince(
+function listLatestCheckIns(
   remedy: TrackedRemedy,
   { checkIns, dailyLogs, pausedRanges, today }: TrendRecords,
 ): CheckInScores[] {
@@ -85,7 +89,7 @@ function listCheckInsSince(
   const completedDates = dailyLogs
     .filter(log => remedy.segments.some(({ id }) => isCompleted(log, id)))
     .map(({ date }) => date);
-  return filterCheckIns(checkIns, getTrailingRange(today, RECENT_DAY_COUNT))
+  return filterCheckIns(checkIns, getLatestPeriod(checkIns, today))
     .filter(({ date }) => date >= remedy.startDate)
     .filter(
       ({ date }) =>
@@ -123,7 +127,7 @@ function buildItemTrend(
   const checkIns =
     adherence.expectedCount < MIN_ACTIVE_DAY_COUNT
       ? []
-      : listCheckInsSince(remedy, records);
+      : listLatestCheckIns(remedy, records);
   const answerCount = countAnswers(checkIns, metric);
   const baseline = measureBaseline(remedy, metric, records);
   const current = measureCheckIns(checkIns, metric);

@@ -1,9 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
+import pluralize from 'pluralize';
 import { countDaysBetween, type IsoDate } from '../../common/dates.ts';
 import { capitalizeText } from '../../common/text.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
+import { MIN_CHECK_IN_COUNT } from '../../content/metrics.ts';
 import { formatRemainingCheckIns } from '../insights/patternWording.ts';
-import { MIN_CHECK_IN_COUNT } from '../plan/traits/measurements.ts';
 import type { TrackedRemedy } from './trackedRemedies.ts';
 import type { ItemMeasurement, ItemTrend } from './trend.schemas.ts';
 
@@ -16,7 +17,7 @@ type ItemFigures = Omit<ItemTrend, keyof ItemWording>;
 
 interface ItemContext {
   remedy: TrackedRemedy;
-  /** The check-ins since the start that answer the item's metric. */
+  /** The check-ins of the last 7 days that answer the item's metric. */
   answerCount: number;
   today: IsoDate;
 }
@@ -28,8 +29,7 @@ function describePendingItem(
   const remainingDayCount = MIN_ACTIVE_DAY_COUNT - adherence.expectedCount;
   if (remainingDayCount > 0) {
     const subject = metric === 'stool' ? 'regularity' : metric;
-    const unit = remainingDayCount === 1 ? 'day' : 'days';
-    return `First look at ${subject} in ${remainingDayCount} ${unit}`;
+    return `First look at ${subject} in ${pluralize('day', remainingDayCount, true)}`;
   }
   const remaining = formatRemainingCheckIns(MIN_CHECK_IN_COUNT - answerCount);
   return `Needs ${remaining}${metric === 'stool' ? ' with a stool type' : ''}`;
@@ -47,10 +47,10 @@ function buildSummary(figures: ItemFigures, answerCount: number): string {
   if (before === null) {
     return metric === 'stool'
       ? `${subject} on ${formatValue(since)} of days`
-      : `${subject} ${formatValue(since)} since starting`;
+      : `${subject} ${formatValue(since)} lately`;
   }
   const period = before.source === 'intake' ? 'at intake' : 'before';
-  return `${subject} ${formatValue(before)} ${period}, ${formatValue(since)} since`;
+  return `${subject} ${formatValue(before)} ${period}, ${formatValue(since)} lately`;
 }
 
 function describeBaseline({ before }: ItemFigures): string | null {

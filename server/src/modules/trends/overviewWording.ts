@@ -1,8 +1,11 @@
 import type { IsoDate } from '../../common/dates.ts';
 import { capitalizeText, formatList } from '../../common/text.ts';
-import { METRICS, type Metric } from '../checkIns/weeklyMeans.ts';
+import {
+  METRICS,
+  MIN_CHECK_IN_COUNT,
+  type Metric,
+} from '../../content/metrics.ts';
 import { formatRemainingCheckIns } from '../insights/patternWording.ts';
-import { MIN_CHECK_IN_COUNT } from '../plan/traits/measurements.ts';
 import type { MetricChange, PeriodSummary, Trends } from './trend.schemas.ts';
 
 /** Returns "down 1.2", "up 2.0" or "steady", or null when there is no comparison. */

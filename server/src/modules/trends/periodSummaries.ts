@@ -5,66 +5,99 @@ import {
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
+import { roundToTenth } from '../../common/numbers.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
-import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import {
-  calculateMean,
-  summarizeWeek,
+  MIN_CHECK_IN_COUNT,
+  SYMPTOM_METRICS,
   type Metric,
+  type SymptomMetric,
   type TrendLabel,
-} from '../checkIns/weeklyMeans.ts';
-import { DIARY_SYMPTOMS, type DiarySymptom } from '../insights/diary.ts';
+} from '../../content/metrics.ts';
+import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
+import { countStoolDays } from '../checkIns/stoolDays.ts';
+import { calculateMean, compareMeans } from '../checkIns/weeklyMeans.ts';
 import { filterCheckIns } from '../plan/observations.ts';
 import {
-  countStoolDays,
   getTrend,
   measureCheckIns,
   measureIntake,
-  MIN_CHECK_IN_COUNT,
-  roundToTenth,
+  type CheckInScores,
   type Measurement,
-  type Trend,
 } from '../plan/traits/measurements.ts';
 import type { MetricChange, PeriodSummary } from './trend.schemas.ts';
 import { getTrailingRange } from './trendRecords.ts';
 
-const LABEL_BY_TREND: Record<Trend, TrendLabel> = {
-  improved: 'improving',
-  steady: 'steady',
-  worsened: 'worse',
-};
+function calculateRoundedMean(
+  checkIns: CheckInScores[],
+  metric: Metric,
+): number | null {
+  const mean = calculateMean(checkIns, metric);
+  return mean === null ? null : roundToTenth(mean);
+}
 
-function buildMetrics(
-  getChange: (metric: Metric) => MetricChange,
-): PeriodSummary['metrics'] {
-  function getRoundedChange(metric: Metric): MetricChange {
-    const { mean, previousMean, label } = getChange(metric);
-    return {
-      mean: mean && roundToTenth(mean),
-      previousMean: previousMean && roundToTenth(previousMean),
-      label,
-    };
-  }
+/** `checkIns` are those in `range`. */
+function buildPeriodSummary(
+  range: DateRange,
+  checkIns: CheckInScores[],
+  compareMetric: (metric: Metric) => Omit<MetricChange, 'mean'>,
+): PeriodSummary {
+  const { regularCount, totalCount } = countStoolDays(checkIns);
+  const buildChange = (metric: Metric): MetricChange => ({
+    mean: calculateRoundedMean(checkIns, metric),
+    ...compareMetric(metric),
+  });
   return {
-    bloating: getRoundedChange('bloating'),
-    gas: getRoundedChange('gas'),
-    pain: getRoundedChange('pain'),
-    energy: getRoundedChange('energy'),
+    ...range,
+    checkInCount: checkIns.length,
+    stoolAnswerCount: totalCount,
+    regularStoolDayCount: regularCount,
+    metrics: {
+      bloating: buildChange('bloating'),
+      gas: buildChange('gas'),
+      pain: buildChange('pain'),
+      energy: buildChange('energy'),
+    },
   };
 }
 
-function summarizeRoundedWeek(
+/** Summarizes the 7 days of `range`, and compares them with the 7 days before. */
+export function summarizePeriod(
   checkIns: CheckIn[],
-  date: IsoDate,
+  range: DateRange,
 ): PeriodSummary {
-  const week = summarizeWeek(checkIns, date);
-  return { ...week, metrics: buildMetrics(metric => week.metrics[metric]) };
+  const previousRange = getTrailingRange(
+    addDaysToDate(range.startDate, -1),
+    daysInWeek,
+  );
+  const current = filterCheckIns(checkIns, range);
+  const previous = filterCheckIns(checkIns, previousRange);
+  return buildPeriodSummary(range, current, metric => ({
+    previousMean: calculateRoundedMean(previous, metric),
+    label: compareMeans(previous, current, metric),
+  }));
+}
+
+/** Returns the last 7 days. Until `today` has a check-in they end yesterday, as those of a plan review do. */
+export function getLatestPeriod(
+  checkIns: CheckIn[],
+  today: IsoDate,
+): DateRange {
+  const isTodayLogged = checkIns.some(({ date }) => date === today);
+  return getTrailingRange(
+    isTodayLogged ? today : addDaysToDate(today, -1),
+    daysInWeek,
+  );
 }
 
 /** Returns the `weekCount` ISO weeks that end with the week of `date`. */
 export function getWeeksRange(date: IsoDate, weekCount: number): DateRange {
   const endDate = addDaysToDate(getWeekStartDate(date), daysInWeek - 1);
   return getTrailingRange(endDate, weekCount * daysInWeek);
+}
+
+function summarizeWeek(checkIns: CheckIn[], date: IsoDate): PeriodSummary {
+  return summarizePeriod(checkIns, getWeeksRange(date, 1));
 }
 
 /** Summarizes the weeks of `getWeeksRange`, oldest first. `checkIns` must cover one more week. */
@@ -74,7 +107,7 @@ export function summarizeWeeks(
   weekCount: number,
 ): PeriodSummary[] {
   return Array.from({ length: weekCount }, (_, index) =>
-    summarizeRoundedWeek(checkIns, addDaysToDate(date, -index * daysInWeek)),
+    summarizeWeek(checkIns, addDaysToDate(date, -index * daysInWeek)),
   ).reverse();
 }
 
@@ -83,11 +116,8 @@ export function summarizeFeaturedWeek(
   checkIns: CheckIn[],
   today: IsoDate,
 ): PeriodSummary {
-  const thisWeek = summarizeRoundedWeek(checkIns, today);
-  const lastWeek = summarizeRoundedWeek(
-    checkIns,
-    addDaysToDate(today, -daysInWeek),
-  );
+  const thisWeek = summarizeWeek(checkIns, today);
+  const lastWeek = summarizeWeek(checkIns, addDaysToDate(today, -daysInWeek));
   const requiredCount = Math.min(MIN_CHECK_IN_COUNT, lastWeek.checkInCount);
   return thisWeek.checkInCount < requiredCount ? lastWeek : thisWeek;
 }
@@ -98,43 +128,30 @@ export function labelChange(
 ): TrendLabel {
   return baseline === null || current === null
     ? 'not_enough_check_ins'
-    : LABEL_BY_TREND[getTrend(baseline, current)];
+    : getTrend(baseline, current);
 }
 
-/** Until `today` has a check-in, the 7 days end yesterday, as those of a plan review do. */
 export function summarizeSinceIntake(
   checkIns: CheckIn[],
   answers: IntakeAnswers | undefined,
   today: IsoDate,
 ): PeriodSummary {
-  const isTodayLogged = checkIns.some(({ date }) => date === today);
-  const range = getTrailingRange(
-    isTodayLogged ? today : addDaysToDate(today, -1),
-    daysInWeek,
-  );
+  const range = getLatestPeriod(checkIns, today);
   const recentCheckIns = filterCheckIns(checkIns, range);
-  const { regularCount, totalCount } = countStoolDays(recentCheckIns);
-  return {
-    ...range,
-    checkInCount: recentCheckIns.length,
-    stoolAnswerCount: totalCount,
-    regularStoolDayCount: regularCount,
-    metrics: buildMetrics(metric => {
-      const baseline = answers ? measureIntake(answers, metric) : null;
-      return {
-        mean: calculateMean(recentCheckIns, metric),
-        previousMean: baseline?.value ?? null,
-        label: labelChange(baseline, measureCheckIns(recentCheckIns, metric)),
-      };
-    }),
-  };
+  return buildPeriodSummary(range, recentCheckIns, metric => {
+    const baseline = answers ? measureIntake(answers, metric) : null;
+    return {
+      previousMean: baseline?.value ?? null,
+      label: labelChange(baseline, measureCheckIns(recentCheckIns, metric)),
+    };
+  });
 }
 
 /** Returns the symptom with the highest intake rating, and the first of them on a tie. */
 export function getMainMetric(
   answers: IntakeAnswers | undefined,
-): DiarySymptom {
-  return DIARY_SYMPTOMS.reduce((highest, symptom) =>
+): SymptomMetric {
+  return SYMPTOM_METRICS.reduce((highest, symptom) =>
     answers && answers[symptom] > answers[highest] ? symptom : highest,
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isoDateSchema, pictureKeySchema } from '../../common/schemas.ts';
 import { TARGET_METRICS } from '../../content/interventions/types.ts';
-import { METRICS, TREND_LABELS } from '../checkIns/weeklyMeans.ts';
+import { METRICS, TREND_LABELS } from '../../content/metrics.ts';
 import { patternsSchema } from '../insights/insights.schemas.ts';
 
 const metricSchema = z.enum(METRICS).meta({ id: 'TrendMetric' });
@@ -79,7 +79,7 @@ const itemTrendSchema = itemHeadingSchema
     before: itemMeasurementSchema.nullable(),
     since: itemMeasurementSchema
       .nullable()
-      .describe('Covers at most the last 28 days. Null in the first week.'),
+      .describe('Covers the last 7 days. Null in the first week.'),
     adherence: adherenceSchema.describe('Over the last 28 days.'),
     concurrentTitles: z
       .array(z.string())

@@ -18,6 +18,14 @@ export function buildGeneralNotice(
   return { level, title, message: `${GENERAL_OPENINGS[urgency]} ${advice}` };
 }
 
+/** Returns whether the label of one of `concepts` already names this concept. */
+export function isIncludedInAnother(
+  { includedIn = [] }: SymptomConcept,
+  concepts: SymptomConcept[],
+): boolean {
+  return concepts.some(({ key }) => includedIn.includes(key));
+}
+
 function buildConceptNotice(concepts: SymptomConcept[]): DoctorNotice | null {
   const [mostUrgentConcept] = concepts;
   if (mostUrgentConcept === undefined) {
@@ -26,10 +34,7 @@ function buildConceptNotice(concepts: SymptomConcept[]): DoctorNotice | null {
   const { level, title, advice } = NOTICE_WORDING[mostUrgentConcept.tier];
   const labels = concepts
     .filter(concept => NOTICE_WORDING[concept.tier].level === level)
-    .filter(
-      ({ includedIn = [] }) =>
-        !concepts.some(({ key }) => includedIn.includes(key)),
-    )
+    .filter(concept => !isIncludedInAnother(concept, concepts))
     .slice(0, MAX_LABEL_COUNT)
     .map(concept => concept.label);
   return {

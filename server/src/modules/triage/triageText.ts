@@ -3,6 +3,14 @@ import { findConcepts } from './conceptMatcher.ts';
 
 export type Urgency = 'none' | 'doctor' | 'emergency';
 
+/** Orders the urgencies together with the levels of a notice. */
+export const URGENCY_RANKS = {
+  none: 0,
+  precaution: 1,
+  doctor: 2,
+  emergency: 3,
+};
+
 interface TriageResult {
   urgency: Urgency;
   conceptKeys: string[];

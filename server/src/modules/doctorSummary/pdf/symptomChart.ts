@@ -5,9 +5,8 @@ import {
   type IsoDate,
 } from '../../../common/dates.ts';
 import { capitalizeText } from '../../../common/text.ts';
+import { MAX_SCORE, METRICS, type Metric } from '../../../content/metrics.ts';
 import type { CheckIn } from '../../checkIns/checkIn.schemas.ts';
-import { METRICS, type Metric } from '../../checkIns/weeklyMeans.ts';
-import { MAX_SCORE } from '../../intake/scores.ts';
 import { formatMeans, splitAtGaps } from '../checkInStatistics.ts';
 import { formatShortDate } from '../summaryFormat.ts';
 import {

@@ -1,5 +1,6 @@
+import { formatSentence } from '../../../common/text.ts';
 import { getIntervention } from '../../../content/interventions/index.ts';
-import { formatSentence } from '../../intake/sentences.ts';
+import { listNamedFactors } from '../../insights/findings.ts';
 import { hasRedFlag, type PlanDraft } from '../planDraft.ts';
 import {
   compareItem,
@@ -64,8 +65,8 @@ function assessFinding(
   item: PlanItem,
   { observations }: PlanDraft,
 ): AssessmentResult | null {
-  const finding = observations.findings.find(({ factor, correlatedFactors }) =>
-    [factor, ...correlatedFactors].some(
+  const finding = observations.findings.find(finding =>
+    listNamedFactors(finding).some(
       ({ interventionKey }) => interventionKey === item.interventionKey,
     ),
   );
@@ -96,7 +97,7 @@ function assessResponse(
   comparison: Comparison,
   { hasCompletedTrial }: ItemUsage,
 ): Verdict {
-  if (comparison.trend === 'improved') {
+  if (comparison.trend === 'improving') {
     return 'improved';
   }
   if (comparison.isMild) {
@@ -119,7 +120,7 @@ function findPossibleSideEffect(
         compareWithBaseline(baseline, listItemCheckIns(item, draft)) ?? [],
     )
     .sort((first, second) => second.severityChange - first.severityChange)
-    .find(({ trend, isMild }) => trend === 'worsened' && !isMild);
+    .find(({ trend, isMild }) => trend === 'worse' && !isMild);
 }
 
 function describeUsage(
@@ -143,7 +144,7 @@ function assessSymptoms(
   if (sideEffect && isMarkedlyWorse(sideEffect)) {
     const isHarmful =
       usage.activeDayCount >= ADAPTATION_DAYS &&
-      comparison?.trend !== 'improved';
+      comparison?.trend !== 'improving';
     return {
       verdict: isHarmful ? 'harmful' : 'worsened',
       observation: formatSentence(usageClause, sideEffect.clause),

@@ -1,12 +1,9 @@
 import type { DoctorNotice } from '../../../common/schemas.ts';
-import { formatList } from '../../../common/text.ts';
-import { formatSentence } from '../../intake/sentences.ts';
+import { formatList, formatSentence } from '../../../common/text.ts';
+import { MIN_CHECK_IN_COUNT } from '../../../content/metrics.ts';
 import { MONTH_WINDOW } from '../observations.ts';
 import type { PlanDraft } from '../planDraft.ts';
-import {
-  listUnmeasuredSymptoms,
-  MIN_CHECK_IN_COUNT,
-} from '../traits/measurements.ts';
+import { listUnmeasuredSymptoms } from '../traits/measurements.ts';
 
 const MIN_MARKED_BLOATING_SCORE = 6;
 /** NICE CG122 advises tests for bloating on more than 12 days a month, especially from age 50. */

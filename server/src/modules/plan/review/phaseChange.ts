@@ -25,7 +25,7 @@ function refreshReason(
   );
   if (
     !isHelpful(verdict) ||
-    comparison?.trend !== 'improved' ||
+    comparison?.trend !== 'improving' ||
     indication === undefined
   ) {
     return draft;

@@ -1,14 +1,13 @@
-import { formatList } from '../../../common/text.ts';
+import { formatList, joinClauses } from '../../../common/text.ts';
 import { PHASE_INTRODUCTIONS } from '../../../content/interventions/reviewWording.ts';
-import { joinClauses } from '../../intake/sentences.ts';
+import { MIN_CHECK_IN_COUNT } from '../../../content/metrics.ts';
+import { countStoolDays } from '../../checkIns/stoolDays.ts';
 import type { PlanDraft } from '../planDraft.ts';
 import {
   compareWithIntake,
-  countStoolDays,
   formatDayShare,
   isMarkedlyWorse,
   listUnmeasuredSymptoms,
-  MIN_CHECK_IN_COUNT,
   type CheckInScores,
   type Comparison,
 } from '../traits/measurements.ts';

@@ -1,4 +1,5 @@
 import type { IsoDate } from '../../../common/dates.ts';
+import { formatSentence } from '../../../common/text.ts';
 import { FOOD_TEST_KEYS } from '../../../content/interventions/foodTests.ts';
 import { getIntervention } from '../../../content/interventions/index.ts';
 import { SUPPLEMENT_WITHDRAWAL_KEY } from '../../../content/interventions/lifestyle.ts';
@@ -6,7 +7,6 @@ import {
   TRIAL_CONCLUSIONS,
   type TrialKind,
 } from '../../../content/interventions/reviewWording.ts';
-import { formatSentence } from '../../intake/sentences.ts';
 import {
   addReportedItem,
   endItem,
@@ -59,7 +59,7 @@ export function createReintroduction(
     getIntervention(item.interventionKey);
   const comparison = compareItem(item, draft);
   const key =
-    comparison === null || comparison.trend === 'improved'
+    comparison === null || comparison.trend === 'improving'
       ? reintroductionKey
       : unhelpfulReintroductionKey;
   if (key === undefined || item.startDate >= draft.today) {
@@ -70,7 +70,7 @@ export function createReintroduction(
     return null;
   }
   const reason =
-    comparison?.trend === 'improved'
+    comparison?.trend === 'improving'
       ? `Since you cut back, ${comparison.clause}. Adding food back in steps shows whether that was the reason, and how much you can enjoy.`
       : 'Your time cutting back is over, and nothing should stay off your plate without a good reason.';
   const baseline =
@@ -175,7 +175,7 @@ function completeItem(draft: PlanDraft, item: PlanItem): PlanDraft {
   if (reintroduction !== null) {
     return addReportedItem(reportedDraft, reintroduction);
   }
-  return compareItem(item, draft)?.trend === 'worsened'
+  return compareItem(item, draft)?.trend === 'worse'
     ? restoreSupplement(
         reportedDraft,
         item,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MIN_CHECK_IN_COUNT } from '../../../content/metrics.ts';
 import { PHASES } from '../../../content/phases.ts';
 import {
   addReportedItem,
@@ -10,7 +11,6 @@ import {
   type PlanDraft,
 } from '../planDraft.ts';
 import { fillToMinimum } from '../planItems.ts';
-import { MIN_CHECK_IN_COUNT } from '../traits/measurements.ts';
 import {
   addPhaseItem,
   addPriorityItem,

@@ -6,10 +6,10 @@ import {
   INTERVENTIONS,
 } from '../../../content/interventions/index.ts';
 import type { Intervention } from '../../../content/interventions/types.ts';
+import { MIN_CHECK_IN_COUNT } from '../../../content/metrics.ts';
 import { findActiveEntry } from '../observations.ts';
 import { hasRedFlag, listCurrentItems, type PlanDraft } from '../planDraft.ts';
 import type { OutcomeResult, PlanState } from '../planTypes.ts';
-import { MIN_CHECK_IN_COUNT } from '../traits/measurements.ts';
 import { explainExclusion } from './exclusions.ts';
 
 const MAX_SUPPLEMENT_COUNT = 2;

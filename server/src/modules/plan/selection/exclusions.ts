@@ -1,3 +1,4 @@
+import { formatSentence } from '../../../common/text.ts';
 import type { Remedy } from '../../../content/intakeAnswers.ts';
 import { REMEDY_GUIDANCE } from '../../../content/interventions/remedies.ts';
 import type {
@@ -5,7 +6,6 @@ import type {
   Trait,
 } from '../../../content/interventions/traits.ts';
 import type { Intervention } from '../../../content/interventions/types.ts';
-import { formatSentence } from '../../intake/sentences.ts';
 import type { UserTraits } from '../traits/intakeTraits.ts';
 
 /** Returns the first of `candidates` that the user has, as a sentence. */

@@ -1,3 +1,4 @@
+import { formatSentence } from '../../../common/text.ts';
 import { REMEDY_PHRASES } from '../../../content/answerPhrases.ts';
 import {
   REFLUX,
@@ -9,7 +10,6 @@ import {
   type Intervention,
   type TargetMetric,
 } from '../../../content/interventions/types.ts';
-import { formatSentence } from '../../intake/sentences.ts';
 import type { PlanItem } from '../planTypes.ts';
 import type { UserTraits } from '../traits/intakeTraits.ts';
 import { TRAITS_BY_METRIC } from '../traits/measurements.ts';

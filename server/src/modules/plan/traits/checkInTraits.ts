@@ -4,8 +4,9 @@ import {
 } from '../../../content/contextTags.ts';
 import type { IntakeAnswers } from '../../../content/intakeAnswers.ts';
 import { TARGET_METRICS } from '../../../content/interventions/types.ts';
+import { METRICS, MIN_CHECK_IN_COUNT } from '../../../content/metrics.ts';
 import { SEVERE_PAIN_SCORE } from '../../../content/redFlags.ts';
-import { METRICS } from '../../checkIns/weeklyMeans.ts';
+import { countStoolDays } from '../../checkIns/stoolDays.ts';
 import type { Finding } from '../../insights/findings.ts';
 import {
   createScoreEntries,
@@ -17,12 +18,10 @@ import {
 } from './intakeTraits.ts';
 import {
   compareWithIntake,
-  countStoolDays,
   formatDayShare,
   getSeverity,
   isMild,
   measureCheckIns,
-  MIN_CHECK_IN_COUNT,
   TRAITS_BY_METRIC,
   type CheckInScores,
   type Measurement,
@@ -139,8 +138,8 @@ function listTrendEntries(
   checkIns: CheckInScores[],
 ): TraitEntry[] {
   const comparisons = compareWithIntake(answers, checkIns);
-  const improvement = comparisons.find(({ trend }) => trend === 'improved');
-  const deterioration = comparisons.find(({ trend }) => trend === 'worsened');
+  const improvement = comparisons.find(({ trend }) => trend === 'improving');
+  const deterioration = comparisons.find(({ trend }) => trend === 'worse');
   if (improvement && deterioration) {
     return [];
   }

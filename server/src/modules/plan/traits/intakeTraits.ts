@@ -17,7 +17,7 @@ import type {
   RemedyOutcome,
 } from '../../../content/intakeAnswers.ts';
 import type { Trait } from '../../../content/interventions/traits.ts';
-import { METRICS } from '../../checkIns/weeklyMeans.ts';
+import { METRICS } from '../../../content/metrics.ts';
 import { requiresDoctorVisit } from '../../intake/redFlags.ts';
 import { getRemedyOutcome } from '../../intake/remedyOutcomes.ts';
 import { getSeverity, measureIntake } from './measurements.ts';

@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { roundToTenth } from '../../../common/numbers.ts';
 import type { IntakeAnswers, Symptom } from '../../../content/intakeAnswers.ts';
 import {
   BLOATING,
@@ -12,11 +13,17 @@ import {
   TARGET_METRICS,
   type TargetMetric,
 } from '../../../content/interventions/types.ts';
+import {
+  MAX_SCORE,
+  MIN_CHECK_IN_COUNT,
+  MIN_SCORE_CHANGE,
+  type Metric,
+  type Trend,
+} from '../../../content/metrics.ts';
 import type { CheckIn } from '../../checkIns/checkIn.schemas.ts';
+import { countStoolDays } from '../../checkIns/stoolDays.ts';
 import { calculateMean } from '../../checkIns/weeklyMeans.ts';
-import { MAX_SCORE } from '../../intake/scores.ts';
 
-export const MIN_CHECK_IN_COUNT = 3;
 export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
   bloating: BLOATING,
   gas: GAS,
@@ -26,25 +33,15 @@ export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
 };
 
 const MAX_MILD_SEVERITY = 3;
-const MIN_SCORE_CHANGE = 1;
 const MIN_MARKED_CHANGE = 2;
 /** Two days of a week. */
 const MIN_STOOL_CHANGE = 2.5;
 /** High enough that no share of irregular days counts as worse than an intake's irregular pattern. */
 const IRREGULAR_PATTERN_VALUE = 8;
-const MAX_HARD_STOOL_TYPE = 2;
-const MIN_LOOSE_STOOL_TYPE = 6;
 
 export type CheckInScores = Pick<
   CheckIn,
-  | 'date'
-  | 'bloating'
-  | 'gas'
-  | 'pain'
-  | 'energy'
-  | 'stoolType'
-  | 'hasNoBowelMovement'
-  | 'tags'
+  'date' | Metric | 'stoolType' | 'hasNoBowelMovement' | 'tags'
 >;
 
 /** `value` runs from 0 to 10. For `stool` it is the share of irregular days on that scale. */
@@ -52,8 +49,6 @@ export interface Measurement {
   metric: TargetMetric;
   value: number;
 }
-
-export type Trend = 'improved' | 'steady' | 'worsened';
 
 export interface Comparison {
   metric: TargetMetric;
@@ -63,34 +58,6 @@ export interface Comparison {
   isMild: boolean;
   /** For example, "your bloating is down from 7 to 4.5". */
   clause: string;
-}
-
-export function countStoolDays(checkIns: CheckInScores[]): {
-  hardCount: number;
-  looseCount: number;
-  regularCount: number;
-  totalCount: number;
-} {
-  const stoolTypes = checkIns.flatMap(({ stoolType, hasNoBowelMovement }) =>
-    hasNoBowelMovement ? MAX_HARD_STOOL_TYPE : (stoolType ?? []),
-  );
-  const hardCount = stoolTypes.filter(
-    type => type <= MAX_HARD_STOOL_TYPE,
-  ).length;
-  const looseCount = stoolTypes.filter(
-    type => type >= MIN_LOOSE_STOOL_TYPE,
-  ).length;
-  const totalCount = stoolTypes.length;
-  return {
-    hardCount,
-    looseCount,
-    totalCount,
-    regularCount: totalCount - hardCount - looseCount,
-  };
-}
-
-export function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
 }
 
 /** Returns null with fewer than `MIN_CHECK_IN_COUNT` answers for `metric`. */
@@ -166,7 +133,7 @@ export function getTrend(baseline: Measurement, current: Measurement): Trend {
   if (Math.abs(severityChange) < minChange) {
     return 'steady';
   }
-  return severityChange < 0 ? 'improved' : 'worsened';
+  return severityChange < 0 ? 'improving' : 'worse';
 }
 
 /** Returns "2 of 7 days" or "all 7 days". */
@@ -188,7 +155,7 @@ function describeChange(baseline: Measurement, current: Measurement): string {
   if (trend === 'steady') {
     return `your stools are still ${isMild(current) ? 'mostly well formed' : 'irregular'}`;
   }
-  return `your stools are well formed ${trend === 'improved' ? 'more' : 'less'} often`;
+  return `your stools are well formed ${trend === 'improving' ? 'more' : 'less'} often`;
 }
 
 /** Compares the last 7 of `checkIns` with `baseline`. Returns null when they are too few to measure. */
@@ -212,7 +179,7 @@ export function isMarkedlyWorse({
   trend,
   severityChange,
 }: Comparison): boolean {
-  return trend === 'worsened' && severityChange >= MIN_MARKED_CHANGE;
+  return trend === 'worse' && severityChange >= MIN_MARKED_CHANGE;
 }
 
 export function compareWithIntake(

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addDaysToDate } from '../../src/common/dates.ts';
-import { summarizeWeek } from '../../src/modules/checkIns/weeklyMeans.ts';
+import { summarizeWeeks } from '../../src/modules/trends/periodSummaries.ts';
 import { buildCheckIn } from '../support/trackingBuilders.ts';
 
 /** Builds check-ins on consecutive days from `startDate`, one for each of `values`. */
@@ -10,7 +10,11 @@ function buildSeries(startDate, field, values) {
   );
 }
 
-describe('summarizeWeek', () => {
+function summarizeWeek(checkIns, date) {
+  return summarizeWeeks(checkIns, date, 1)[0];
+}
+
+describe('summarizeWeeks', () => {
   it.each([
     ['bloating', [5, 5, 5], [4, 4, 4], 'improving'],
     ['bloating', [5, 5, 5, 5, 4, 4, 4], [4, 4, 4, 4, 3, 3, 3], 'improving'],
