@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createPlanClient } from '../plan/planClient.ts';
 import { createTestServer } from '../support/testServer.ts';
 import { createSupplement } from '../support/trackingBuilders.ts';
 import { createDiaryWriter, fetchTrends } from './trendClient.ts';
@@ -32,6 +33,21 @@ describe('GET /trends adherence', () => {
     ).toMatchObject([
       { title: 'Psyllium', isActive: false, adherence: { percentage: 100 } },
     ]);
+  });
+
+  it('expects no dose while the subscription had lapsed', async () => {
+    const user = createPlanClient(server, await server.createSubscriber());
+    server.receiptVerifier.setAutoRenewal(false);
+    await logDose(user, '2027-01-30', await createSupplement(user));
+    server.clock.setTime('2027-02-05T12:00:00Z');
+
+    await user.subscribe();
+
+    expect((await fetchTrends(user)).adherence.sevenDays.overall).toEqual({
+      expectedCount: 1,
+      completedCount: 1,
+      percentage: 100,
+    });
   });
 
   it('leaves out a supplement that was deleted on the day it was added', async () => {

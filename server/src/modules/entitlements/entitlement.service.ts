@@ -1,10 +1,12 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { max } from 'date-fns/max';
+import { getLocalDate, type DateRange } from '../../common/dates.ts';
 import { ApiError } from '../../common/errors.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
 import {
   findEntitlement,
+  listEntitlementPeriods,
   lockPurchase,
   revokeEntitlement,
   upsertEntitlement,
@@ -148,4 +150,21 @@ export async function submitReceipt(
     );
   }
   return getStoredEntitlement(context);
+}
+
+/** Returns the gaps between entitlement periods, including the partly covered first and last dates. */
+export async function listLapsedRanges(
+  context: UserContext,
+): Promise<DateRange[]> {
+  const periods = await listEntitlementPeriods(context);
+  return periods.slice(1).flatMap(({ startsAt }, index) => {
+    const earlierPeriods = periods.slice(0, index + 1);
+    const lapsedAt = max(earlierPeriods.map(({ endsAt }) => endsAt));
+    return lapsedAt < startsAt
+      ? {
+          startDate: getLocalDate(lapsedAt, context.timezone),
+          endDate: getLocalDate(startsAt, context.timezone),
+        }
+      : [];
+  });
 }

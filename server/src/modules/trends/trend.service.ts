@@ -10,6 +10,7 @@ import { listCheckIns } from '../checkIns/checkIn.repository.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { listDailyLogs } from '../dailyLogs/dailyLog.repository.ts';
 import type { DailyLog } from '../dailyLogs/dailyLog.schemas.ts';
+import { listLapsedRanges } from '../entitlements/entitlement.service.ts';
 import { getAnalysisWindow } from '../insights/analysisWindow.ts';
 import { getWeeklyFindings } from '../insights/insights.service.ts';
 import { describePatterns } from '../insights/patternWording.ts';
@@ -103,6 +104,17 @@ async function loadIntakes(
     }));
 }
 
+/** Nothing can be logged without a subscription, so a lapse counts as a pause. */
+async function loadPausedRanges(
+  context: UserContext,
+  range: DateRange,
+): Promise<DateRange[]> {
+  return [
+    ...(await listPausedRanges(context, range)),
+    ...(await listLapsedRanges(context)),
+  ];
+}
+
 async function loadRecords(context: UserContext): Promise<TrendRecords> {
   const { today } = context;
   const intakes = await loadIntakes(context);
@@ -115,7 +127,7 @@ async function loadRecords(context: UserContext): Promise<TrendRecords> {
   const [dailyLogs, planItems, pausedRanges, checkInRange] = await Promise.all([
     listDailyLogs(context, recentRange),
     listPlanItemsInRange(context, inputRange),
-    listPausedRanges(context, recentRange),
+    loadPausedRanges(context, recentRange),
     findCheckInRange(context),
   ]);
   const remedies = listTrackedRemedies(
