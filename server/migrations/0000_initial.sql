@@ -13,15 +13,19 @@ CREATE TABLE "sign_in_codes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "check_ins" (
+CREATE TABLE "check_in_streaks" (
 	"user_id" uuid NOT NULL,
-	"date" date NOT NULL,
-	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
-	"details" "bytea" NOT NULL,
-	"streak_start_date" date NOT NULL,
-	"created_at" timestamp with time zone NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "check_ins_user_id_date_pk" PRIMARY KEY("user_id","date")
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	CONSTRAINT "check_in_streaks_user_id_end_date_pk" PRIMARY KEY("user_id","end_date")
+);
+--> statement-breakpoint
+CREATE TABLE "check_in_weeks" (
+	"user_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"check_ins" "bytea" NOT NULL,
+	"check_in_count" smallint NOT NULL,
+	CONSTRAINT "check_in_weeks_user_id_start_date_pk" PRIMARY KEY("user_id","start_date")
 );
 --> statement-breakpoint
 CREATE TABLE "chat_exchanges" (
@@ -101,7 +105,7 @@ CREATE TABLE "intakes" (
 	"id" uuid NOT NULL,
 	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "intakes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"answers" "bytea" NOT NULL,
-	"plan_answers" "bytea",
+	"plan_profile" "bytea",
 	"device_id" text,
 	"max_step_shown" smallint,
 	"completed_at" timestamp with time zone NOT NULL,
@@ -169,7 +173,8 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_in_streaks" ADD CONSTRAINT "check_in_streaks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_in_weeks" ADD CONSTRAINT "check_in_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_exchanges" ADD CONSTRAINT "chat_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_notes" ADD CONSTRAINT "memory_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_call_counts" ADD CONSTRAINT "model_call_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

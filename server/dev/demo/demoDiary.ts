@@ -2,7 +2,8 @@ import { SeededRandom } from '../../scripts/simulation/random.ts';
 import type { ContextTagKey } from '../../src/content/contextTags.ts';
 import type { StoolPattern } from '../../src/content/intakeAnswers.ts';
 import { MAX_SCORE } from '../../src/content/metrics.ts';
-import type { CheckInDetails } from '../../src/modules/checkIns/checkIn.schemas.ts';
+import type { CheckInWrite } from '../../src/modules/checkIns/checkIn.schemas.ts';
+import type { QueuedWrite } from '../../src/modules/sync/sync.schemas.ts';
 import type { DemoAccount } from './demoAccounts.ts';
 
 /** The two real effects, in points: the habit acts on the same day, the tag on the next. */
@@ -86,7 +87,7 @@ function getSymptomOffset(account: DemoAccount, planDay: number): number {
   );
 }
 
-function getMood(symptomOffset: number): CheckInDetails['mood'] {
+function getMood(symptomOffset: number): CheckInWrite['mood'] {
   if (symptomOffset > 1) {
     return 'low';
   }
@@ -96,7 +97,7 @@ function getMood(symptomOffset: number): CheckInDetails['mood'] {
 export function generateCheckIn(
   account: DemoAccount,
   planDay: number,
-): Omit<CheckInDetails, 'doctorNotice'> {
+): Omit<CheckInWrite, keyof QueuedWrite> {
   const { answers } = account;
   const random = createRandom(account, planDay, 'checkIn');
   const offset = getSymptomOffset(account, planDay);

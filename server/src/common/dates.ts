@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { utc } from '@date-fns/utc';
 import { addMinutes } from 'date-fns/addMinutes';
-import { millisecondsInDay } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A calendar date as `YYYY-MM-DD`. String order is chronological order. */
@@ -36,6 +36,12 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 /** Returns the Monday of the ISO week that contains `date`. */
 export function getWeekStartDate(date: IsoDate): IsoDate {
   return formatUtcDate(startOfISOWeek(date, { in: utc }));
+}
+
+/** Returns the ISO week that contains `date`. */
+export function getWeekRange(date: IsoDate): DateRange {
+  const startDate = getWeekStartDate(date);
+  return { startDate, endDate: addDaysToDate(startDate, daysInWeek - 1) };
 }
 
 export function listDates({ startDate, endDate }: DateRange): IsoDate[] {

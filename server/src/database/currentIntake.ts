@@ -7,13 +7,13 @@ export const currentIntake = new QueryBuilder({ casing: 'snake_case' })
   .select({
     id: intakes.id,
     completedAt: intakes.completedAt,
-    answers: intakes.planAnswers,
+    profile: intakes.planProfile,
   })
   .from(intakes)
   .where(
     and(
       eq(intakes.userId, sql.placeholder('userId')),
-      isNotNull(intakes.planAnswers),
+      isNotNull(intakes.planProfile),
     ),
   )
   .orderBy(desc(intakes.sequenceNumber))

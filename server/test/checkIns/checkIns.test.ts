@@ -254,6 +254,37 @@ describe('GET /checkins', () => {
     },
   );
 
+  it('keeps every check-in of a week when they arrive concurrently', async () => {
+    const user = await createUserWithCheckIns([]);
+    await Promise.all(
+      [7, 4, 9, 5].map(day =>
+        postCheckIn(user, { date: `2027-01-0${day}`, pain: day }),
+      ),
+    );
+
+    const { body } = await user.get('/checkins?startDate=2027-01-04');
+
+    expect(body.checkIns.map(({ pain }) => pain)).toEqual([4, 5, 7, 9]);
+  });
+
+  it('omits the dates of a week that are outside the range', async () => {
+    const user = await createUserWithCheckIns([
+      '2027-01-09',
+      '2027-01-10',
+      '2027-01-11',
+      '2027-01-12',
+    ]);
+
+    const { body } = await user.get(
+      '/checkins?startDate=2027-01-10&endDate=2027-01-11',
+    );
+
+    expect(body.checkIns).toMatchObject([
+      { date: '2027-01-10' },
+      { date: '2027-01-11' },
+    ]);
+  });
+
   it('joins a streak whose check-ins arrive concurrently', async () => {
     const user = await createUserWithCheckIns([]);
     await Promise.all(

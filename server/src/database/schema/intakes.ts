@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import type { IntakeProfile } from '../../modules/intake/redFlags.ts';
 import { bytea } from '../columns.ts';
 import type { Encrypted } from '../encryption.ts';
 import { createUserIdColumn } from './users.ts';
@@ -24,10 +25,10 @@ export const intakes = pgTable(
     /** The answers as submitted. */
     answers: bytea().$type<Encrypted<IntakeAnswers>>().notNull(),
     /**
-     * `answers` merged with the safety answers of later intakes that kept this intake's plan.
+     * The profile of `answers` merged with the safety answers of later intakes that kept this intake's plan.
      * Null for an intake that did not start a plan.
      */
-    planAnswers: bytea().$type<Encrypted<IntakeAnswers>>(),
+    planProfile: bytea().$type<Encrypted<IntakeProfile>>(),
     deviceId: text(),
     maxStepShown: smallint(),
     completedAt: timestamp({ withTimezone: true }).notNull(),

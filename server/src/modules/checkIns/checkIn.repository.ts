@@ -1,95 +1,70 @@
-import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { randomUUID } from 'node:crypto';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import {
   addDaysToDate,
+  getWeekRange,
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
-import type { RecordCipher } from '../../database/encryption.ts';
+import {
+  decryptCheckIns,
+  WEEK_RANGE_CONDITION,
+} from '../../database/checkInWeeks.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
-import { getOnlyRow } from '../../database/rows.ts';
-import { checkIns } from '../../database/schema/checkIns.ts';
+import {
+  checkInStreaks,
+  checkInWeeks,
+} from '../../database/schema/checkIns.ts';
 import type { CheckIn, CheckInList } from './checkIn.schemas.ts';
 
-/** Formats as `toISOString` does, which saves a `Date` for each value. */
-function formatTimestamp(column: PgColumn): SQL<string> {
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-const ROW_FIELDS = {
-  id: checkIns.id,
-  date: checkIns.date,
-  details: checkIns.details,
-  streakStartDate: checkIns.streakStartDate,
-  createdAt: formatTimestamp(checkIns.createdAt),
-  updatedAt: formatTimestamp(checkIns.updatedAt),
-};
-
-type CheckInRow = SelectResultFields<typeof ROW_FIELDS>;
-
-const getRangeQuery = definePreparedQuery(database =>
-  database
-    .select(ROW_FIELDS)
-    .from(checkIns)
+const getWeeksQuery = definePreparedQuery(database => {
+  const streakAtStartDate = database
+    .select({ startDate: checkInStreaks.startDate })
+    .from(checkInStreaks)
     .where(
       and(
-        eq(checkIns.userId, sql.placeholder('userId')),
-        between(
-          checkIns.date,
-          sql.placeholder('startDate'),
-          sql.placeholder('endDate'),
-        ),
+        eq(checkInStreaks.userId, sql.placeholder('userId')),
+        lte(checkInStreaks.startDate, sql.placeholder('startDate')),
+        gte(checkInStreaks.endDate, sql.placeholder('startDate')),
       ),
-    )
-    .orderBy(checkIns.date)
-    .prepare('select_check_ins_in_range'),
-);
-
-function selectRows(
-  { database, userId }: UserContext,
-  range: DateRange,
-): Promise<CheckInRow[]> {
-  return getRangeQuery(database).execute({ ...range, userId });
-}
-
-function decryptCheckIn(cipher: RecordCipher, row: CheckInRow): CheckIn {
-  return {
-    id: row.id,
-    date: row.date,
-    ...cipher.decrypt(row.details),
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
-  };
-}
+    );
+  return database
+    .select({
+      checkIns: checkInWeeks.checkIns,
+      streakStartDate: sql<IsoDate | null>`${streakAtStartDate}`,
+    })
+    .from(checkInWeeks)
+    .where(WEEK_RANGE_CONDITION)
+    .orderBy(checkInWeeks.startDate)
+    .prepare('select_check_in_weeks');
+});
 
 /** Returns the check-ins in `range`, oldest first. */
 export async function listCheckIns(
-  context: UserContext,
+  { database, cipher, userId }: UserContext,
   range: DateRange,
 ): Promise<CheckIn[]> {
-  const rows = await selectRows(context, range);
-  return rows.map(row => decryptCheckIn(context.cipher, row));
+  const weeks = await getWeeksQuery(database).execute({ ...range, userId });
+  return decryptCheckIns(cipher, weeks, range);
 }
 
-/** Reads one row before `range`, whose `streakStartDate` replaces a scan of the earlier history. */
+/** Reads from the date before `range`, whose streak replaces a scan of the earlier history. */
 export async function selectCheckInList(
-  context: UserContext,
+  { database, cipher, userId }: UserContext,
   range: DateRange,
 ): Promise<CheckInList> {
-  const precedingDate = addDaysToDate(range.startDate, -1);
-  const rows = await selectRows(context, {
-    ...range,
-    startDate: precedingDate,
+  const { startDate, endDate } = range;
+  const weeks = await getWeeksQuery(database).execute({
+    userId,
+    startDate: addDaysToDate(startDate, -1),
+    endDate,
   });
-  const precedingRow = rows.find(row => row.date === precedingDate);
   return {
-    ...range,
-    checkIns: rows
-      .filter(row => row !== precedingRow)
-      .map(row => decryptCheckIn(context.cipher, row)),
-    precedingStreakStartDate: precedingRow?.streakStartDate ?? null,
+    startDate,
+    endDate,
+    checkIns: decryptCheckIns(cipher, weeks, range),
+    precedingStreakStartDate: weeks[0]?.streakStartDate ?? null,
   };
 }
 
@@ -98,62 +73,80 @@ export async function listAllCheckIns({
   cipher,
   userId,
 }: UserContext): Promise<CheckIn[]> {
-  const rows = await database
-    .select(ROW_FIELDS)
-    .from(checkIns)
-    .where(eq(checkIns.userId, userId))
-    .orderBy(checkIns.date);
-  return rows.map(row => decryptCheckIn(cipher, row));
+  const weeks = await database
+    .select()
+    .from(checkInWeeks)
+    .where(eq(checkInWeeks.userId, userId))
+    .orderBy(checkInWeeks.startDate);
+  return weeks.flatMap(week => cipher.decrypt(week.checkIns));
 }
 
-/** Joins the streaks on both sides of `date`, and returns the start date of the result. */
+/** Replaces the streaks that are adjacent to `date` with one that includes it. */
 async function mergeStreaks(
-  context: UserContext,
+  { database, userId }: UserContext,
   date: IsoDate,
-): Promise<IsoDate> {
-  const previousDate = addDaysToDate(date, -1);
-  const [previousRow] = await selectRows(context, {
-    startDate: previousDate,
-    endDate: previousDate,
-  });
-  const streakStartDate = previousRow?.streakStartDate ?? date;
-  await context.database
-    .update(checkIns)
-    .set({ streakStartDate })
+): Promise<void> {
+  const streaks = await database
+    .delete(checkInStreaks)
     .where(
       and(
-        eq(checkIns.userId, context.userId),
-        gt(checkIns.date, date),
-        eq(checkIns.streakStartDate, addDaysToDate(date, 1)),
+        eq(checkInStreaks.userId, userId),
+        lte(checkInStreaks.startDate, addDaysToDate(date, 1)),
+        gte(checkInStreaks.endDate, addDaysToDate(date, -1)),
       ),
-    );
-  return streakStartDate;
+    )
+    .returning();
+  const previousStreak = streaks.find(({ startDate }) => startDate < date);
+  const nextStreak = streaks.find(({ endDate }) => endDate > date);
+  await database.insert(checkInStreaks).values({
+    userId,
+    startDate: previousStreak?.startDate ?? date,
+    endDate: nextStreak?.endDate ?? date,
+  });
 }
 
-/** Inserts or replaces the check-in of `date`. Concurrent callers must hold the user lock. */
+async function upsertWeek(
+  { database, cipher, userId }: UserContext,
+  startDate: IsoDate,
+  checkIns: CheckIn[],
+): Promise<void> {
+  const sortedCheckIns = checkIns.toSorted((first, second) =>
+    first.date.localeCompare(second.date),
+  );
+  const changes = {
+    checkIns: cipher.encrypt(sortedCheckIns),
+    checkInCount: checkIns.length,
+  };
+  await database
+    .insert(checkInWeeks)
+    .values({ ...changes, userId, startDate })
+    .onConflictDoUpdate({
+      target: [checkInWeeks.userId, checkInWeeks.startDate],
+      set: changes,
+    });
+}
+
+/** Inserts or replaces the check-in of `values.date`. It rewrites the week's row, so the caller must hold the user lock. */
 export async function upsertCheckIn(
   context: UserContext,
-  { date, updatedAt, ...details }: Omit<CheckIn, 'id' | 'createdAt'>,
+  values: Omit<CheckIn, 'id' | 'createdAt'>,
 ): Promise<CheckIn> {
-  const { database, cipher, userId } = context;
-  const streakStartDate = await mergeStreaks(context, date);
-  const changes = {
-    details: cipher.encrypt(details),
-    updatedAt: new Date(updatedAt),
+  const week = getWeekRange(values.date);
+  const weekCheckIns = await listCheckIns(context, week);
+  const stored = weekCheckIns.find(({ date }) => date === values.date);
+  const updatedAt = new Date(values.updatedAt).toISOString();
+  const checkIn = {
+    ...values,
+    id: stored?.id ?? randomUUID(),
+    createdAt: stored?.createdAt ?? updatedAt,
+    updatedAt,
   };
-  const rows = await database
-    .insert(checkIns)
-    .values({
-      ...changes,
-      userId,
-      date,
-      streakStartDate,
-      createdAt: changes.updatedAt,
-    })
-    .onConflictDoUpdate({
-      target: [checkIns.userId, checkIns.date],
-      set: changes,
-    })
-    .returning(ROW_FIELDS);
-  return decryptCheckIn(cipher, getOnlyRow(rows));
+  await upsertWeek(context, week.startDate, [
+    ...weekCheckIns.filter(({ date }) => date !== values.date),
+    checkIn,
+  ]);
+  if (stored === undefined) {
+    await mergeStreaks(context, values.date);
+  }
+  return checkIn;
 }

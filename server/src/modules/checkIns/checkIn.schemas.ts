@@ -81,9 +81,3 @@ export const checkInWriteSchema = queuedWriteSchema
 export type CheckIn = z.infer<typeof checkInSchema>;
 export type CheckInList = z.infer<typeof checkInListSchema>;
 export type CheckInWrite = z.infer<typeof checkInWriteSchema>;
-
-/** The encrypted payload of a stored check-in. */
-export type CheckInDetails = Omit<
-  CheckIn,
-  'id' | 'date' | 'createdAt' | 'updatedAt'
->;

@@ -7,13 +7,11 @@ import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { findFoodMentions } from '../foods/foodMentions.ts';
 import { judgeFood } from '../foods/judgeFood.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
+import type { IntakeProfile } from '../intake/redFlags.ts';
 import type { Plan, PlanItemView } from '../plan/plan.schemas.ts';
 import { explainExclusion } from '../plan/selection/exclusions.ts';
 import { deriveIntakeTraits } from '../plan/traits/intakeTraits.ts';
-import {
-  buildCautionCheck,
-  type CautionProfile,
-} from '../supplements/cautionCheck.ts';
+import { buildCautionCheck } from '../supplements/cautionCheck.ts';
 import { findListedSupplements } from '../supplements/supplementMatching.ts';
 import { getLatestPeriod, summarizePeriod } from '../trends/periodSummaries.ts';
 import { getTrailingRange } from '../trends/trendRecords.ts';
@@ -96,7 +94,7 @@ function findExclusionReason(
 
 export function listSupplementFacts(
   text: string,
-  profile: CautionProfile,
+  profile: IntakeProfile,
   plan: Plan,
 ): SupplementFacts[] {
   return findListedSupplements(text)

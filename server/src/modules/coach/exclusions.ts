@@ -7,13 +7,11 @@ import { LISTED_SUPPLEMENTS } from '../../content/supplementCautions.ts';
 import { findHazard } from '../foods/foodSafety.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
 import { isRestrictionUnsafe } from '../intake/focusAreaSafety.ts';
+import type { IntakeProfile } from '../intake/redFlags.ts';
 import type { Plan } from '../plan/plan.schemas.ts';
 import { explainContraindication } from '../plan/selection/exclusions.ts';
 import { deriveIntakeTraits } from '../plan/traits/intakeTraits.ts';
-import {
-  buildCautionCheck,
-  type CautionProfile,
-} from '../supplements/cautionCheck.ts';
+import { buildCautionCheck } from '../supplements/cautionCheck.ts';
 import type { Exclusion } from './coachModel.ts';
 
 /** A candidate whose `reason` is null does not apply to the user. */
@@ -62,7 +60,7 @@ function listInterventionCandidates(answers: IntakeAnswers): Candidate[] {
   }));
 }
 
-function listSupplementCandidates(profile: CautionProfile): Candidate[] {
+function listSupplementCandidates(profile: IntakeProfile): Candidate[] {
   return LISTED_SUPPLEMENTS.filter(
     ({ name }) => buildCautionCheck(name, profile).status === 'caution',
   ).map(({ name }) => ({
@@ -88,7 +86,7 @@ function groupByReason(candidates: Candidate[]): Exclusion[] {
 /** Lists what the food, plan and supplement rules exclude for this user. */
 export function listExclusions(
   foodProfile: FoodProfile,
-  cautionProfile: CautionProfile,
+  cautionProfile: IntakeProfile,
   plan: Plan,
 ): Exclusion[] {
   return groupByReason([

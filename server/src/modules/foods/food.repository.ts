@@ -1,17 +1,21 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { DateRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
+import {
+  decryptCheckIns,
+  WEEK_RANGE_CONDITION,
+} from '../../database/checkInWeeks.ts';
 import { currentIntake } from '../../database/currentIntake.ts';
 import type { Encrypted, RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
-import { checkIns } from '../../database/schema/checkIns.ts';
+import { checkInWeeks } from '../../database/schema/checkIns.ts';
 import {
   foodChecks,
   foodMarkings,
   type FoodCheckContent,
 } from '../../database/schema/foods.ts';
-import type { CheckInDetails } from '../checkIns/checkIn.schemas.ts';
+import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import type { FoodMarking } from './verdictTypes.ts';
 
 const RECENT_CHECK_COUNT = 30;
@@ -23,7 +27,7 @@ interface FoodCheck extends FoodCheckContent {
 
 interface ProfileRecords {
   answers: IntakeAnswers;
-  checkIns: CheckInDetails[];
+  checkIns: CheckIn[];
   markings: Map<string, FoodMarking>;
 }
 
@@ -40,24 +44,15 @@ const getInsertQuery = definePreparedQuery(database =>
 
 const getProfileQuery = definePreparedQuery(database => {
   const userId = sql.placeholder('userId');
-  const checkInDetails = database
-    .select({ details: sql`encode(${checkIns.details}, 'hex')` })
-    .from(checkIns)
-    .where(
-      and(
-        eq(checkIns.userId, userId),
-        between(
-          checkIns.date,
-          sql.placeholder('startDate'),
-          sql.placeholder('endDate'),
-        ),
-      ),
-    );
+  const weeks = database
+    .select({ checkIns: sql`encode(${checkInWeeks.checkIns}, 'hex')` })
+    .from(checkInWeeks)
+    .where(WEEK_RANGE_CONDITION);
   return database
     .select({
-      answers: currentIntake.answers,
+      profile: currentIntake.profile,
       // pg parses a JSON array natively, and a SQL array one character at a time.
-      checkIns: sql<string[]>`to_json(array${checkInDetails})`,
+      weeks: sql<string[]>`to_json(array${weeks})`,
       markings: foodMarkings.markings,
     })
     .from(currentIntake)
@@ -132,14 +127,13 @@ export async function findProfileRecords(
     ...checkInRange,
     userId,
   });
-  if (!row?.answers) {
+  if (!row?.profile) {
     return null;
   }
+  const weeks = row.weeks.map(hex => ({ checkIns: Buffer.from(hex, 'hex') }));
   return {
-    answers: cipher.decrypt(row.answers),
-    checkIns: row.checkIns.map(details =>
-      cipher.decrypt<CheckInDetails>(Buffer.from(details, 'hex')),
-    ),
+    answers: cipher.decrypt(row.profile).answers,
+    checkIns: decryptCheckIns(cipher, weeks, checkInRange),
     markings: decryptMarkings(cipher, row.markings),
   };
 }

@@ -3,7 +3,7 @@ import { capitalizeText, tokenizeText } from '../../common/text.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { FoodSource } from '../../database/schema/foods.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
-import type { CheckInDetails } from '../checkIns/checkIn.schemas.ts';
+import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { calculateMean } from '../checkIns/weeklyMeans.ts';
 import type { CoachModel } from '../coach/coachModel.ts';
 import { callCoachModel } from '../coach/modelCall.service.ts';
@@ -31,9 +31,7 @@ import type { FoodProfile } from './verdictTypes.ts';
 const RECENT_DAY_COUNT = 7;
 const MAX_RECENT_FOODS = 10;
 
-function calculateRecentMeans(
-  checkIns: CheckInDetails[],
-): FoodProfile['recentMeans'] {
+function calculateRecentMeans(checkIns: CheckIn[]): FoodProfile['recentMeans'] {
   const bloating = calculateMean(checkIns, 'bloating');
   const gas = calculateMean(checkIns, 'gas');
   const pain = calculateMean(checkIns, 'pain');

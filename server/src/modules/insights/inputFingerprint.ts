@@ -1,6 +1,6 @@
 import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { checkIns } from '../../database/schema/checkIns.ts';
+import { checkInWeeks } from '../../database/schema/checkIns.ts';
 import { dailyLogs } from '../../database/schema/dailyLogs.ts';
 import { supplementEntries } from '../../database/schema/supplements.ts';
 
@@ -18,17 +18,21 @@ export function buildHashQuery(
 }
 
 /**
- * Hashes the diary of the placeholder `userId` from `startDate` to `endDate`. Covers
- * supplement entries because their names label and group the factors.
+ * Hashes the diary of the placeholder `userId` from `startDate`, a Monday, to `endDate`, a Sunday.
+ * Covers supplement entries because their names label and group the factors.
  */
 export function buildDiaryFingerprint(): SQL<string> {
   const userId = sql.placeholder('userId');
   const startDate = sql.placeholder('startDate');
   const endDate = sql.placeholder('endDate');
-  const checkInHash = buildHashQuery(checkIns.details, checkIns.date, [
-    eq(checkIns.userId, userId),
-    between(checkIns.date, startDate, endDate),
-  ]);
+  const checkInHash = buildHashQuery(
+    checkInWeeks.checkIns,
+    checkInWeeks.startDate,
+    [
+      eq(checkInWeeks.userId, userId),
+      between(checkInWeeks.startDate, startDate, endDate),
+    ],
+  );
   const logHash = buildHashQuery(dailyLogs.logs, dailyLogs.date, [
     eq(dailyLogs.userId, userId),
     between(dailyLogs.date, startDate, endDate),

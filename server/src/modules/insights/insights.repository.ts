@@ -1,10 +1,10 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql, sum } from 'drizzle-orm';
 import type { DateRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
-import { checkIns } from '../../database/schema/checkIns.ts';
+import { checkInWeeks } from '../../database/schema/checkIns.ts';
 import { weeklyFindings } from '../../database/schema/insights.ts';
 import { users } from '../../database/schema/users.ts';
 import { getNextAnalysisWindow } from './analysisWindow.ts';
@@ -28,17 +28,20 @@ const PLACEHOLDERS = {
 
 const getWindowStateQuery = definePreparedQuery(database => {
   const { userId, endDate, nextStartDate, nextEndDate } = PLACEHOLDERS;
+  const nextCheckInCount = database
+    .select({ count: sum(checkInWeeks.checkInCount) })
+    .from(checkInWeeks)
+    .where(
+      and(
+        eq(checkInWeeks.userId, userId),
+        between(checkInWeeks.startDate, nextStartDate, nextEndDate),
+      ),
+    );
   return database
     .select({
       storedRow: weeklyFindings,
       inputFingerprint: buildDiaryFingerprint(),
-      nextCheckInCount: database.$count(
-        checkIns,
-        and(
-          eq(checkIns.userId, userId),
-          between(checkIns.date, nextStartDate, nextEndDate),
-        ),
-      ),
+      nextCheckInCount: sql`coalesce(${nextCheckInCount}, 0)`.mapWith(Number),
     })
     .from(users)
     .leftJoin(

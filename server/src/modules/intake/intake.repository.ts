@@ -4,14 +4,17 @@ import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { currentIntake } from '../../database/currentIntake.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { intakes } from '../../database/schema/intakes.ts';
+import { buildIntakeProfile, type IntakeProfile } from './redFlags.ts';
 
-export interface CurrentIntake {
+export interface CurrentIntake extends IntakeProfile {
+  id: string;
+  completedAt: Date;
+}
+
+export interface StoredIntake {
   id: string;
   completedAt: Date;
   answers: IntakeAnswers;
-}
-
-export interface StoredIntake extends CurrentIntake {
   deviceId: string | null;
   maxStepShown: number | null;
   isPlanStart: boolean;
@@ -36,7 +39,14 @@ export async function selectCurrentIntake({
   userId,
 }: UserContext): Promise<CurrentIntake | null> {
   const [row] = await getCurrentIntakeQuery(database).execute({ userId });
-  return row?.answers ? { ...row, answers: cipher.decrypt(row.answers) } : null;
+  if (!row?.profile) {
+    return null;
+  }
+  return {
+    id: row.id,
+    completedAt: row.completedAt,
+    ...cipher.decrypt(row.profile),
+  };
 }
 
 export async function selectSubmittedAnswers(
@@ -62,7 +72,7 @@ export async function selectIntakes({
     answers: cipher.decrypt(row.answers),
     deviceId: row.deviceId,
     maxStepShown: row.maxStepShown,
-    isPlanStart: row.planAnswers !== null,
+    isPlanStart: row.planProfile !== null,
   }));
 }
 
@@ -70,12 +80,13 @@ export async function insertIntake(
   { database, cipher, userId }: UserContext,
   { isPlanStart, ...intake }: StoredIntake,
 ): Promise<void> {
-  const answers = cipher.encrypt(intake.answers);
   await database.insert(intakes).values({
     ...intake,
     userId,
-    answers,
-    planAnswers: isPlanStart ? answers : null,
+    answers: cipher.encrypt(intake.answers),
+    planProfile: isPlanStart
+      ? cipher.encrypt(buildIntakeProfile(intake.answers))
+      : null,
   });
 }
 
@@ -86,6 +97,6 @@ export async function updatePlanAnswers(
 ): Promise<void> {
   await database
     .update(intakes)
-    .set({ planAnswers: cipher.encrypt(answers) })
+    .set({ planProfile: cipher.encrypt(buildIntakeProfile(answers)) })
     .where(and(eq(intakes.userId, userId), eq(intakes.id, id)));
 }

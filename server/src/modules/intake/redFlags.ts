@@ -10,7 +10,6 @@ import {
   PRECAUTION_WORDING,
   RED_FLAG_KEYS,
   SEVERE_PAIN_SCORE,
-  SYMPTOM_RED_FLAG_KEYS,
   type RedFlagKey,
 } from '../../content/redFlags.ts';
 import { NOTICE_WORDING } from '../../content/triage/notices.ts';
@@ -28,6 +27,12 @@ export type RedFlagAnswers = Pick<
   | 'prescriptionMedications'
   | 'goalText'
 >;
+
+/** Stored together, because triaging `goalText` again would dominate a read. */
+export interface IntakeProfile {
+  answers: IntakeAnswers;
+  hasRedFlag: boolean;
+}
 
 export function hasNewSymptomsOver50(answers: RedFlagAnswers): boolean {
   return (
@@ -54,10 +59,16 @@ export function listRedFlags(answers: RedFlagAnswers): RedFlagKey[] {
   return RED_FLAG_KEYS.filter(key => isRaised[key]);
 }
 
-/** Returns whether the notice for `answers` has the level `doctor` or `emergency`. */
+export function buildIntakeProfile(answers: IntakeAnswers): IntakeProfile {
+  return { answers, hasRedFlag: listRedFlags(answers).length > 0 };
+}
+
+export function isUrgentNotice(notice: DoctorNotice | null): boolean {
+  return notice !== null && notice.level !== 'precaution';
+}
+
 export function requiresDoctorVisit(answers: RedFlagAnswers): boolean {
-  const redFlags = listRedFlags(answers);
-  return SYMPTOM_RED_FLAG_KEYS.some(key => redFlags.includes(key));
+  return isUrgentNotice(buildDoctorNotice(answers));
 }
 
 /** Each phrase completes "You told us about …". */

@@ -25,7 +25,7 @@ const getCurrentPlanQuery = definePreparedQuery(database => {
     .select({
       plan: plans,
       trackedItemIds: sql<string[]>`array${trackedItems}`,
-      currentAnswers: currentIntake.answers,
+      profile: currentIntake.profile,
     })
     .from(plans)
     .leftJoin(currentIntake, eq(currentIntake.id, plans.intakeId))
@@ -84,10 +84,9 @@ export async function findCurrentPlan({
   return row === undefined
     ? null
     : {
-        ...row,
+        trackedItemIds: row.trackedItemIds,
         plan: decryptPlan(cipher, row.plan),
-        currentAnswers:
-          row.currentAnswers && cipher.decrypt(row.currentAnswers),
+        currentAnswers: row.profile && cipher.decrypt(row.profile).answers,
       };
 }
 

@@ -169,7 +169,7 @@ export function buildPlanView(
 ): Plan {
   const { state } = plan;
   const header = buildPlanHeader(plan, today);
-  const traits = deriveIntakeTraits(state.answers);
+  const traits = deriveIntakeTraits(state.answers, state.doctorNotice);
   const inputs = { plan, today, traits, trackedItemIds };
   const dates = listDates({
     startDate: addDaysToDate(today, -1),

@@ -8,7 +8,7 @@ import type {
   ListedSupplement,
   SupplementCaution,
 } from '../../content/supplementCautions.ts';
-import { listMedicalClauses } from '../intake/redFlags.ts';
+import { listMedicalClauses, type IntakeProfile } from '../intake/redFlags.ts';
 import type { CautionCheck } from './supplement.schemas.ts';
 import { findListedSupplements } from './supplementMatching.ts';
 
@@ -17,11 +17,6 @@ const UNLISTED_MESSAGE =
   'This is not on our short list, so we have not checked it. A pharmacist can tell you whether it suits you.';
 const NO_INTAKE_MESSAGE =
   'We have not checked this, because we do not have your health answers yet.';
-
-export interface CautionProfile {
-  answers: IntakeAnswers;
-  hasRedFlag: boolean;
-}
 
 function intersectOptions<Option>(
   selected: Option[],
@@ -105,7 +100,7 @@ function assessSupplement(
 /** Checks every listed supplement in `name`. `profile` is null for a user with no intake. */
 export function buildCautionCheck(
   name: string,
-  profile: CautionProfile | null,
+  profile: IntakeProfile | null,
 ): CautionCheck {
   if (profile === null) {
     return {

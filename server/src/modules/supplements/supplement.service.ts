@@ -1,13 +1,12 @@
 import { addDaysToDate } from '../../common/dates.ts';
 import { ApiError } from '../../common/errors.ts';
 import type { UserContext } from '../../common/userContext.ts';
-import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
 import { findCurrentIntake } from '../intake/intake.service.ts';
-import { listRedFlags } from '../intake/redFlags.ts';
+import type { IntakeProfile } from '../intake/redFlags.ts';
 import { listPlanItemsInRange } from '../plan/planItem.repository.ts';
 import { getCurrentRange } from '../sync/readRange.ts';
-import { buildCautionCheck, type CautionProfile } from './cautionCheck.ts';
+import { buildCautionCheck } from './cautionCheck.ts';
 import type {
   CautionCheck,
   Supplement,
@@ -20,26 +19,15 @@ import {
   insertSupplementEntry,
   listActiveSupplementEntries,
   listSupplementEntriesById,
-  selectEntriesWithAnswers,
+  selectEntriesWithProfile,
   updateSupplementEntry,
 } from './supplementEntry.repository.ts';
 
 const MAX_ACTIVE_ENTRY_COUNT = 30;
 
-function buildCautionProfile(answers: IntakeAnswers): CautionProfile {
-  return { answers, hasRedFlag: listRedFlags(answers).length > 0 };
-}
-
-async function findCautionProfile(
-  context: UserContext,
-): Promise<CautionProfile | null> {
-  const intake = await findCurrentIntake(context);
-  return intake && buildCautionProfile(intake.answers);
-}
-
 function buildSupplement(
   entry: SupplementEntry,
-  profile: CautionProfile | null,
+  profile: IntakeProfile | null,
 ): Supplement {
   return { ...entry, cautionCheck: buildCautionCheck(entry.name, profile) };
 }
@@ -115,11 +103,10 @@ function editEntry(
 export async function getSupplementList(
   context: UserContext,
 ): Promise<SupplementList> {
-  const { entries, answers } = await selectEntriesWithAnswers(
+  const { entries, profile } = await selectEntriesWithProfile(
     context,
     getCurrentRange(context.today),
   );
-  const profile = answers && buildCautionProfile(answers);
   return {
     supplements: entries
       .filter(hasExpectedDate)
@@ -131,7 +118,7 @@ export async function checkSupplementName(
   context: UserContext,
   name: string,
 ): Promise<CautionCheck> {
-  return buildCautionCheck(name, await findCautionProfile(context));
+  return buildCautionCheck(name, await findCurrentIntake(context));
 }
 
 export async function saveSupplement(
@@ -149,7 +136,7 @@ export async function saveSupplement(
       ? createEntry(lockedContext, id, write)
       : editEntry(lockedContext, stored, write);
   });
-  return buildSupplement(entry, await findCautionProfile(context));
+  return buildSupplement(entry, await findCurrentIntake(context));
 }
 
 /** Ends entry `id` as of yesterday, so today counts toward adherence only if the dose was taken. */

@@ -12,12 +12,12 @@ import {
 } from 'drizzle-orm';
 import type { DateRange, IsoDate } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
-import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { currentIntake } from '../../database/currentIntake.ts';
 import type { RecordCipher } from '../../database/encryption.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
 import { supplementEntries } from '../../database/schema/supplements.ts';
+import type { IntakeProfile } from '../intake/redFlags.ts';
 import type { SupplementEntry } from './supplement.schemas.ts';
 
 type EntryRow = typeof supplementEntries.$inferSelect;
@@ -43,17 +43,17 @@ const getRangeQuery = definePreparedQuery(database =>
     .prepare('select_supplement_entries_in_range'),
 );
 
-const getRangeWithAnswersQuery = definePreparedQuery(database =>
+const getRangeWithProfileQuery = definePreparedQuery(database =>
   database
     .select({
       ...getTableColumns(supplementEntries),
-      answers: currentIntake.answers,
+      profile: currentIntake.profile,
     })
     .from(supplementEntries)
     .leftJoin(currentIntake, sql`true`)
     .where(RANGE_CONDITION)
     .orderBy(supplementEntries.sequenceNumber)
-    .prepare('select_supplement_entries_with_answers'),
+    .prepare('select_supplement_entries_with_profile'),
 );
 
 function matchEntry(userId: string, id: string): SQL | undefined {
@@ -109,19 +109,19 @@ export async function listSupplementEntries(
   return rows.map(row => decryptEntry(cipher, row));
 }
 
-/** Adds the current intake's `answers` to `listSupplementEntries`. They are null without an intake or an entry. */
-export async function selectEntriesWithAnswers(
+/** Adds the current intake's `profile` to `listSupplementEntries`. It is null without an intake or an entry. */
+export async function selectEntriesWithProfile(
   { database, cipher, userId }: UserContext,
   range: DateRange,
-): Promise<{ entries: SupplementEntry[]; answers: IntakeAnswers | null }> {
-  const rows = await getRangeWithAnswersQuery(database).execute({
+): Promise<{ entries: SupplementEntry[]; profile: IntakeProfile | null }> {
+  const rows = await getRangeWithProfileQuery(database).execute({
     ...range,
     userId,
   });
-  const answers = rows[0]?.answers;
+  const profile = rows[0]?.profile;
   return {
     entries: rows.map(row => decryptEntry(cipher, row)),
-    answers: answers ? cipher.decrypt(answers) : null,
+    profile: profile ? cipher.decrypt(profile) : null,
   };
 }
 

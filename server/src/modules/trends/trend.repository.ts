@@ -4,7 +4,7 @@ import type { DateRange, IsoDate } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
-import { checkIns } from '../../database/schema/checkIns.ts';
+import { checkInStreaks } from '../../database/schema/checkIns.ts';
 import { intakes } from '../../database/schema/intakes.ts';
 import { plans } from '../../database/schema/plans.ts';
 import { supplementEntries } from '../../database/schema/supplements.ts';
@@ -67,12 +67,17 @@ const getUpsertQuery = definePreparedQuery(database =>
 
 const getCheckInRangeQuery = definePreparedQuery(database =>
   database
-    .select({ startDate: min(checkIns.date), endDate: max(checkIns.date) })
-    .from(checkIns)
+    .select({
+      startDate: min(checkInStreaks.startDate),
+      endDate: max(
+        sql`least(${checkInStreaks.endDate}, ${sql.placeholder('beforeDate')}::date - 1)`,
+      ),
+    })
+    .from(checkInStreaks)
     .where(
       and(
-        eq(checkIns.userId, sql.placeholder('userId')),
-        lt(checkIns.date, sql.placeholder('beforeDate')),
+        eq(checkInStreaks.userId, sql.placeholder('userId')),
+        lt(checkInStreaks.startDate, sql.placeholder('beforeDate')),
       ),
     )
     .prepare('select_check_in_range'),

@@ -1,3 +1,4 @@
+import type { DoctorNotice } from '../../../common/schemas.ts';
 import { formatList } from '../../../common/text.ts';
 import {
   CONDITION_PHRASES,
@@ -18,7 +19,7 @@ import type {
 } from '../../../content/intakeAnswers.ts';
 import type { Trait } from '../../../content/interventions/traits.ts';
 import { METRICS } from '../../../content/metrics.ts';
-import { requiresDoctorVisit } from '../../intake/redFlags.ts';
+import { buildDoctorNotice, isUrgentNotice } from '../../intake/redFlags.ts';
 import { getRemedyOutcome } from '../../intake/remedyOutcomes.ts';
 import { getSeverity, measureIntake } from './measurements.ts';
 
@@ -152,7 +153,10 @@ function listComplaintEntries(answers: IntakeAnswers): TraitEntry[] {
   ];
 }
 
-function listHistoryEntries(answers: IntakeAnswers): TraitEntry[] {
+function listHistoryEntries(
+  answers: IntakeAnswers,
+  doctorNotice: DoctorNotice | null,
+): TraitEntry[] {
   const { pregnancy } = answers;
   return [
     ...(pregnancy === 'no'
@@ -167,7 +171,7 @@ function listHistoryEntries(answers: IntakeAnswers): TraitEntry[] {
           ),
         ]
       : []),
-    ...(requiresDoctorVisit(answers)
+    ...(isUrgentNotice(doctorNotice)
       ? [
           createTraitEntry(
             'doctor_visit',
@@ -210,10 +214,14 @@ function listHistoryEntries(answers: IntakeAnswers): TraitEntry[] {
   ];
 }
 
-export function deriveIntakeTraits(answers: IntakeAnswers): UserTraits {
+/** Passing the stored `doctorNotice` of `answers` saves triaging their text again. */
+export function deriveIntakeTraits(
+  answers: IntakeAnswers,
+  doctorNotice = buildDoctorNotice(answers),
+): UserTraits {
   return new Map([
     ...listScoreEntries(answers),
     ...listComplaintEntries(answers),
-    ...listHistoryEntries(answers),
+    ...listHistoryEntries(answers, doctorNotice),
   ]);
 }
