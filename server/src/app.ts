@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -42,7 +41,6 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.setSerializerCompiler(compileSerializer);
 
   app.register(requestLogPlugin);
-  app.register(helmet);
   app.register(rateLimit, { global: false, max: config.RATE_LIMIT_PER_MINUTE });
   app.register(responseHeadersPlugin, dependencies);
   app.register(errorHandlerPlugin);

@@ -13,8 +13,12 @@ export interface DateRange {
   endDate: IsoDate;
 }
 
+/** `toISOString` is several times slower, and a plan read formats 20 dates. */
 function formatUtcDate(time: Date): IsoDate {
-  return time.toISOString().slice(0, 10);
+  const year = String(time.getUTCFullYear()).padStart(4, '0');
+  const month = String(time.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(time.getUTCDate()).padStart(2, '0');
+  return `${year}-${month}-${day}`;
 }
 
 /** Returns the calendar date at `time` in the IANA zone `timezone`. */

@@ -28,6 +28,7 @@ const COMPOUND_NAMES = FOOD_NAMES.flatMap(name =>
     stems: words.map(stemWord),
   })),
 );
+const NAMES_BY_TEXT = indexNames(FOOD_NAMES, name => name.text.toLowerCase());
 const NAMES_BY_FIRST_STEM = indexNames(
   [...FOOD_NAMES, ...COMPOUND_NAMES],
   name => name.stems[0] ?? '',
@@ -87,6 +88,10 @@ function matchWords(words: string[]): FoodName | null {
 
 /** Returns the catalog food that `query` names. Matching is exact after normalization, never fuzzy. */
 export function findFoodMatch(query: string): FoodMatch | null {
+  const [exactName] = NAMES_BY_TEXT.get(query.toLowerCase()) ?? [];
+  if (exactName !== undefined) {
+    return buildFoodMatch(exactName);
+  }
   // A comma inverts a name: "chocolate, milk" is milk chocolate.
   const words = query.split(',').reverse().flatMap(splitFoodWords);
   if (words.length > MAX_QUERY_WORDS) {
