@@ -6,7 +6,7 @@ import {
   parseConfig,
   productionConfigSchema,
 } from './config.ts';
-import { runWithConnection } from './database/client.ts';
+import { DRIZZLE_CONFIG, runWithConnection } from './database/client.ts';
 import { rotateMasterKey } from './database/masterKey.ts';
 
 const rotationConfigSchema = productionConfigSchema
@@ -25,11 +25,7 @@ await runEntryPoint(async () => {
     );
   }
   const userCount = await runWithConnection(databaseUrl, client =>
-    rotateMasterKey(
-      drizzle(client, { casing: 'snake_case' }),
-      currentKey,
-      newKey,
-    ),
+    rotateMasterKey(drizzle(client, DRIZZLE_CONFIG), currentKey, newKey),
   );
   console.log(
     `Rewrapped ${pluralize('user key', userCount, true)}. The database is on the new key: start the server with it as DATA_ENCRYPTION_KEY.`,

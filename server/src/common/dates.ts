@@ -48,11 +48,40 @@ export function getWeekRange(date: IsoDate): DateRange {
   return { startDate, endDate: addDaysToDate(startDate, daysInWeek - 1) };
 }
 
-export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
-  const length = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length }, (_, index) => addDaysToDate(startDate, index));
+/** Returns the `dayCount` dates that end on `endDate`. */
+export function getTrailingRange(
+  endDate: IsoDate,
+  dayCount: number,
+): DateRange {
+  return { startDate: addDaysToDate(endDate, 1 - dayCount), endDate };
+}
+
+/** Returns the `dayCount` dates that end on the day before `date`. */
+export function getPrecedingRange(date: IsoDate, dayCount: number): DateRange {
+  return getTrailingRange(addDaysToDate(date, -1), dayCount);
+}
+
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function listDates(range: DateRange): IsoDate[] {
+  return Array.from({ length: countRangeDays(range) }, (_, index) =>
+    addDaysToDate(range.startDate, index),
+  );
 }
 
 export function isDateInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
+}
+
+export function isDateInAnyRange(date: IsoDate, ranges: DateRange[]): boolean {
+  return ranges.some(range => isDateInRange(date, range));
+}
+
+export function filterByDate<Item extends { date: IsoDate }>(
+  items: Item[],
+  range: DateRange,
+): Item[] {
+  return items.filter(({ date }) => isDateInRange(date, range));
 }

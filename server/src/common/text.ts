@@ -31,3 +31,8 @@ export function normalizeText(text: string): string {
 export function tokenizeText(text: string): string[] {
   return normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
+
+/** Returns the same key for "Omega-3" and "omega 3". A `name` with no letter or digit is returned unchanged. */
+export function normalizeName(name: string): string {
+  return tokenizeText(name).join('') || name;
+}

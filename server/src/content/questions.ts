@@ -1,5 +1,4 @@
 import { MAX_GOAL_TEXT_LENGTH, type IntakeAnswers } from './intakeAnswers.ts';
-import { METRICS } from './metrics.ts';
 import type { PictureKey } from './pictures.ts';
 import {
   AGE_BAND_OPTIONS,
@@ -17,56 +16,9 @@ import {
   WARNING_SIGN_OPTIONS,
   type OptionContent,
 } from './questionOptions.ts';
+import type { ScoreKey } from './scoreScales.ts';
 
 export type QuestionKey = keyof IntakeAnswers;
-
-export const SCORE_KEYS = [...METRICS, 'stressLevel'] as const;
-
-export type ScoreKey = (typeof SCORE_KEYS)[number];
-
-/** The score ranges 0, 1 to 2, 3 to 4, 5 to 6, 7 and 8 to 10. */
-export type ScoreBand =
-  'zero' | 'veryLow' | 'low' | 'medium' | 'high' | 'veryHigh';
-
-const SYMPTOM_WORDS: Record<ScoreBand, string> = {
-  zero: 'None',
-  veryLow: 'Slight',
-  low: 'Mild',
-  medium: 'Moderate',
-  high: 'Strong',
-  veryHigh: 'Severe',
-};
-
-export const SCORE_SCALES: Record<
-  ScoreKey,
-  { label: string; words: Record<ScoreBand, string> }
-> = {
-  bloating: { label: 'Bloating', words: SYMPTOM_WORDS },
-  gas: { label: 'Gas', words: SYMPTOM_WORDS },
-  pain: { label: 'Pain', words: SYMPTOM_WORDS },
-  energy: {
-    label: 'Energy',
-    words: {
-      zero: 'Drained',
-      veryLow: 'Very low',
-      low: 'Low',
-      medium: 'Okay',
-      high: 'Good',
-      veryHigh: 'Great',
-    },
-  },
-  stressLevel: {
-    label: 'Stress',
-    words: {
-      zero: 'Calm',
-      veryLow: 'Mostly calm',
-      low: 'Manageable',
-      medium: 'Tense',
-      high: 'High',
-      veryHigh: 'Very high',
-    },
-  },
-};
 
 interface QuestionText {
   title: string;

@@ -1,5 +1,5 @@
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
-import { isDateInRange, type DateRange } from '../common/dates.ts';
+import { filterByDate, type DateRange } from '../common/dates.ts';
 import type { CheckIn } from '../modules/checkIns/checkIn.schemas.ts';
 import type { Encrypted, RecordCipher } from './encryption.ts';
 import { checkInWeeks } from './schema/checkIns.ts';
@@ -20,7 +20,6 @@ export function decryptCheckIns(
   weeks: { checkIns: Encrypted<CheckIn[]> }[],
   range: DateRange,
 ): CheckIn[] {
-  return weeks
-    .flatMap(week => cipher.decrypt(week.checkIns))
-    .filter(({ date }) => isDateInRange(date, range));
+  const checkIns = weeks.flatMap(week => cipher.decrypt(week.checkIns));
+  return filterByDate(checkIns, range);
 }

@@ -9,7 +9,7 @@ import { StartupError } from '../common/startup.ts';
 import { describeConnectionError } from './connectionErrors.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** A connection pool or an open transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;

@@ -4,7 +4,7 @@ import type { FastifyContextConfig } from 'fastify';
  * Who may call a route. `pastSubscriber` admits anyone who has ever subscribed:
  * it is for queued writes, whose service judges the entitlement at the time of entry.
  */
-export type AccessLevel = 'public' | 'member' | 'pastSubscriber' | 'subscriber';
+type AccessLevel = 'public' | 'member' | 'pastSubscriber' | 'subscriber';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

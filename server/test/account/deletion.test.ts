@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { buildChatRequest } from '../coach/chatClient.ts';
 import { createSandboxReceipt } from '../fakes/fakeReceiptVerifier.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { buildClaim } from '../support/intakeBuilders.ts';
@@ -66,7 +67,7 @@ it.each([
   ['get', '/doctor-summary', undefined],
   ['post', '/intakes/claim', buildClaim()],
   ['post', '/checkins', buildCheckInWrite()],
-  ['post', '/chat', { id: crypto.randomUUID(), text: 'Hello' }],
+  ['post', '/chat', buildChatRequest()],
 ])(
   'answers 401 to %s %s in flight during the deletion',
   async (method, url, body) => {

@@ -3,11 +3,12 @@ import { Keyring } from '../../src/database/keyring.ts';
 import { signInCodes } from '../../src/database/schema/auth.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { dumpDatabase } from '../support/databaseDump.ts';
+import { getWrongCode } from '../support/signInClient.ts';
 import { createTestServer, generateEmail } from '../support/testServer.ts';
 
 const server = await createTestServer();
 
-async function requestCode(email = generateEmail()) {
+async function startSignIn(email = generateEmail()) {
   const response = await server.visitor.post('/auth/request-code', { email });
   return { email, response, code: server.smtpSink.messages.at(-1).code };
 }
@@ -20,10 +21,6 @@ function verifyCode(email, code) {
   });
 }
 
-function getWrongCode(code) {
-  return code === '000000' ? '111111' : '000000';
-}
-
 function verifyConcurrently(requestCount, email, code) {
   return Promise.all(
     Array.from({ length: requestCount }, () => verifyCode(email, code)),
@@ -32,7 +29,7 @@ function verifyConcurrently(requestCount, email, code) {
 
 describe('POST /auth/request-code', () => {
   it('mails a six-digit code to the address', async () => {
-    const { email } = await requestCode();
+    const { email } = await startSignIn();
 
     expect(server.smtpSink.messages.at(-1)).toEqual({
       email,
@@ -43,8 +40,8 @@ describe('POST /auth/request-code', () => {
   it('gives known and unknown emails the same response', async () => {
     const member = await server.createMember();
 
-    const known = await requestCode(member.email);
-    const unknown = await requestCode();
+    const known = await startSignIn(member.email);
+    const unknown = await startSignIn();
 
     expect([known.response.status, known.response.body]).toEqual([
       200,
@@ -67,10 +64,10 @@ describe('POST /auth/request-code', () => {
   });
 
   it('refuses a resend within 60 seconds', async () => {
-    const { email } = await requestCode();
+    const { email } = await startSignIn();
     server.clock.advanceTime({ seconds: 45 });
 
-    const { response } = await requestCode(email);
+    const { response } = await startSignIn(email);
 
     expect(response.body).toMatchObject({
       code: 'resend_too_soon',
@@ -95,7 +92,7 @@ describe('POST /auth/request-code', () => {
   it('stores the code as a keyed hash', async () => {
     const keyring = new Keyring(server.config.DATA_ENCRYPTION_KEY);
 
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
 
     const rows = await server.database.select().from(signInCodes);
     expect(rows.map(row => row.codeHash)).toContainEqual(
@@ -106,11 +103,11 @@ describe('POST /auth/request-code', () => {
   it('refuses the eleventh code of a day', async () => {
     const email = generateEmail();
     for (let index = 0; index < 10; index += 1) {
-      await requestCode(email);
+      await startSignIn(email);
       server.clock.advanceTime({ minutes: 1 });
     }
 
-    const { response } = await requestCode(email);
+    const { response } = await startSignIn(email);
 
     expect(response.body.code).toBe('code_limit_reached');
   });
@@ -135,7 +132,7 @@ describe('POST /auth/request-code when SMTP fails', () => {
     const email = generateEmail();
     await visitor.post('/auth/request-code', { email });
 
-    const { response } = await requestCode(email);
+    const { response } = await startSignIn(email);
 
     expect(response.status).toBe(200);
   });
@@ -143,7 +140,7 @@ describe('POST /auth/request-code when SMTP fails', () => {
 
 describe('POST /auth/verify', () => {
   it('creates the account on first use', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
 
     const { body } = await verifyCode(email, code);
 
@@ -155,7 +152,7 @@ describe('POST /auth/verify', () => {
   });
 
   it('returns a token that opens the account', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
     const { body } = await verifyCode(email, code);
 
     const response = await createApiClient(server.app, body.token).get(
@@ -167,7 +164,7 @@ describe('POST /auth/verify', () => {
 
   it('matches an email typed with capitals and spaces', async () => {
     const member = await server.createMember();
-    const { code } = await requestCode(`  ${member.email.toUpperCase()} `);
+    const { code } = await startSignIn(`  ${member.email.toUpperCase()} `);
 
     const { body } = await verifyCode(`${member.email.toUpperCase()} `, code);
 
@@ -175,7 +172,7 @@ describe('POST /auth/verify', () => {
   });
 
   it('accepts a code pasted with a space', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
 
     const response = await verifyCode(
       email,
@@ -186,29 +183,29 @@ describe('POST /auth/verify', () => {
   });
 
   it('refuses a code after 10 minutes', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
     server.clock.advanceTime({ minutes: 10 });
 
     expect((await verifyCode(email, code)).body.code).toBe('code_expired');
   });
 
   it('refuses the earlier code after a resend', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
     server.clock.advanceTime({ seconds: 60 });
-    await requestCode(email);
+    await startSignIn(email);
 
     expect((await verifyCode(email, code)).body.code).toBe('code_invalid');
   });
 
   it('refuses the right code after 5 wrong ones', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
     await verifyConcurrently(5, email, getWrongCode(code));
 
     expect((await verifyCode(email, code)).body.code).toBe('code_locked');
   });
 
   it('evaluates 5 of 50 concurrent guesses', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
 
     const responses = await verifyConcurrently(50, email, getWrongCode(code));
 
@@ -218,7 +215,7 @@ describe('POST /auth/verify', () => {
   });
 
   it('signs in once when the right code arrives 50 times concurrently', async () => {
-    const { email, code } = await requestCode();
+    const { email, code } = await startSignIn();
 
     const responses = await verifyConcurrently(50, email, code);
 
@@ -228,7 +225,7 @@ describe('POST /auth/verify', () => {
   it.each(['email', 'token'])(
     'stores no %s in plain text',
     async secretName => {
-      const { email, code } = await requestCode();
+      const { email, code } = await startSignIn();
       const { token } = (await verifyCode(email, code)).body;
 
       expect(await dumpDatabase(server.database)).not.toContain(

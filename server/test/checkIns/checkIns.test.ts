@@ -285,6 +285,18 @@ describe('GET /checkins', () => {
     ]);
   });
 
+  it("does not extend a streak with another account's check-in", async () => {
+    const user = await server.createSubscriber();
+    const otherUser = await server.createSubscriber();
+    server.clock.setTime('2027-01-03T12:00:00Z');
+    await postCheckIn(user, { date: '2027-01-02' });
+
+    await postCheckIn(otherUser, { date: '2027-01-01' });
+
+    const { body } = await user.get('/checkins?startDate=2027-01-03');
+    expect(body.precedingStreakStartDate).toBe('2027-01-02');
+  });
+
   it('joins a streak whose check-ins arrive concurrently', async () => {
     const user = await createUserWithCheckIns([]);
     await Promise.all(

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { modelCallCounts } from '../../src/database/schema/coach.ts';
 import { users } from '../../src/database/schema/users.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { dumpDatabase } from '../support/databaseDump.ts';
@@ -11,6 +10,7 @@ import {
   deferModelCall,
   listMessageKinds,
   listUserTexts,
+  setModelCallCount,
 } from './chatClient.ts';
 
 const SEVERE_TEXT = 'There is blood in my stool';
@@ -25,12 +25,6 @@ function mockReply(reply) {
   return vi
     .spyOn(coachModel, 'generateReply')
     .mockResolvedValue({ ...REPLY, ...reply });
-}
-
-function setCallCount({ userId }, callCount) {
-  return server.database
-    .insert(modelCallCounts)
-    .values({ userId, date: '2027-01-01', callCount });
 }
 
 describe('sending', () => {
@@ -183,7 +177,7 @@ describe('doctor-first reply', () => {
 
   it.each([
     ['a model failure', 503, () => (coachModel.mode = 'failing')],
-    ['the daily limit', 429, user => setCallCount(user, 100)],
+    ['the daily limit', 429, user => setModelCallCount(server, user, 100)],
   ])('survives %s', async (_cause, status, arrangeFailure) => {
     const user = await createChatUser(server);
     await arrangeFailure(user);
@@ -302,7 +296,7 @@ describe('retries', () => {
 describe('daily limit', () => {
   it('admits exactly the remaining calls under concurrency', async () => {
     const user = await createChatUser(server);
-    await setCallCount(user, 98);
+    await setModelCallCount(server, user, 98);
 
     const responses = await Promise.all(
       Array.from({ length: 5 }, () => user.sendMessage()),
@@ -315,7 +309,7 @@ describe('daily limit', () => {
 
   it('resets on the next day', async () => {
     const user = await createChatUser(server);
-    await setCallCount(user, 100);
+    await setModelCallCount(server, user, 100);
 
     server.clock.advanceTime({ days: 1 });
 

@@ -1,4 +1,5 @@
 import { vi } from 'vitest';
+import { modelCallCounts } from '../../src/database/schema/coach.ts';
 import { createPlanUser } from '../plan/planClient.ts';
 
 export function buildChatRequest(text = 'What should I focus on?') {
@@ -45,4 +46,10 @@ export function deferModelCall(coachModel, methodName: string) {
     });
   });
   return { spy, started, resolveCall };
+}
+
+export function setModelCallCount(server, { userId }, callCount) {
+  return server.database
+    .insert(modelCallCounts)
+    .values({ userId, date: '2027-01-01', callCount });
 }

@@ -12,7 +12,11 @@ const ITEM = { id: 'first', startDate: '2027-01-04', endDate: null };
 const PERIOD = { range: WEEK, pausedRanges: [], today: '2027-01-13' };
 const WEEKEND_LOGS = buildTakenLogs(['first'], WEEKEND);
 
-function calculateWeek({ entry = {}, dailyLogs = WEEKEND_LOGS, ...period }) {
+function calculateWeekAdherence({
+  entry = {},
+  dailyLogs = WEEKEND_LOGS,
+  ...period
+}) {
   return calculateSupplementAdherence({ ...ITEM, ...entry }, dailyLogs, {
     ...PERIOD,
     ...period,
@@ -21,7 +25,7 @@ function calculateWeek({ entry = {}, dailyLogs = WEEKEND_LOGS, ...period }) {
 
 describe('calculateSupplementAdherence', () => {
   it('counts a day with no log as missed', () => {
-    expect(calculateWeek({})).toEqual({
+    expect(calculateWeekAdherence({})).toEqual({
       completedCount: 2,
       expectedCount: 7,
       percentage: 29,
@@ -36,7 +40,7 @@ describe('calculateSupplementAdherence', () => {
       },
     ];
 
-    expect(calculateWeek({ dailyLogs }).percentage).toBe(0);
+    expect(calculateWeekAdherence({ dailyLogs }).percentage).toBe(0);
   });
 
   describe.each([
@@ -45,13 +49,13 @@ describe('calculateSupplementAdherence', () => {
     ['a day after the entry ended', { entry: { endDate: '2027-01-08' } }, 5],
   ])('%s', (_, overrides, expectedCount) => {
     it('is not expected without a log', () => {
-      expect(calculateWeek({ ...overrides, dailyLogs: [] }).expectedCount).toBe(
-        expectedCount,
-      );
+      expect(
+        calculateWeekAdherence({ ...overrides, dailyLogs: [] }).expectedCount,
+      ).toBe(expectedCount);
     });
 
     it('counts when taken', () => {
-      expect(calculateWeek(overrides)).toMatchObject({
+      expect(calculateWeekAdherence(overrides)).toMatchObject({
         completedCount: 2,
         expectedCount: 7,
       });
@@ -61,12 +65,12 @@ describe('calculateSupplementAdherence', () => {
   it('ignores logs outside the range', () => {
     const range = { startDate: '2027-01-04', endDate: '2027-01-08' };
 
-    expect(calculateWeek({ range }).completedCount).toBe(0);
+    expect(calculateWeekAdherence({ range }).completedCount).toBe(0);
   });
 
   it('has no percentage when nothing is expected', () => {
     expect(
-      calculateWeek({ dailyLogs: [], today: '2027-01-04' }).percentage,
+      calculateWeekAdherence({ dailyLogs: [], today: '2027-01-04' }).percentage,
     ).toBeNull();
   });
 });
@@ -90,8 +94,8 @@ describe('calculateHabitAdherence', () => {
 describe('combineAdherence', () => {
   it('gives 9/9 for 7 of 7 days plus a supplement added on day 6 and taken twice', () => {
     const adherences = [
-      calculateWeek({ dailyLogs: buildTakenLogs(['first'], WEEK) }),
-      calculateWeek({ entry: { startDate: '2027-01-09' } }),
+      calculateWeekAdherence({ dailyLogs: buildTakenLogs(['first'], WEEK) }),
+      calculateWeekAdherence({ entry: { startDate: '2027-01-09' } }),
     ];
 
     expect(combineAdherence(adherences)).toEqual({

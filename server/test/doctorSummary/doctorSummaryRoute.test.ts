@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createChatUser } from '../coach/chatClient.ts';
 import { buildClaim } from '../support/intakeBuilders.ts';
 import { createTestServer } from '../support/testServer.ts';
 import {
@@ -34,12 +35,8 @@ it('prints a red flag from later answers that kept the plan', async () => {
 });
 
 it('names a warning from chat without quoting the message', async () => {
-  const subscriber = await server.createSubscriber();
-  await subscriber.post('/intakes/claim', buildClaim());
-  await subscriber.post('/chat', {
-    id: crypto.randomUUID(),
-    text: 'Temp of 102 since the wedding',
-  });
+  const subscriber = await createChatUser(server);
+  await subscriber.sendMessage('Temp of 102 since the wedding');
 
   const text = await fetchSummaryText(subscriber);
 

@@ -75,7 +75,11 @@ async function buildValidRequests(user) {
   };
 }
 
-function sendRequest(user, route, { path = {}, query = {}, body = undefined }) {
+function sendRawRequest(
+  user,
+  route,
+  { path = {}, query = {}, body = undefined },
+) {
   const [method, template] = route.split(' ');
   const encodedId = String(new URLSearchParams(path)).replace('id=', '');
   return server.app.inject({
@@ -95,7 +99,7 @@ async function sendVariants({ route, fields }, listValues) {
   const validRequest = (await buildValidRequests(user))[route];
   const outcomes = [];
   for (const variant of buildVariants(validRequest, fields, listValues)) {
-    const response = await sendRequest(user, route, variant.request);
+    const response = await sendRawRequest(user, route, variant.request);
     outcomes.push({
       change: variant.change,
       status: response.body.includes('invalid_item')
@@ -123,10 +127,14 @@ describe.each(INPUT_ROUTES)('$route', inputRoute => {
 it.each(INPUT_ROUTES.filter(({ route }) => !route.startsWith('GET')))(
   'refuses a body over 128 KiB on $route',
   async ({ route }) => {
-    const response = await sendRequest(await server.createSubscriber(), route, {
-      path: { id: crypto.randomUUID() },
-      body: 'a'.repeat(128 * 1024),
-    });
+    const response = await sendRawRequest(
+      await server.createSubscriber(),
+      route,
+      {
+        path: { id: crypto.randomUUID() },
+        body: 'a'.repeat(128 * 1024),
+      },
+    );
 
     expect(response.statusCode).toBe(413);
   },

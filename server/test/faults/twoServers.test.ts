@@ -1,15 +1,15 @@
 import { afterAll, expect, it } from 'vitest';
 import { createDatabase } from '../../src/database/client.ts';
-import { modelCallCounts } from '../../src/database/schema/coach.ts';
 import {
   buildChatRequest,
   createChatUser,
   listMessageKinds,
+  setModelCallCount,
 } from '../coach/chatClient.ts';
 import { CONSTIPATION_ANSWERS, createPlanUser } from '../plan/planClient.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { buildClaim } from '../support/intakeBuilders.ts';
-import { requestCode } from '../support/signInClient.ts';
+import { getWrongCode, requestCode } from '../support/signInClient.ts';
 import { createTestServer, generateEmail } from '../support/testServer.ts';
 
 const REQUEST_COUNT = 8;
@@ -68,9 +68,8 @@ it('accepts a code once', async () => {
 it('allows five wrong attempts in total', async () => {
   const email = generateEmail();
   const code = await requestCode(server, email);
-  const wrongCode = code === '000000' ? '111111' : '000000';
 
-  const responses = await verifyOnBothServers(email, wrongCode);
+  const responses = await verifyOnBothServers(email, getWrongCode(code));
 
   expect(countStatus(responses, 400)).toBe(5);
 });
@@ -129,9 +128,7 @@ it('stores one exchange for a retried chat message', async () => {
 
 it('shares the daily limit of model calls', async () => {
   const user = await createChatUser(server);
-  await server.database
-    .insert(modelCallCounts)
-    .values({ userId: user.userId, date: '2027-01-01', callCount: 99 });
+  await setModelCallCount(server, user, 99);
 
   const responses = await sendToBothServers(
     client => client.post('/chat', buildChatRequest()),

@@ -20,7 +20,7 @@ export function buildScores(score) {
   return { bloating: score, gas: score, pain: score };
 }
 
-export function buildCheckIn(date, { score = 4, tags = [] } = {}) {
+export function buildDiaryCheckIn(date, { score = 4, tags = [] } = {}) {
   return {
     ...buildScores(score),
     date,

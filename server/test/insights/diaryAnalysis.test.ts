@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDaysToDate } from '../../src/common/dates.ts';
 import { analyzeDiary } from '../../src/modules/insights/diaryAnalysis.ts';
@@ -214,21 +214,24 @@ describe('analyzeDiary', () => {
   it('names each factor at most once with finite averages in any diary of repeated days', () => {
     const keys = ['first', 'second', 'third', 'fourth', 'fifth'];
     const factors = keys.map(key => ({ key, kind: 'tag' }));
-    const score = fc.integer({ min: 0, max: 10 });
-    const template = fc.record({
+    const score = fastCheck.integer({ min: 0, max: 10 });
+    const template = fastCheck.record({
       bloating: score,
       gas: score,
       pain: score,
-      factorKeys: fc.subarray(keys),
+      factorKeys: fastCheck.subarray(keys),
     });
     // Four templates for five factors force collinear columns and perfect fits.
-    const diaryDays = fc
+    const diaryDays = fastCheck
       .array(template, { minLength: 1, maxLength: 4 })
       .chain(templates =>
-        fc.array(fc.option(fc.constantFrom(...templates)), {
-          minLength: 20,
-          maxLength: 60,
-        }),
+        fastCheck.array(
+          fastCheck.option(fastCheck.constantFrom(...templates)),
+          {
+            minLength: 20,
+            maxLength: 60,
+          },
+        ),
       )
       .map(days =>
         days.flatMap((day, dayIndex) =>
@@ -238,8 +241,8 @@ describe('analyzeDiary', () => {
         ),
       );
 
-    fc.assert(
-      fc.property(diaryDays, days => {
+    fastCheck.assert(
+      fastCheck.property(diaryDays, days => {
         const findings = analyzeDiary({ factors, days });
         const namedFactors = findings.flatMap(listNamedFactors);
         const groups = findings.flatMap(({ averages }) =>

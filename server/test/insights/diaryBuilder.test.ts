@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildDiary } from '../../src/modules/insights/diaryBuilder.ts';
 import {
-  buildCheckIn,
+  buildDiaryCheckIn,
   buildDailyLog,
   buildSupplementEntry,
   FIRST_MONDAY,
@@ -25,7 +25,7 @@ function listLoggedFactors({
   isCompleted = true,
 }) {
   const { factors, days } = buildDiary({
-    checkIns: [buildCheckIn(FIRST_MONDAY, { tags })],
+    checkIns: [buildDiaryCheckIn(FIRST_MONDAY, { tags })],
     dailyLogs: [
       buildDailyLog(FIRST_MONDAY, { entries, planItems, isCompleted }),
     ],

@@ -1,8 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { addDaysToDate } from '../../src/common/dates.ts';
-import { Keyring } from '../../src/database/keyring.ts';
 import { runWithUserLock } from '../../src/database/userLock.ts';
-import { findOrCreateAccount } from '../../src/modules/account/account.service.ts';
 import { upsertCheckIn } from '../../src/modules/checkIns/checkIn.repository.ts';
 import { upsertDailyLog } from '../../src/modules/dailyLogs/dailyLog.repository.ts';
 import { listWeeklyFindings } from '../../src/modules/insights/insights.repository.ts';
@@ -12,9 +10,10 @@ import {
   updateSupplementEntry,
 } from '../../src/modules/supplements/supplementEntry.repository.ts';
 import { dumpDatabase } from '../support/databaseDump.ts';
-import { createTestServer, generateEmail } from '../support/testServer.ts';
+import { createTestServer } from '../support/testServer.ts';
+import { loadUserContext } from '../support/trackingBuilders.ts';
 import {
-  buildCheckIn,
+  buildDiaryCheckIn,
   buildDailyLog,
   buildSupplementEntry,
   FIRST_MONDAY,
@@ -24,23 +23,22 @@ import {
 const FIFTH_WEDNESDAY = '2027-02-03';
 const ENTRY = buildSupplementEntry({ name: 'Fennel tea' });
 
-const { database, clock, config } = await createTestServer();
+const server = await createTestServer();
+const { database } = server;
 
 /** Creates a user whose symptoms are 2 on days with `ENTRY` and 6 on other days. */
-async function createContext({ dayCount = 28, today = FIFTH_WEDNESDAY } = {}) {
-  const keyring = new Keyring(config.DATA_ENCRYPTION_KEY);
-  const context = await findOrCreateAccount(
-    { database, keyring, clock },
-    generateEmail(),
-    'UTC',
-  );
+async function createDiaryContext({
+  dayCount = 28,
+  today = FIFTH_WEDNESDAY,
+} = {}) {
+  const context = await loadUserContext(server, await server.createMember());
   await insertSupplementEntry(context, ENTRY);
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
     const date = addDaysToDate(FIRST_MONDAY, dayIndex);
     const isTaken = isPrimaryDay(dayIndex);
     await upsertCheckIn(
       context,
-      buildCheckIn(date, { score: isTaken ? 2 : 6 }),
+      buildDiaryCheckIn(date, { score: isTaken ? 2 : 6 }),
     );
     await upsertDailyLog(
       context,
@@ -62,7 +60,7 @@ async function countRecomputations(context) {
 
 describe('getWeeklyFindings', () => {
   it('finds a pattern in the stored records', async () => {
-    const context = await createContext();
+    const context = await createDiaryContext();
 
     expect(await getWeeklyFindings(context)).toMatchObject({
       endDate: '2027-01-31',
@@ -85,7 +83,7 @@ describe('getWeeklyFindings', () => {
   ])(
     'on %s analyzes the %i check-ins of the last 26 complete weeks',
     async (today, expectedCount) => {
-      const context = await createContext({ today });
+      const context = await createDiaryContext({ today });
 
       expect((await getWeeklyFindings(context)).checkInCount).toBe(
         expectedCount,
@@ -102,7 +100,7 @@ describe('getWeeklyFindings', () => {
   ])(
     'with %i check-ins on %s is %s with %i remaining',
     async (dayCount, today, status, remainingCheckInCount) => {
-      const context = await createContext({ dayCount, today });
+      const context = await createDiaryContext({ dayCount, today });
 
       expect((await getWeeklyFindings(context)).progress).toEqual({
         status,
@@ -113,13 +111,13 @@ describe('getWeeklyFindings', () => {
   );
 
   it('stores no factor label or direction as plaintext', async () => {
-    await getWeeklyFindings(await createContext());
+    await getWeeklyFindings(await createDiaryContext());
 
     expect(await dumpDatabase(database)).not.toMatch(/fennel|decrease/i);
   });
 
   it('stores one row under concurrent locked and unlocked reads', async () => {
-    const context = await createContext();
+    const context = await createDiaryContext();
 
     await Promise.all([
       getWeeklyFindings(context),
@@ -133,7 +131,7 @@ describe('getWeeklyFindings', () => {
 
 describe('the findings cache', () => {
   it('returns the computed result', async () => {
-    const context = await createContext();
+    const context = await createDiaryContext();
     const computedResult = await getWeeklyFindings(context);
 
     expect(await getWeeklyFindings(context)).toEqual(computedResult);
@@ -143,7 +141,7 @@ describe('the findings cache', () => {
     ['query', () => vi.spyOn(database.$client, 'query')],
     ['decryption', context => vi.spyOn(context.cipher, 'decrypt')],
   ])('costs one %s', async (_, createSpy) => {
-    const context = await createContext();
+    const context = await createDiaryContext();
     await getWeeklyFindings(context);
     const spy = createSpy(context);
 
@@ -156,7 +154,7 @@ describe('the findings cache', () => {
   describe.each([
     [
       'a check-in',
-      (context, date) => upsertCheckIn(context, buildCheckIn(date)),
+      (context, date) => upsertCheckIn(context, buildDiaryCheckIn(date)),
     ],
     [
       'a daily log',
@@ -173,7 +171,7 @@ describe('the findings cache', () => {
       ['an analyzed date', 1, '2027-01-10'],
       ['a missing date in the window', 1, '2027-01-31'],
     ])('for %s has %i recomputations', async (_, expectedCount, date) => {
-      const context = await createContext({ dayCount: 27 });
+      const context = await createDiaryContext({ dayCount: 27 });
       await getWeeklyFindings(context);
 
       await writeRecord(context, date);
@@ -183,16 +181,16 @@ describe('the findings cache', () => {
   });
 
   it("ignores another user's writes", async () => {
-    const context = await createContext();
+    const context = await createDiaryContext();
     await getWeeklyFindings(context);
 
-    await createContext();
+    await createDiaryContext();
 
     expect(await countRecomputations(context)).toBe(0);
   });
 
   it('shows the new name of a renamed supplement', async () => {
-    const context = await createContext();
+    const context = await createDiaryContext();
     await getWeeklyFindings(context);
 
     await updateSupplementEntry(context, { ...ENTRY, name: 'Fennel seed tea' });
@@ -204,7 +202,7 @@ describe('the findings cache', () => {
 
 describe('listWeeklyFindings', () => {
   it('lists every stored week, oldest first', async () => {
-    const context = await createContext();
+    const context = await createDiaryContext();
     await getWeeklyFindings(context);
     await getWeeklyFindings({ ...context, today: '2027-01-12' });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { IntakeAnswers } from '../../src/content/intakeAnswers.ts';
 import { mergeSafetyAnswers } from '../../src/modules/intake/answerMerge.ts';
@@ -51,8 +51,8 @@ it.each<Partial<IntakeAnswers>[]>([
 });
 
 describe('1,000 random pairs', () => {
-  const merges = fc
-    .sample(fc.tuple(intakeAnswersArbitrary, intakeAnswersArbitrary), {
+  const merges = fastCheck
+    .sample(fastCheck.tuple(intakeAnswersArbitrary, intakeAnswersArbitrary), {
       seed: 1,
       numRuns: 1000,
     })

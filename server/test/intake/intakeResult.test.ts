@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { IntakeAnswers } from '../../src/content/intakeAnswers.ts';
 import { buildIntakeResult } from '../../src/modules/intake/intakeResult.ts';
@@ -209,7 +209,7 @@ it.each<AnswerCase<[string]>>([
 });
 
 describe('2,000 random intakes', () => {
-  const results = fc
+  const results = fastCheck
     .sample(intakeAnswersArbitrary, { seed: 1, numRuns: 2000 })
     .map(buildIntakeResult);
   const focusAreaSets = results.map(result =>

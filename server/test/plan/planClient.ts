@@ -1,5 +1,5 @@
 import { createSandboxReceipt } from '../fakes/fakeReceiptVerifier.ts';
-import { buildAnswers } from '../support/intakeBuilders.ts';
+import { buildClaim } from '../support/intakeBuilders.ts';
 
 export const CONSTIPATION_ANSWERS = {
   symptoms: ['constipation'],
@@ -56,11 +56,7 @@ export function createPlanClient({ clock }, user) {
         receipt: createSandboxReceipt('yearly', clock.getCurrentTime()),
       }),
     claimIntake: (answers = {}, planChoice = 'replace') =>
-      user.post('/intakes/claim', {
-        id: crypto.randomUUID(),
-        answers: buildAnswers(answers),
-        planChoice,
-      }),
+      user.post('/intakes/claim', buildClaim(answers, planChoice)),
     async logDays(dayCount, checkIn = {}) {
       for (let index = 0; index < dayCount; index += 1) {
         await logDay(checkIn);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { countDaysBetween } from '../../src/common/dates.ts';
 import { FOOD_TEST_INTERVENTIONS } from '../../src/content/interventions/foodTests.ts';
@@ -8,7 +8,7 @@ import { rankFocusAreas } from '../../src/modules/intake/focusAreaRanking.ts';
 import {
   isRestrictionUnsafe,
   listTestableFoods,
-} from '../../src/modules/intake/focusAreaSafety.ts';
+} from '../../src/modules/intake/dietSafety.ts';
 import { listRedFlags } from '../../src/modules/intake/redFlags.ts';
 import { explainExclusion } from '../../src/modules/plan/selection/exclusions.ts';
 import { deriveIntakeTraits } from '../../src/modules/plan/traits/intakeTraits.ts';
@@ -22,44 +22,54 @@ import { filterSupplements, listKeys } from './planClient.ts';
 import { simulatePlan } from './planSimulation.ts';
 
 const SEED = 20270101;
-const scoreArbitrary = fc.integer({ min: 0, max: 10 });
+const scoreArbitrary = fastCheck.integer({ min: 0, max: 10 });
 
-const eventArbitrary = fc.oneof(
+const eventArbitrary = fastCheck.oneof(
   {
     weight: 12,
-    arbitrary: fc.record({
-      checkIn: fc.record(
+    arbitrary: fastCheck.record({
+      checkIn: fastCheck.record(
         {
           bloating: scoreArbitrary,
           gas: scoreArbitrary,
           pain: scoreArbitrary,
           energy: scoreArbitrary,
-          stoolType: fc.integer({ min: 1, max: 7 }),
-          tags: fc.subarray(['stress', 'poor_sleep', 'alcohol', 'late_meal']),
+          stoolType: fastCheck.integer({ min: 1, max: 7 }),
+          tags: fastCheck.subarray([
+            'stress',
+            'poor_sleep',
+            'alcohol',
+            'late_meal',
+          ]),
         },
         { requiredKeys: [] },
       ),
-      isAdherent: fc.constantFrom(true, true, true, false),
+      isAdherent: fastCheck.constantFrom(true, true, true, false),
     }),
   },
   {
     weight: 3,
-    arbitrary: fc.record({
-      itemIndex: fc.nat(4),
-      reason: fc.constantFrom('side_effect', 'too_hard', 'unavailable'),
+    arbitrary: fastCheck.record({
+      itemIndex: fastCheck.nat(4),
+      reason: fastCheck.constantFrom('side_effect', 'too_hard', 'unavailable'),
     }),
   },
   {
     weight: 1,
-    arbitrary: fc.record({ absentDayCount: fc.integer({ min: 1, max: 40 }) }),
+    arbitrary: fastCheck.record({
+      absentDayCount: fastCheck.integer({ min: 1, max: 40 }),
+    }),
   },
   {
     weight: 1,
-    arbitrary: fc.record({
-      tagKey: fc.constantFrom('dairy', 'stress', 'ate_out', 'period'),
+    arbitrary: fastCheck.record({
+      tagKey: fastCheck.constantFrom('dairy', 'stress', 'ate_out', 'period'),
     }),
   },
-  { weight: 1, arbitrary: fc.record({ newAnswers: intakeAnswersArbitrary }) },
+  {
+    weight: 1,
+    arbitrary: fastCheck.record({ newAnswers: intakeAnswersArbitrary }),
+  },
 );
 
 /** Returns the plan on day 1 and after each of `events`. */
@@ -109,11 +119,11 @@ function listFoodTests(food) {
 }
 
 describe('in every phase, and after any review, replacement or new answer', () => {
-  const scenarioArbitrary = fc.tuple(
+  const scenarioArbitrary = fastCheck.tuple(
     intakeAnswersArbitrary,
-    fc.array(eventArbitrary, { minLength: 18, maxLength: 18 }),
+    fastCheck.array(eventArbitrary, { minLength: 18, maxLength: 18 }),
   );
-  const snapshots = fc
+  const snapshots = fastCheck
     .sample(scenarioArbitrary, { seed: SEED, numRuns: 400 })
     .flatMap(runScenario);
 
@@ -244,7 +254,7 @@ describe('in every phase, and after any review, replacement or new answer', () =
 });
 
 describe('on day 1, over 5,000 random intakes', () => {
-  const cases = fc
+  const cases = fastCheck
     .sample(intakeAnswersArbitrary, { seed: SEED, numRuns: 5000 })
     .map(answers => ({
       answers,

@@ -130,7 +130,7 @@ describe('GET /plan', () => {
 
     expect([latestReview.summary, overview.title]).toEqual([
       expect.stringContaining('bloating is down from 6 to 5'),
-      'Bloating is down 1 point',
+      'Bloating is down 1.0 since intake',
     ]);
   });
 

@@ -31,7 +31,7 @@ function buildRotatedApp() {
   });
 }
 
-function runEntryPoint(fileName: string, masterKey: Buffer) {
+function spawnEntryPoint(fileName: string, masterKey: Buffer) {
   const options = {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),
     timeout: PROCESS_TIMEOUT_MS,
@@ -119,7 +119,7 @@ describe('the rotation entry point', () => {
   it('reports the number of rewrapped keys', async () => {
     await server.createMember();
 
-    expect(await runEntryPoint('rotateKey.ts', currentKey)).toEqual({
+    expect(await spawnEntryPoint('rotateKey.ts', currentKey)).toEqual({
       exitCode: 0,
       output:
         'Rewrapped 1 user key. The database is on the new key: start the server with it as DATA_ENCRYPTION_KEY.\n',
@@ -129,7 +129,7 @@ describe('the rotation entry point', () => {
   it('reports a wrong current key in one line', async () => {
     await server.createMember();
 
-    expect(await runEntryPoint('rotateKey.ts', WRONG_KEY)).toEqual({
+    expect(await spawnEntryPoint('rotateKey.ts', WRONG_KEY)).toEqual({
       exitCode: 1,
       output:
         'DATA_ENCRYPTION_KEY does not decrypt the user keys in this database. Nothing was changed.\n',
@@ -147,7 +147,7 @@ describe('server start-up', () => {
   it('refuses a wrong key in one line', async () => {
     await server.createMember();
 
-    expect(await runEntryPoint('main.ts', WRONG_KEY)).toEqual({
+    expect(await spawnEntryPoint('main.ts', WRONG_KEY)).toEqual({
       exitCode: 1,
       output:
         'DATA_ENCRYPTION_KEY does not decrypt the user keys in this database. Set it to the key that encrypted them, or correct DATABASE_URL.\n',

@@ -17,3 +17,7 @@ export async function signInByEmail({ app, smtpSink }, email: string) {
   const { token, account } = body;
   return { ...createApiClient(app, token), userId: account.id, email, token };
 }
+
+export function getWrongCode(code) {
+  return code === '000000' ? '111111' : '000000';
+}

@@ -5,7 +5,7 @@ import { createDiaryWriter } from './trendClient.ts';
 const server = await createTestServer();
 const { saveCheckIn } = createDiaryWriter(server);
 
-async function createUser(dates) {
+async function createUserWithCheckIns(dates) {
   const user = await server.createSubscriber();
   for (const date of dates) {
     await saveCheckIn(user, date);
@@ -15,8 +15,8 @@ async function createUser(dates) {
 
 describe('GET /trends/weeks', () => {
   it("returns an empty page despite another user's check-ins", async () => {
-    await createUser(['2027-01-01']);
-    const user = await createUser([]);
+    await createUserWithCheckIns(['2027-01-01']);
+    const user = await createUserWithCheckIns([]);
 
     expect((await user.get('/trends/weeks')).body).toEqual({
       weeks: [],
@@ -26,7 +26,11 @@ describe('GET /trends/weeks', () => {
   });
 
   it('lists only the weeks with a check-in, 12 weeks a page', async () => {
-    const user = await createUser(['2027-01-01', '2027-03-24', '2027-04-07']);
+    const user = await createUserWithCheckIns([
+      '2027-01-01',
+      '2027-03-24',
+      '2027-04-07',
+    ]);
 
     const { body: first } = await user.get('/trends/weeks');
     const { body: second } = await user.get(
@@ -40,7 +44,11 @@ describe('GET /trends/weeks', () => {
   });
 
   it("compares a page's oldest week with the next page's newest", async () => {
-    const user = await createUser(['2027-01-03', '2027-01-04', '2027-03-22']);
+    const user = await createUserWithCheckIns([
+      '2027-01-03',
+      '2027-01-04',
+      '2027-03-22',
+    ]);
 
     const { body } = await user.get('/trends/weeks');
 
@@ -51,7 +59,7 @@ describe('GET /trends/weeks', () => {
   });
 
   it('refuses a malformed beforeDate', async () => {
-    const user = await createUser([]);
+    const user = await createUserWithCheckIns([]);
 
     expect((await user.get('/trends/weeks?beforeDate=2027-02-30')).status).toBe(
       422,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { triageText } from '../../src/modules/triage/triageText.ts';
 
@@ -294,11 +294,14 @@ describe.each([
 });
 
 it('finds an emergency after any other text', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'binary', maxLength: 200 }), text => {
-      expect(triageText(`${text}. I am vomiting blood`).urgency).toBe(
-        'emergency',
-      );
-    }),
+  fastCheck.assert(
+    fastCheck.property(
+      fastCheck.string({ unit: 'binary', maxLength: 200 }),
+      text => {
+        expect(triageText(`${text}. I am vomiting blood`).urgency).toBe(
+          'emergency',
+        );
+      },
+    ),
   );
 });

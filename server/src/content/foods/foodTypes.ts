@@ -18,7 +18,7 @@ export const FOOD_CATEGORY_KEYS = [
 ] as const;
 
 export type FoodCategoryKey = (typeof FOOD_CATEGORY_KEYS)[number];
-export type FodmapLevel = 'low' | 'moderate' | 'high';
+type FodmapLevel = 'low' | 'moderate' | 'high';
 export type Fodmap =
   | 'fructans'
   | 'galactans'

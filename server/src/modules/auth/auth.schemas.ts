@@ -6,6 +6,7 @@ import { CODE_DIGIT_COUNT } from './signInCodeRules.ts';
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE =
   'Enter an email address like name@example.com, without spaces or accents.';
+const CODE_MESSAGE = `Enter the ${CODE_DIGIT_COUNT} digits from the email.`;
 
 const emailSchema = z
   .string(EMAIL_MESSAGE)
@@ -18,12 +19,12 @@ const emailSchema = z
   .check(z.email(EMAIL_MESSAGE));
 
 const codeSchema = z
-  .string(`Enter the ${CODE_DIGIT_COUNT} digits from the email.`)
+  .string(CODE_MESSAGE)
   .normalize('NFKC')
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .refine(
     code => code.length === CODE_DIGIT_COUNT && /^\d+$/.test(code),
-    `Enter the ${CODE_DIGIT_COUNT} digits from the email.`,
+    CODE_MESSAGE,
   );
 
 export const codeRequestSchema = z

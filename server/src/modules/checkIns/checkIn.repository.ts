@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, max, min, sql } from 'drizzle-orm';
 import {
   addDaysToDate,
   getWeekRange,
@@ -12,11 +12,14 @@ import {
   WEEK_RANGE_CONDITION,
 } from '../../database/checkInWeeks.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
+import { getOnlyRow } from '../../database/rows.ts';
 import {
   checkInStreaks,
   checkInWeeks,
 } from '../../database/schema/checkIns.ts';
 import type { CheckIn, CheckInList } from './checkIn.schemas.ts';
+
+const MAX_DATE = '9999-12-31';
 
 const getWeeksQuery = definePreparedQuery(database => {
   const streakAtStartDate = database
@@ -39,6 +42,24 @@ const getWeeksQuery = definePreparedQuery(database => {
     .orderBy(checkInWeeks.startDate)
     .prepare('select_check_in_weeks');
 });
+
+const getDateBoundsQuery = definePreparedQuery(database =>
+  database
+    .select({
+      startDate: min(checkInStreaks.startDate),
+      endDate: max(
+        sql`least(${checkInStreaks.endDate}, ${sql.placeholder('beforeDate')}::date - 1)`,
+      ),
+    })
+    .from(checkInStreaks)
+    .where(
+      and(
+        eq(checkInStreaks.userId, sql.placeholder('userId')),
+        lt(checkInStreaks.startDate, sql.placeholder('beforeDate')),
+      ),
+    )
+    .prepare('select_check_in_range'),
+);
 
 /** Returns the check-ins in `range`, oldest first. */
 export async function listCheckIns(
@@ -79,6 +100,19 @@ export async function listAllCheckIns({
     .where(eq(checkInWeeks.userId, userId))
     .orderBy(checkInWeeks.startDate);
   return weeks.flatMap(week => cipher.decrypt(week.checkIns));
+}
+
+/** Returns the first and last date with a check-in, optionally among those before `beforeDate`. */
+export async function findCheckInRange(
+  { database, userId }: UserContext,
+  beforeDate: IsoDate = MAX_DATE,
+): Promise<DateRange | null> {
+  const rows = await getDateBoundsQuery(database).execute({
+    userId,
+    beforeDate,
+  });
+  const { startDate, endDate } = getOnlyRow(rows);
+  return startDate === null || endDate === null ? null : { startDate, endDate };
 }
 
 /** Replaces the streaks that are adjacent to `date` with one that includes it. */

@@ -1,5 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
-import type { DateRange, IsoDate } from '../../common/dates.ts';
+import {
+  getTrailingRange,
+  type DateRange,
+  type IsoDate,
+} from '../../common/dates.ts';
 import type { IntakeAnswers } from '../../content/intakeAnswers.ts';
 import { SUPPLEMENT_INTERVENTIONS } from '../../content/interventions/supplements.ts';
 import type { Intervention } from '../../content/interventions/types.ts';
@@ -14,7 +18,6 @@ import { deriveIntakeTraits } from '../plan/traits/intakeTraits.ts';
 import { buildCautionCheck } from '../supplements/cautionCheck.ts';
 import { findListedSupplements } from '../supplements/supplementMatching.ts';
 import { getLatestPeriod, summarizePeriod } from '../trends/periodSummaries.ts';
-import { getTrailingRange } from '../trends/trendRecords.ts';
 import type {
   FoodFacts,
   PlanItemFacts,

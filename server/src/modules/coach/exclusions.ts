@@ -6,7 +6,7 @@ import { INTERVENTIONS } from '../../content/interventions/index.ts';
 import { LISTED_SUPPLEMENTS } from '../../content/supplementCautions.ts';
 import { findHazard } from '../foods/foodSafety.ts';
 import type { FoodProfile } from '../foods/verdictTypes.ts';
-import { isRestrictionUnsafe } from '../intake/focusAreaSafety.ts';
+import { isRestrictionUnsafe } from '../intake/dietSafety.ts';
 import type { IntakeProfile } from '../intake/redFlags.ts';
 import type { Plan } from '../plan/plan.schemas.ts';
 import { explainContraindication } from '../plan/selection/exclusions.ts';
@@ -86,7 +86,7 @@ function groupByReason(candidates: Candidate[]): Exclusion[] {
 /** Lists what the food, plan and supplement rules exclude for this user. */
 export function listExclusions(
   foodProfile: FoodProfile,
-  cautionProfile: IntakeProfile,
+  intakeProfile: IntakeProfile,
   plan: Plan,
 ): Exclusion[] {
   return groupByReason([
@@ -94,6 +94,6 @@ export function listExclusions(
     ...listFoodCandidates(foodProfile),
     ...plan.excludedItems,
     ...listInterventionCandidates(foodProfile.answers),
-    ...listSupplementCandidates(cautionProfile),
+    ...listSupplementCandidates(intakeProfile),
   ]);
 }

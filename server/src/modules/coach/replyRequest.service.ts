@@ -1,6 +1,7 @@
 import type { UserContext } from '../../common/userContext.ts';
 import { listCheckIns } from '../checkIns/checkIn.repository.ts';
 import { loadFoodProfile } from '../foods/food.service.ts';
+import { buildIntakeProfile } from '../intake/redFlags.ts';
 import { getPlan } from '../plan/plan.service.ts';
 import { listActiveSupplementEntries } from '../supplements/supplementEntry.repository.ts';
 import { listLatestExchanges } from './chat.repository.ts';
@@ -41,11 +42,11 @@ export async function loadReplyRequest(
   const checkIns = await listCheckIns(context, getTrendRange(context.today));
   const entries = await listActiveSupplementEntries(context);
   const { answers } = foodProfile;
-  const cautionProfile = { answers, hasRedFlag: plan.doctorNotice !== null };
+  const intakeProfile = buildIntakeProfile(answers);
   return {
     memoryNote: (await findMemoryNote(context))?.summary ?? null,
     profile: answers,
-    exclusions: listExclusions(foodProfile, cautionProfile, plan),
+    exclusions: listExclusions(foodProfile, intakeProfile, plan),
     plan: summarizePlan(plan),
     trackedSupplements: entries.map(({ name, dose, slot }) => ({
       name,
@@ -54,7 +55,7 @@ export async function loadReplyRequest(
     })),
     trend: summarizeTrend(checkIns, context.today),
     foods: listFoodFacts(text, foodProfile),
-    supplements: listSupplementFacts(text, cautionProfile, plan),
+    supplements: listSupplementFacts(text, intakeProfile, plan),
     doctorNotice: notice?.doctorNotice ?? null,
     messages: await listHistory(context, exchange),
   };

@@ -8,7 +8,7 @@ import type {
   SuspectedFood,
 } from '../../content/intakeAnswers.ts';
 import { SYMPTOM_OPTIONS } from '../../content/questionOptions.ts';
-import { isRestrictionUnsafe } from '../intake/focusAreaSafety.ts';
+import { isRestrictionUnsafe } from '../intake/dietSafety.ts';
 import { requiresDoctorVisit } from '../intake/redFlags.ts';
 import type { Plan } from '../plan/plan.schemas.ts';
 import type { StarterQuestion } from './coach.schemas.ts';

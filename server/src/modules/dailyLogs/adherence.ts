@@ -1,4 +1,6 @@
 import {
+  filterByDate,
+  isDateInAnyRange,
   isDateInRange,
   listDates,
   type DateRange,
@@ -24,6 +26,11 @@ export interface Adherence {
   completedCount: number;
   /** A whole number from 0 to 100, or null when `expectedCount` is 0. */
   percentage: number | null;
+}
+
+/** False for an item that was removed on the day it was added. */
+export function hasActiveDate({ startDate, endDate }: TrackedItem): boolean {
+  return endDate === null || endDate >= startDate;
 }
 
 export function isSupplementTaken(
@@ -64,7 +71,7 @@ function isRequiredDate(
       startDate: item.startDate,
       endDate: item.endDate ?? today,
     }) &&
-    !pausedRanges.some(pausedRange => isDateInRange(date, pausedRange))
+    !isDateInAnyRange(date, pausedRanges)
   );
 }
 
@@ -74,9 +81,7 @@ function calculateAdherence(
   period: AdherencePeriod,
 ): Adherence {
   const completedDates = new Set(
-    completedLogs
-      .map(log => log.date)
-      .filter(date => isDateInRange(date, period.range)),
+    filterByDate(completedLogs, period.range).map(log => log.date),
   );
   const expectedDates = listDates(period.range).filter(
     date => completedDates.has(date) || isRequiredDate(date, item, period),

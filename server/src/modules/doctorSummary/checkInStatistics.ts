@@ -2,7 +2,7 @@ import { countDaysBetween } from '../../common/dates.ts';
 import type { Metric } from '../../content/metrics.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { countStoolDays } from '../checkIns/stoolDays.ts';
-import { calculateMean } from '../checkIns/weeklyMeans.ts';
+import { calculateMean } from '../checkIns/means.ts';
 
 export const COMPARED_CHECK_IN_COUNT = 7;
 

@@ -2,14 +2,17 @@ import { daysInWeek } from 'date-fns/constants';
 import { getLocalDate, isDateInRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import { getAccount } from '../account/account.service.ts';
-import { listCheckIns } from '../checkIns/checkIn.repository.ts';
+import {
+  findCheckInRange,
+  listCheckIns,
+} from '../checkIns/checkIn.repository.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { listLatestExchanges } from '../coach/chat.repository.ts';
-import { findCurrentIntake } from '../intake/intake.service.ts';
-import { listItemFeedback } from '../plan/plan.repository.ts';
+import { findCurrentIntake } from '../intake/intake.repository.ts';
+import { isUrgentNotice } from '../intake/redFlags.ts';
+import { listPlanOutcomes } from '../plan/plan.repository.ts';
 import { listActiveSupplementEntries } from '../supplements/supplementEntry.repository.ts';
 import { getRecentRange } from '../sync/readRange.ts';
-import { findCheckInRange } from '../trends/trend.repository.ts';
 import { renderSummary } from './pdf/renderSummary.ts';
 import { SUMMARY_WEEK_COUNT, type DatedText } from './summaryTypes.ts';
 
@@ -28,9 +31,8 @@ async function listFlaggedMessages(context: UserContext): Promise<DatedText[]> {
   const range = getRecentRange(context.today, SUMMARY_DAY_COUNT);
   const exchanges = await listLatestExchanges(context, MAX_EXCHANGE_COUNT);
   return exchanges
-    .filter(
-      ({ content: { notice } }) =>
-        notice !== null && notice.doctorNotice.level !== 'precaution',
+    .filter(({ content: { notice } }) =>
+      isUrgentNotice(notice?.doctorNotice ?? null),
     )
     .map(({ content, createdAt }) => ({
       date: getLocalDate(createdAt, context.timezone),
@@ -52,7 +54,7 @@ export async function createDoctorSummary(
     checkIns: await listLatestCheckIns(context),
     flaggedMessages: await listFlaggedMessages(context),
     supplements: await listActiveSupplementEntries(context),
-    planOutcomes: await listItemFeedback(context),
+    planOutcomes: await listPlanOutcomes(context),
     email: (await getAccount(context)).email,
   });
 }

@@ -14,7 +14,7 @@ export interface StoredEntitlement extends Omit<
 }
 
 /** `startsAt` is inclusive and `endsAt` is exclusive. */
-export interface EntitlementPeriod {
+interface EntitlementPeriod {
   startsAt: Date;
   endsAt: Date;
 }

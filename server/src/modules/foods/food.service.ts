@@ -1,10 +1,10 @@
-import { addDaysToDate } from '../../common/dates.ts';
-import { capitalizeText, tokenizeText } from '../../common/text.ts';
+import { getTrailingRange } from '../../common/dates.ts';
+import { capitalizeText, normalizeName } from '../../common/text.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import type { FoodSource } from '../../database/schema/foods.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
-import { calculateMean } from '../checkIns/weeklyMeans.ts';
+import { calculateMean } from '../checkIns/means.ts';
 import type { CoachModel } from '../coach/coachModel.ts';
 import { callCoachModel } from '../coach/modelCall.service.ts';
 import { createIntakeRequiredError } from '../intake/intake.service.ts';
@@ -43,19 +43,15 @@ function calculateRecentMeans(checkIns: CheckIn[]): FoodProfile['recentMeans'] {
 export async function loadFoodProfile(
   context: UserContext,
 ): Promise<FoodProfile> {
-  const records = await findProfileRecords(context, {
-    startDate: addDaysToDate(context.today, 1 - RECENT_DAY_COUNT),
-    endDate: context.today,
-  });
+  const records = await findProfileRecords(
+    context,
+    getTrailingRange(context.today, RECENT_DAY_COUNT),
+  );
   if (records === null) {
     throw createIntakeRequiredError();
   }
   const { answers, checkIns, markings } = records;
   return { answers, markings, recentMeans: calculateRecentMeans(checkIns) };
-}
-
-function normalizeName(name: string): string {
-  return tokenizeText(name).join(' ');
 }
 
 /** Reuses a recent estimate of the same name, so that checking again gives the same answer. */

@@ -44,7 +44,10 @@ const MARKING_RESULTS: Record<
   },
 };
 
-function isGentler(verdict: FoodVerdict, otherVerdict: FoodVerdict): boolean {
+function isLessSevere(
+  verdict: FoodVerdict,
+  otherVerdict: FoodVerdict,
+): boolean {
   return FOOD_VERDICTS.indexOf(verdict) < FOOD_VERDICTS.indexOf(otherVerdict);
 }
 
@@ -114,7 +117,7 @@ function listSwaps(
     const assessment = assessFood(swap, profile);
     return (
       !isSafetyConcern(assessment) &&
-      isGentler(assessment.verdict, verdict) &&
+      isLessSevere(assessment.verdict, verdict) &&
       describeDietConflict(swap, profile.answers) === null
     );
   });

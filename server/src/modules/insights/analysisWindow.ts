@@ -1,6 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import {
   addDaysToDate,
+  getPrecedingRange,
   getWeekStartDate,
   type DateRange,
   type IsoDate,
@@ -10,11 +11,7 @@ const WINDOW_DAY_COUNT = 26 * daysInWeek;
 
 /** Returns the 26 ISO weeks before the week that contains `date`. */
 export function getAnalysisWindow(date: IsoDate): DateRange {
-  const weekStartDate = getWeekStartDate(date);
-  return {
-    startDate: addDaysToDate(weekStartDate, -WINDOW_DAY_COUNT),
-    endDate: addDaysToDate(weekStartDate, -1),
-  };
+  return getPrecedingRange(getWeekStartDate(date), WINDOW_DAY_COUNT);
 }
 
 /** Returns the window that replaces `window` on the next Monday. */

@@ -1,4 +1,4 @@
-import { tokenizeText } from '../../common/text.ts';
+import { normalizeName } from '../../common/text.ts';
 import {
   CONTEXT_TAG_KEYS,
   CONTEXT_TAGS,
@@ -16,11 +16,6 @@ interface TrackingRecords {
   dailyLogs: DailyLog[];
   supplementEntries: SupplementEntry[];
   planItems: (PlanItemDetails & { id: string })[];
-}
-
-/** A `name` with no letter or digit is returned unchanged. */
-function normalizeName(name: string): string {
-  return tokenizeText(name).join('') || name;
 }
 
 /** Entries with the same intervention or the same normalized name get the same `key`. */

@@ -12,7 +12,7 @@ export type Timing = 'same_day' | 'next_day';
 export type Direction = 'decrease' | 'increase';
 
 /** Users see `high` as "Clear pattern" and `low` as "Early sign". */
-export type Confidence = 'high' | 'low';
+type Confidence = 'high' | 'low';
 
 export interface GroupAverage {
   mean: number;

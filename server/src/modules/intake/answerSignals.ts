@@ -19,7 +19,7 @@ import {
   isFluidIncreaseUnsafe,
   isRestrictionUnsafe,
   listTestableFoods,
-} from './focusAreaSafety.ts';
+} from './dietSafety.ts';
 import { requiresDoctorVisit } from './redFlags.ts';
 
 /** From this score, a symptom counts even when it was not selected in `symptoms`. */

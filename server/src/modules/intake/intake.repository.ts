@@ -33,7 +33,11 @@ const getIntakesQuery = definePreparedQuery(database =>
     .prepare('select_intakes'),
 );
 
-export async function selectCurrentIntake({
+/**
+ * Returns the newest intake that started a plan. Its `answers` include the red flags and
+ * exclusions of every later intake.
+ */
+export async function findCurrentIntake({
   database,
   cipher,
   userId,

@@ -8,7 +8,7 @@ import { selectAccount, updateUser } from '../account/account.repository.ts';
 import { mergeSafetyAnswers } from './answerMerge.ts';
 import {
   insertIntake,
-  selectCurrentIntake,
+  findCurrentIntake,
   selectIntakes,
   selectSubmittedAnswers,
   updatePlanAnswers,
@@ -18,16 +18,6 @@ import {
 import type { IntakeClaim, SavedIntake } from './intake.schemas.ts';
 import { buildIntakeResult } from './intakeResult.ts';
 import { listRedFlags } from './redFlags.ts';
-
-/**
- * Returns the newest intake that started a plan. Its `answers` include the red flags and
- * exclusions of every later intake.
- */
-export function findCurrentIntake(
-  context: UserContext,
-): Promise<CurrentIntake | null> {
-  return selectCurrentIntake(context);
-}
 
 export function createIntakeRequiredError(): ApiError {
   return new ApiError(
@@ -85,7 +75,7 @@ async function storeIntake(
   claim: IntakeClaim,
 ): Promise<void> {
   const keptIntake =
-    claim.planChoice === 'keep' ? await selectCurrentIntake(context) : null;
+    claim.planChoice === 'keep' ? await findCurrentIntake(context) : null;
   await insertIntake(context, {
     id: claim.id,
     completedAt: context.now,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { doctorNoticeSchema, pictureKeySchema } from '../../common/schemas.ts';
-import { QUESTIONS, SCORE_KEYS } from '../../content/questions.ts';
+import { QUESTIONS } from '../../content/questions.ts';
+import { SCORE_KEYS } from '../../content/scoreScales.ts';
 
 const questionKeySchema = z
   .enum(QUESTIONS.map(question => question.key))

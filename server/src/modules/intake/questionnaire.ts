@@ -4,9 +4,9 @@ import {
   QUESTIONS,
   type ChoiceQuestionContent,
   type QuestionContent,
-  type ScoreKey,
 } from '../../content/questions.ts';
 import { COMBINED_NOTICES } from '../../content/redFlags.ts';
+import type { ScoreKey } from '../../content/scoreScales.ts';
 import type {
   Question,
   Questionnaire,

@@ -5,7 +5,7 @@ import {
   SCORE_SCALES,
   type ScoreBand,
   type ScoreKey,
-} from '../../content/questions.ts';
+} from '../../content/scoreScales.ts';
 import type { IntakeScore } from './intakeResult.schemas.ts';
 
 const MIN_SCORE_BY_BAND: [ScoreBand, number][] = [

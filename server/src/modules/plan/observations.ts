@@ -1,7 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import {
-  addDaysToDate,
-  isDateInRange,
+  getPrecedingRange,
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
@@ -54,17 +53,7 @@ export function getWindowRange(
   { dayCount }: ObservationWindow,
   today: IsoDate,
 ): DateRange {
-  return {
-    startDate: addDaysToDate(today, -dayCount),
-    endDate: addDaysToDate(today, -1),
-  };
-}
-
-export function filterCheckIns(
-  checkIns: CheckInScores[],
-  range: DateRange,
-): CheckInScores[] {
-  return checkIns.filter(({ date }) => isDateInRange(date, range));
+  return getPrecedingRange(today, dayCount);
 }
 
 export function findActiveEntry(

@@ -116,7 +116,7 @@ export async function listPlans(
 }
 
 /** Returns what the user's feedback and the reviews established about each intervention. */
-export async function listItemFeedback(
+export async function listPlanOutcomes(
   context: UserContext,
 ): Promise<(Outcome & { interventionKey: string })[]> {
   const current = await findCurrentPlan(context);

@@ -10,7 +10,7 @@ import {
   updateState,
   type PlanInputs,
 } from './planDraft.ts';
-import { fillToMinimum } from './planItems.ts';
+import { ensureMinimumItemCount } from './planItems.ts';
 import type { PlanSchedule, PlanState } from './planTypes.ts';
 import { completeExpiredItems, listExpiredItems } from './review/trials.ts';
 import { reviewPlan } from './review/weeklyReview.ts';
@@ -57,5 +57,5 @@ export function advancePlan(
   }
   return isReviewDue
     ? reviewPlan(updateState(draft, { reviewedWeekCount }), isPhaseChange).state
-    : fillToMinimum(draft, addReportedItem).state;
+    : ensureMinimumItemCount(draft, addReportedItem).state;
 }

@@ -14,7 +14,7 @@ import {
   updateState,
   type PlanDraft,
 } from './planDraft.ts';
-import { createCandidateItem, fillToMinimum } from './planItems.ts';
+import { createCandidateItem, ensureMinimumItemCount } from './planItems.ts';
 import type {
   OutcomeResult,
   PlanItem,
@@ -110,7 +110,7 @@ function selectInitialItems(
   );
   return reintroductions.reduce(
     addItem,
-    fillToMinimum(draftWithExtraHabit, addItem),
+    ensureMinimumItemCount(draftWithExtraHabit, addItem),
   );
 }
 

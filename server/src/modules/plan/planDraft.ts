@@ -1,7 +1,11 @@
-import { addDaysToDate, type IsoDate } from '../../common/dates.ts';
-import { getIntervention } from '../../content/interventions/index.ts';
 import {
-  filterCheckIns,
+  addDaysToDate,
+  filterByDate,
+  type IsoDate,
+} from '../../common/dates.ts';
+import { getIntervention } from '../../content/interventions/index.ts';
+import { hasActiveDate } from '../dailyLogs/adherence.ts';
+import {
   getWindowRange,
   WEEK_WINDOW,
   type Observations,
@@ -39,10 +43,9 @@ export function listLoggableItems(
   today: IsoDate,
 ): PlanItem[] {
   const yesterday = addDaysToDate(today, -1);
-  return items.filter(
-    ({ startDate, endDate }) =>
-      endDate === null || (endDate >= yesterday && endDate >= startDate),
-  );
+  return items
+    .filter(hasActiveDate)
+    .filter(({ endDate }) => endDate === null || endDate >= yesterday);
 }
 
 export function listCurrentItems({ items }: PlanState): PlanItem[] {
@@ -59,7 +62,7 @@ export function createDraft(
   window = WEEK_WINDOW,
 ): PlanDraft {
   const { today, observations } = inputs;
-  const checkIns = filterCheckIns(
+  const checkIns = filterByDate(
     observations.checkIns,
     getWindowRange(window, today),
   );

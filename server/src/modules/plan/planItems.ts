@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { addDaysToDate, type IsoDate } from '../../common/dates.ts';
+import {
+  addDaysToDate,
+  filterByDate,
+  type IsoDate,
+} from '../../common/dates.ts';
 import { FOOD_TEST_KEYS } from '../../content/interventions/foodTests.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import { REFLUX, type Trait } from '../../content/interventions/traits.ts';
@@ -8,7 +12,6 @@ import type {
   TargetMetric,
 } from '../../content/interventions/types.ts';
 import { SYMPTOM_METRICS } from '../../content/metrics.ts';
-import { filterCheckIns } from './observations.ts';
 import { getLastDateOfPlanDay, getPlanDay } from './planClock.ts';
 import { listCurrentItems, updateState, type PlanDraft } from './planDraft.ts';
 import type { PlanItem, PlanSchedule, StoredPlan } from './planTypes.ts';
@@ -143,7 +146,7 @@ function clearIneffectiveHabit(draft: PlanDraft): PlanDraft {
  * Adds the best habits through `addToDraft` until the plan has `MIN_ITEM_COUNT` items. When
  * no candidate is left, a habit that was ineffective gets a second trial.
  */
-export function fillToMinimum(
+export function ensureMinimumItemCount(
   draft: PlanDraft,
   addToDraft: (draft: PlanDraft, item: PlanItem) => PlanDraft,
 ): PlanDraft {
@@ -154,7 +157,7 @@ export function fillToMinimum(
   const candidate = findBestHabit(baseDraft);
   return candidate === undefined
     ? draft
-    : fillToMinimum(
+    : ensureMinimumItemCount(
         addToDraft(baseDraft, createCandidateItem(baseDraft, candidate)),
         addToDraft,
       );
@@ -210,7 +213,7 @@ export function listItemCheckIns(
   item: PlanItem,
   { checkIns, schedule, today }: PlanDraft,
 ): PlanDraft['checkIns'] {
-  return filterCheckIns(checkIns, {
+  return filterByDate(checkIns, {
     startDate: item.startDate,
     endDate: getLastDate(item, schedule) ?? today,
   });

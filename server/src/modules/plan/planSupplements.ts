@@ -1,4 +1,4 @@
-import { normalizeText } from '../../common/text.ts';
+import { normalizeName } from '../../common/text.ts';
 import type { Remedy } from '../../content/intakeAnswers.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import { REMEDY_GUIDANCE } from '../../content/interventions/remedies.ts';
@@ -50,7 +50,7 @@ function isSameSubstance(
   supplement: PlanSupplement,
 ): boolean {
   if (interventionKey === null) {
-    return normalizeText(name) === normalizeText(supplement.name);
+    return normalizeName(name) === normalizeName(supplement.name);
   }
   const { remedyKeys = [] } = getIntervention(interventionKey);
   return (

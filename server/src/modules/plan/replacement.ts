@@ -7,7 +7,7 @@ import {
   type PlanDraft,
   type PlanInputs,
 } from './planDraft.ts';
-import { createCandidateItem, fillToMinimum } from './planItems.ts';
+import { createCandidateItem, ensureMinimumItemCount } from './planItems.ts';
 import type { PlanItem, PlanState } from './planTypes.ts';
 import { createReintroduction, restoreSupplement } from './review/trials.ts';
 import {
@@ -77,7 +77,7 @@ export function replaceItem(
   });
   const draft = resetSupplementInterval(draftWithoutItem, item, reason);
   if (item.withdrawnKey !== undefined) {
-    return fillToMinimum(
+    return ensureMinimumItemCount(
       restoreSupplement(draft, item, 'going without it did not suit you'),
       addItem,
     ).state;
@@ -85,6 +85,6 @@ export function replaceItem(
   const substitute =
     createReintroduction(item, draft) ?? createSubstitute(draft, item);
   return substitute === null
-    ? fillToMinimum(draft, addItem).state
+    ? ensureMinimumItemCount(draft, addItem).state
     : addItem(draft, substitute).state;
 }

@@ -2,7 +2,8 @@ import { addDaysToDate } from '../../common/dates.ts';
 import { ApiError } from '../../common/errors.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import { runWithUserLock } from '../../database/userLock.ts';
-import { findCurrentIntake } from '../intake/intake.service.ts';
+import { hasActiveDate } from '../dailyLogs/adherence.ts';
+import { findCurrentIntake } from '../intake/intake.repository.ts';
 import type { IntakeProfile } from '../intake/redFlags.ts';
 import { listPlanItemsInRange } from '../plan/planItem.repository.ts';
 import { getCurrentRange } from '../sync/readRange.ts';
@@ -30,10 +31,6 @@ function buildSupplement(
   profile: IntakeProfile | null,
 ): Supplement {
   return { ...entry, cautionCheck: buildCautionCheck(entry.name, profile) };
-}
-
-function hasExpectedDate({ startDate, endDate }: SupplementEntry): boolean {
-  return endDate === null || endDate >= startDate;
 }
 
 async function getInterventionKey(
@@ -109,7 +106,7 @@ export async function getSupplementList(
   );
   return {
     supplements: entries
-      .filter(hasExpectedDate)
+      .filter(hasActiveDate)
       .map(entry => buildSupplement(entry, profile)),
   };
 }

@@ -56,7 +56,7 @@ const getRangeWithProfileQuery = definePreparedQuery(database =>
     .prepare('select_supplement_entries_with_profile'),
 );
 
-function matchEntry(userId: string, id: string): SQL | undefined {
+function buildEntryCondition(userId: string, id: string): SQL | undefined {
   return and(
     eq(supplementEntries.userId, userId),
     eq(supplementEntries.id, id),
@@ -164,7 +164,7 @@ export async function updateSupplementEntry(
   const rows = await database
     .update(supplementEntries)
     .set(encryptEntry(cipher, entry))
-    .where(matchEntry(userId, entry.id))
+    .where(buildEntryCondition(userId, entry.id))
     .returning();
   return decryptEntry(cipher, getOnlyRow(rows));
 }
@@ -178,5 +178,7 @@ export async function endSupplementEntry(
   await database
     .update(supplementEntries)
     .set({ endDate })
-    .where(and(matchEntry(userId, id), isNull(supplementEntries.endDate)));
+    .where(
+      and(buildEntryCondition(userId, id), isNull(supplementEntries.endDate)),
+    );
 }

@@ -1,6 +1,7 @@
 import {
   addDaysToDate,
   countDaysBetween,
+  getTrailingRange,
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
@@ -10,10 +11,7 @@ const MAX_RANGE_DAY_COUNT = 92;
 
 /** Returns `dayCount` dates up to `today`, plus tomorrow, which can hold records after westward travel. */
 export function getRecentRange(today: IsoDate, dayCount: number): DateRange {
-  return {
-    startDate: addDaysToDate(today, 1 - dayCount),
-    endDate: addDaysToDate(today, 1),
-  };
+  return getTrailingRange(addDaysToDate(today, 1), dayCount + 1);
 }
 
 /** Returns yesterday through tomorrow. */

@@ -1,9 +1,17 @@
-import { countDaysBetween, isDateInRange } from '../../common/dates.ts';
+import {
+  countDaysBetween,
+  filterByDate,
+  getTrailingRange,
+  isDateInAnyRange,
+} from '../../common/dates.ts';
 import { getIntervention } from '../../content/interventions/index.ts';
 import type { TargetMetric } from '../../content/interventions/types.ts';
 import { countStoolDays } from '../checkIns/stoolDays.ts';
-import { isHabitDone, isSupplementTaken } from '../dailyLogs/adherence.ts';
-import { filterCheckIns } from '../plan/observations.ts';
+import {
+  hasActiveDate,
+  isHabitDone,
+  isSupplementTaken,
+} from '../dailyLogs/adherence.ts';
 import {
   measureCheckIns,
   measureIntake,
@@ -18,13 +26,11 @@ import {
 } from './periodSummaries.ts';
 import {
   calculateRemedyAdherence,
-  hasStarted,
   type TrackedRemedy,
 } from './trackedRemedies.ts';
 import type { ItemMeasurement, ItemTrend } from './trend.schemas.ts';
 import {
   getBaselineRange,
-  getTrailingRange,
   RECENT_DAY_COUNT,
   type TrendRecords,
 } from './trendRecords.ts';
@@ -67,7 +73,7 @@ function measureBaseline(
   metric: TargetMetric,
   { checkIns, intakes }: TrendRecords,
 ): (Measurement & { dayCount: number }) | null {
-  const earlierCheckIns = filterCheckIns(checkIns, getBaselineRange(remedy));
+  const earlierCheckIns = filterByDate(checkIns, getBaselineRange(remedy));
   const measurement = measureCheckIns(earlierCheckIns, metric);
   if (measurement !== null) {
     return { ...measurement, dayCount: countAnswers(earlierCheckIns, metric) };
@@ -89,12 +95,11 @@ function listLatestCheckIns(
   const completedDates = dailyLogs
     .filter(log => remedy.segments.some(({ id }) => isCompleted(log, id)))
     .map(({ date }) => date);
-  return filterCheckIns(checkIns, getLatestPeriod(checkIns, today))
+  return filterByDate(checkIns, getLatestPeriod(checkIns, today))
     .filter(({ date }) => date >= remedy.startDate)
     .filter(
       ({ date }) =>
-        completedDates.includes(date) ||
-        !pausedRanges.some(range => isDateInRange(date, range)),
+        completedDates.includes(date) || !isDateInAnyRange(date, pausedRanges),
     );
 }
 
@@ -106,7 +111,7 @@ function listConcurrentTitles(
     .filter(
       other =>
         other.title !== remedy.title &&
-        hasStarted(other) &&
+        hasActiveDate(other) &&
         Math.abs(countDaysBetween(remedy.startDate, other.startDate)) <=
           MAX_CONCURRENT_START_DAYS,
     )

@@ -1,7 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
 import {
   addDaysToDate,
-  getWeekStartDate,
+  filterByDate,
+  getPrecedingRange,
+  getTrailingRange,
+  getWeekRange,
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
@@ -16,8 +19,7 @@ import {
 } from '../../content/metrics.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { countStoolDays } from '../checkIns/stoolDays.ts';
-import { calculateMean, compareMeans } from '../checkIns/weeklyMeans.ts';
-import { filterCheckIns } from '../plan/observations.ts';
+import { calculateMean, compareMeans } from '../checkIns/means.ts';
 import {
   getTrend,
   measureCheckIns,
@@ -26,7 +28,6 @@ import {
   type Measurement,
 } from '../plan/traits/measurements.ts';
 import type { MetricChange, PeriodSummary } from './trend.schemas.ts';
-import { getTrailingRange } from './trendRecords.ts';
 
 function calculateRoundedMean(
   checkIns: CheckInScores[],
@@ -66,12 +67,9 @@ export function summarizePeriod(
   checkIns: CheckIn[],
   range: DateRange,
 ): PeriodSummary {
-  const previousRange = getTrailingRange(
-    addDaysToDate(range.startDate, -1),
-    daysInWeek,
-  );
-  const current = filterCheckIns(checkIns, range);
-  const previous = filterCheckIns(checkIns, previousRange);
+  const previousRange = getPrecedingRange(range.startDate, daysInWeek);
+  const current = filterByDate(checkIns, range);
+  const previous = filterByDate(checkIns, previousRange);
   return buildPeriodSummary(range, current, metric => ({
     previousMean: calculateRoundedMean(previous, metric),
     label: compareMeans(previous, current, metric),
@@ -92,12 +90,11 @@ export function getLatestPeriod(
 
 /** Returns the `weekCount` ISO weeks that end with the week of `date`. */
 export function getWeeksRange(date: IsoDate, weekCount: number): DateRange {
-  const endDate = addDaysToDate(getWeekStartDate(date), daysInWeek - 1);
-  return getTrailingRange(endDate, weekCount * daysInWeek);
+  return getTrailingRange(getWeekRange(date).endDate, weekCount * daysInWeek);
 }
 
 function summarizeWeek(checkIns: CheckIn[], date: IsoDate): PeriodSummary {
-  return summarizePeriod(checkIns, getWeeksRange(date, 1));
+  return summarizePeriod(checkIns, getWeekRange(date));
 }
 
 /** Summarizes the weeks of `getWeeksRange`, oldest first. `checkIns` must cover one more week. */
@@ -137,7 +134,7 @@ export function summarizeSinceIntake(
   today: IsoDate,
 ): PeriodSummary {
   const range = getLatestPeriod(checkIns, today);
-  const recentCheckIns = filterCheckIns(checkIns, range);
+  const recentCheckIns = filterByDate(checkIns, range);
   return buildPeriodSummary(range, recentCheckIns, metric => {
     const baseline = answers ? measureIntake(answers, metric) : null;
     return {

@@ -8,6 +8,7 @@ import {
   calculateHabitAdherence,
   calculateSupplementAdherence,
   combineAdherence,
+  hasActiveDate,
   type Adherence,
   type AdherencePeriod,
   type TrackedItem,
@@ -29,7 +30,7 @@ export interface TrackedRemedy extends TrackedItem {
   segments: TrackedItem[];
 }
 
-function buildSupplement(
+function buildSupplementRemedy(
   entry: SupplementEntry,
   planItems: PlanItem[],
 ): TrackedRemedy {
@@ -77,16 +78,11 @@ export function listTrackedRemedies(
   planItems: PlanItem[],
 ): TrackedRemedy[] {
   return [
-    ...entries.map(entry => buildSupplement(entry, planItems)),
+    ...entries.map(entry => buildSupplementRemedy(entry, planItems)),
     ...planItems
       .filter(({ kind }) => kind !== 'supplement')
       .reduce(appendHabit, []),
   ];
-}
-
-/** False for a remedy that was removed on the day it was added. */
-export function hasStarted({ startDate, endDate }: TrackedRemedy): boolean {
-  return endDate === null || endDate >= startDate;
 }
 
 export function listStartMarkers(
@@ -94,7 +90,7 @@ export function listStartMarkers(
   range: DateRange,
 ): StartMarker[] {
   const started = remedies.filter(
-    remedy => hasStarted(remedy) && isDateInRange(remedy.startDate, range),
+    remedy => hasActiveDate(remedy) && isDateInRange(remedy.startDate, range),
   );
   const dates = [...new Set(started.map(({ startDate }) => startDate))].sort();
   return dates.map(date => ({

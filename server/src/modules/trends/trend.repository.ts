@@ -1,10 +1,9 @@
-import { and, eq, lt, max, min, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { DateRange, IsoDate } from '../../common/dates.ts';
+import type { DateRange } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
 import { definePreparedQuery } from '../../database/preparedQuery.ts';
 import { getOnlyRow } from '../../database/rows.ts';
-import { checkInStreaks } from '../../database/schema/checkIns.ts';
 import { intakes } from '../../database/schema/intakes.ts';
 import { plans } from '../../database/schema/plans.ts';
 import { supplementEntries } from '../../database/schema/supplements.ts';
@@ -15,8 +14,6 @@ import {
   buildHashQuery,
 } from '../insights/inputFingerprint.ts';
 import type { Trends } from './trend.schemas.ts';
-
-const MAX_DATE = '9999-12-31';
 
 function buildCountQuery(column: PgColumn, condition: SQL): SQL {
   return sql`(select count(${column}) from ${column.table} where ${condition})`;
@@ -65,24 +62,6 @@ const getUpsertQuery = definePreparedQuery(database =>
     .prepare('upsert_trend_snapshot'),
 );
 
-const getCheckInRangeQuery = definePreparedQuery(database =>
-  database
-    .select({
-      startDate: min(checkInStreaks.startDate),
-      endDate: max(
-        sql`least(${checkInStreaks.endDate}, ${sql.placeholder('beforeDate')}::date - 1)`,
-      ),
-    })
-    .from(checkInStreaks)
-    .where(
-      and(
-        eq(checkInStreaks.userId, sql.placeholder('userId')),
-        lt(checkInStreaks.startDate, sql.placeholder('beforeDate')),
-      ),
-    )
-    .prepare('select_check_in_range'),
-);
-
 /** `cachedTrends` is null unless it was stored with the same `cacheKey`, plan, intakes and diary in `range`. */
 export async function selectSnapshot(
   { database, cipher, userId }: UserContext,
@@ -109,17 +88,4 @@ export async function upsertSnapshot(
     inputFingerprint,
     trends: cipher.encrypt(trends),
   });
-}
-
-/** Returns the first and last date with a check-in, optionally among those before `beforeDate`. */
-export async function findCheckInRange(
-  { database, userId }: UserContext,
-  beforeDate: IsoDate = MAX_DATE,
-): Promise<DateRange | null> {
-  const rows = await getCheckInRangeQuery(database).execute({
-    userId,
-    beforeDate,
-  });
-  const { startDate, endDate } = getOnlyRow(rows);
-  return startDate === null || endDate === null ? null : { startDate, endDate };
 }

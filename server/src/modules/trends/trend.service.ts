@@ -2,11 +2,16 @@ import { hash } from 'node:crypto';
 import { z } from 'zod';
 import {
   getLocalDate,
+  getTrailingRange,
+  getWeekRange,
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
 import type { UserContext } from '../../common/userContext.ts';
-import { listCheckIns } from '../checkIns/checkIn.repository.ts';
+import {
+  findCheckInRange,
+  listCheckIns,
+} from '../checkIns/checkIn.repository.ts';
 import type { CheckIn } from '../checkIns/checkIn.schemas.ts';
 import { listDailyLogs } from '../dailyLogs/dailyLog.repository.ts';
 import type { DailyLog } from '../dailyLogs/dailyLog.schemas.ts';
@@ -29,15 +34,10 @@ import {
   listTrackedRemedies,
   type TrackedRemedy,
 } from './trackedRemedies.ts';
-import {
-  findCheckInRange,
-  selectSnapshot,
-  upsertSnapshot,
-} from './trend.repository.ts';
+import { selectSnapshot, upsertSnapshot } from './trend.repository.ts';
 import { trendsSchema, type Trends, type WeekPage } from './trend.schemas.ts';
 import {
   getBaselineRange,
-  getTrailingRange,
   RECENT_DAY_COUNT,
   type TrendRecords,
 } from './trendRecords.ts';
@@ -53,7 +53,7 @@ const SCHEMA_HASH = hash('md5', JSON.stringify(z.toJSONSchema(trendsSchema)));
 function getInputRange(today: IsoDate): DateRange {
   return {
     startDate: getAnalysisWindow(today).startDate,
-    endDate: getWeeksRange(today, 1).endDate,
+    endDate: getWeekRange(today).endDate,
   };
 }
 

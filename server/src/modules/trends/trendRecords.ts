@@ -1,5 +1,5 @@
 import {
-  addDaysToDate,
+  getPrecedingRange,
   type DateRange,
   type IsoDate,
 } from '../../common/dates.ts';
@@ -25,13 +25,6 @@ export interface TrendRecords {
   intakes: { earliestDate: IsoDate; answers: IntakeAnswers }[];
 }
 
-export function getTrailingRange(
-  endDate: IsoDate,
-  dayCount: number,
-): DateRange {
-  return { startDate: addDaysToDate(endDate, 1 - dayCount), endDate };
-}
-
 export function getBaselineRange({ startDate }: TrackedRemedy): DateRange {
-  return getTrailingRange(addDaysToDate(startDate, -1), BASELINE_DAY_COUNT);
+  return getPrecedingRange(startDate, BASELINE_DAY_COUNT);
 }

@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { getTrailingRange } from '../../common/dates.ts';
 import type { Patterns } from '../insights/insights.schemas.ts';
 import { listItemTrends } from './itemTrends.ts';
 import { buildHighlight, buildOverview } from './overviewWording.ts';
@@ -10,11 +11,7 @@ import {
 } from './periodSummaries.ts';
 import { buildAdherenceReport, listStartMarkers } from './trackedRemedies.ts';
 import type { AdherenceReport, Trends } from './trend.schemas.ts';
-import {
-  getTrailingRange,
-  RECENT_DAY_COUNT,
-  type TrendRecords,
-} from './trendRecords.ts';
+import { RECENT_DAY_COUNT, type TrendRecords } from './trendRecords.ts';
 
 /** `RECENT_DAY_COUNT` days touch up to 5 ISO weeks. */
 export const RECENT_WEEK_COUNT = 5;

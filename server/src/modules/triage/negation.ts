@@ -3,6 +3,7 @@ import { findCueDistance } from './cueSearch.ts';
 
 const MAX_FILLER_WORD_COUNT = 6;
 const MAX_LIST_WORD_COUNT = 10;
+const MAX_DISJUNCTION_DISTANCE = 2;
 
 /** Tests whether the negator at `index` affirms what follows it: "can't go without bleeding". */
 function isDoubleNegative(table: MatchTable, index: number): boolean {
@@ -41,7 +42,7 @@ function isInNegatedList(table: MatchTable, match: Match): boolean {
       cue: '@disjunction',
       barrier: '@listBarrier',
       direction: -1,
-    }) <= 2 ||
+    }) <= MAX_DISJUNCTION_DISTANCE ||
     (hasSymbol(table, match.start - 1, ';') &&
       findCueDistance(table, match, {
         cue: '@disjunction',

@@ -1,5 +1,5 @@
 import pluralize from 'pluralize';
-import { countDaysBetween, type DateRange } from '../../../common/dates.ts';
+import { countRangeDays, type DateRange } from '../../../common/dates.ts';
 import {
   canCompareMeans,
   COMPARED_CHECK_IN_COUNT,
@@ -20,15 +20,12 @@ import { COLORS, COLUMN_GAP } from './theme.ts';
 const TITLE = 'Daily check-ins';
 const STOOL_CHART_WIDTH = 112;
 
-function buildCaption(
-  checkIns: CheckIn[],
-  { startDate, endDate }: DateRange,
-): string {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
+function buildCaption(checkIns: CheckIn[], range: DateRange): string {
+  const dayCount = countRangeDays(range);
   const means = canCompareMeans(checkIns)
     ? `Averages are first ${COMPARED_CHECK_IN_COUNT} → last ${COMPARED_CHECK_IN_COUNT} check-ins.`
     : 'Figures are averages.';
-  return `${checkIns.length} of ${pluralize('day', dayCount, true)} up to ${formatLongDate(endDate)}. Gaps are missed days. ${means} Higher is worse, except for energy.`;
+  return `${checkIns.length} of ${pluralize('day', dayCount, true)} up to ${formatLongDate(range.endDate)}. Gaps are missed days. ${means} Higher is worse, except for energy.`;
 }
 
 export function createCheckInBlock(

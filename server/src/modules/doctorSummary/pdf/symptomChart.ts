@@ -1,5 +1,6 @@
 import {
   countDaysBetween,
+  countRangeDays,
   listDates,
   type DateRange,
   type IsoDate,
@@ -38,8 +39,7 @@ interface Plot extends Bounds {
 }
 
 function getDatePosition({ left, width, range }: Plot, date: IsoDate): number {
-  const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
-  const dayWidth = (width - 2 * PLOT_INSET) / dayCount;
+  const dayWidth = (width - 2 * PLOT_INSET) / countRangeDays(range);
   return (
     left +
     PLOT_INSET +

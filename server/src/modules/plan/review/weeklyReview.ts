@@ -10,7 +10,7 @@ import {
   updateState,
   type PlanDraft,
 } from '../planDraft.ts';
-import { fillToMinimum } from '../planItems.ts';
+import { ensureMinimumItemCount } from '../planItems.ts';
 import {
   addPhaseItem,
   addPriorityItem,
@@ -132,7 +132,7 @@ function reviewWithCheckIns(
     : adjustItems(draftWithoutUnsafeItems, assessments);
   return assessments.reduce(
     keepUnchangedItem,
-    fillToMinimum(adjustedDraft, addReportedItem),
+    ensureMinimumItemCount(adjustedDraft, addReportedItem),
   );
 }
 
@@ -146,7 +146,7 @@ function reviewWithoutCheckIns(
     verdict: 'inconclusive',
     observation: '',
   }));
-  return fillToMinimum(
+  return ensureMinimumItemCount(
     isPhaseChange ? regenerateItems(draft, assessments) : draft,
     addReportedItem,
   );

@@ -22,7 +22,7 @@ import {
 } from '../../../content/metrics.ts';
 import type { CheckIn } from '../../checkIns/checkIn.schemas.ts';
 import { countStoolDays } from '../../checkIns/stoolDays.ts';
-import { calculateMean } from '../../checkIns/weeklyMeans.ts';
+import { calculateMean } from '../../checkIns/means.ts';
 
 export const TRAITS_BY_METRIC: Record<TargetMetric, Trait[]> = {
   bloating: BLOATING,
