@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup } from '../../src/components/common/Chip';
-import { formatDate, getLocalTime } from '../../src/helpers/dates';
+import { formatDate, getLocalDate } from '../../src/helpers/dates';
 import { formatCount } from '../../src/helpers/text';
 import { updateDevServerSettings } from '../devServer';
 import { updateDevSettings } from '../devSettings';
@@ -18,7 +18,7 @@ export function ClockSection({
   const currentTime = new Date(
     clock.getCurrentTime().getTime() + serverState.clockOffsetMs,
   );
-  const { date } = getLocalTime(currentTime, clock.getTimezone());
+  const date = getLocalDate(currentTime, clock.getTimezone());
 
   async function advanceClock(dayCount: number): Promise<void> {
     const clockOffsetMs =

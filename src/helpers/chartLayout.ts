@@ -8,6 +8,7 @@ import {
   formatDate,
   type IsoDate,
 } from './dates';
+import { clampNumber } from './numbers';
 
 const SCORE_AXIS_WIDTH = 22;
 const TOP_PADDING = 6;
@@ -63,7 +64,7 @@ export class ChartScale {
   }
 
   private clampIndex(index: number): number {
-    return Math.min(Math.max(index, 0), this.dayCount - 1);
+    return clampNumber(index, 0, this.dayCount - 1);
   }
 }
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { METRICS, METRIC_LABELS, type Metric } from '../constants/metrics';
 import type { CheckInWriteInput } from '../types/api.generated';
-import { addDaysToDate, formatDate, getLocalTime, type IsoDate } from './dates';
+import { addDaysToDate, formatDate, getLocalDate, type IsoDate } from './dates';
 
 /** Less than the server's 15 minutes, so that the server accepts every date that the form does. */
 const MIDNIGHT_TOLERANCE_MS = 10 * millisecondsInMinute;
@@ -80,11 +80,8 @@ export function isEditableDate(
   timezone: string,
 ): boolean {
   const earliestTime = new Date(now.getTime() - MIDNIGHT_TOLERANCE_MS);
-  const firstDate = addDaysToDate(
-    getLocalTime(earliestTime, timezone).date,
-    -1,
-  );
-  return date >= firstDate && date <= getLocalTime(now, timezone).date;
+  const firstDate = addDaysToDate(getLocalDate(earliestTime, timezone), -1);
+  return date >= firstDate && date <= getLocalDate(now, timezone);
 }
 
 /** Returns "Today", "Yesterday" or "Jan 15". */

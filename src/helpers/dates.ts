@@ -65,6 +65,11 @@ export function getLocalTime(time: Date, timezone: string): LocalTime {
   };
 }
 
+/** `time` is a `Date` or an ISO 8601 timestamp. */
+export function getLocalDate(time: Date | string, timezone: string): IsoDate {
+  return getLocalTime(new Date(time), timezone).date;
+}
+
 export function formatDate(date: IsoDate, formatName: DateFormatName): string {
   return getFormatter(formatName, 'UTC').format(new Date(date));
 }

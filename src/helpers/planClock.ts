@@ -1,6 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { Plan, PlanDay, PlanPhase } from '../types/api.generated';
 import type { IsoDate } from './dates';
+import { clampNumber } from './numbers';
 
 type PauseStatus =
   | { kind: 'available' }
@@ -41,7 +42,7 @@ export function listProgressFractions(
   const elapsedDayCount = day.planDay - firstPlanDay + 1;
   return Array.from({ length: weekCount }, (_, weekIndex) => {
     const fraction = (elapsedDayCount - weekIndex * daysInWeek) / daysInWeek;
-    return Math.min(Math.max(fraction, 0), 1);
+    return clampNumber(fraction, 0, 1);
   });
 }
 

@@ -1,6 +1,7 @@
 import { ITEM_KIND_LABELS, PLAN_PHASES } from '../constants/plan';
 import { SLOT_LABELS } from '../constants/supplementSlots';
 import type { ExcludedItem, PlanItem, PlanPhase } from '../types/api.generated';
+import { formatDateRange } from './dateRanges';
 import { formatDate, type IsoDate } from './dates';
 
 /** Returns "Phase 1 of 3 · Days 1 to 28". */
@@ -51,7 +52,7 @@ export function describePeriod({
   }
   return endDate === startDate
     ? startLabel
-    : `${startLabel} to ${formatDate(endDate, 'short')}`;
+    : formatDateRange({ startDate, endDate });
 }
 
 /** Groups `items` by `summary`, in order of first appearance. */

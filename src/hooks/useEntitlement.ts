@@ -3,14 +3,13 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { QUERY_KEYS } from '../constants/queryKeys';
-import { useRuntime } from '../context/RuntimeContext';
 import { useSession } from '../context/SessionContext';
 import { isEntitlementStale } from '../helpers/entitlementCache';
 import { fetchEntitlement } from '../services/entitlement.service';
 import { getPendingReceiptKey } from '../storage/purchaseKeys';
 import type { Entitlement } from '../types/api.generated';
+import { useClockValue } from './useClockValue';
 import { useIsOnline } from './useIsOnline';
 import { useStoredValue } from './useStoredValue';
 
@@ -36,21 +35,13 @@ export function usePendingReceipt(): string | null {
   return useStoredValue(getPendingReceiptKey(useSession().accountId));
 }
 
-function subscribeToClock(listener: () => void): () => void {
-  const intervalId = setInterval(listener, CLOCK_POLL_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
-
 /** Revalidates a stale `entitlement`. Online, it stays trusted until the first attempt fails. */
 function useIsUnverified(entitlement: Entitlement | undefined): boolean {
   const queryClient = useQueryClient();
-  const { clock } = useRuntime();
   const isOnline = useIsOnline();
-  const isStale = useSyncExternalStore(
-    subscribeToClock,
-    () =>
-      entitlement !== undefined &&
-      isEntitlementStale(entitlement, clock.getCurrentTime()),
+  const isStale = useClockValue(
+    now => entitlement !== undefined && isEntitlementStale(entitlement, now),
+    CLOCK_POLL_INTERVAL_MS,
   );
 
   // A query for each `checkedAt`, so failures from before the cache went stale do not count.

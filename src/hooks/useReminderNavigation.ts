@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import { addDaysToDate, getLocalTime } from '../helpers/dates';
+import { addDaysToDate, getLocalDate } from '../helpers/dates';
 import { parseCheckInDate } from '../notifications/reminderNotification';
 
 /** On a cold start the main navigator mounts after the press has arrived. */
@@ -40,10 +40,10 @@ export function useReminderNavigation(): void {
         return;
       }
       // A press arrives before the resume that refreshes `useLocalDay`.
-      const now = getLocalTime(clock.getCurrentTime(), clock.getTimezone());
-      const isYesterday = checkInDate === addDaysToDate(now.date, -1);
+      const today = getLocalDate(clock.getCurrentTime(), clock.getTimezone());
+      const isYesterday = checkInDate === addDaysToDate(today, -1);
       navigation.navigate('CheckIn', {
-        date: isYesterday ? checkInDate : now.date,
+        date: isYesterday ? checkInDate : today,
       });
     }
 

@@ -3,7 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 import { usePlatform } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
-import { ApiError, getErrorMessage } from '../services/apiError';
+import { getErrorMessage, getFieldErrors } from '../services/apiError';
 import type { Supplement, SupplementSlot } from '../types/api.generated';
 import { useSaveSupplement } from './useSupplements';
 
@@ -39,7 +39,7 @@ export function useSupplementForm(
   });
 
   function showError(error: unknown): void {
-    const fields = error instanceof ApiError ? error.fields : {};
+    const fields = getFieldErrors(error);
     const fieldName = TEXT_FIELDS.find(name => name in fields) ?? 'root';
     form.setError(fieldName, {
       message: fields[fieldName] ?? getErrorMessage(error),

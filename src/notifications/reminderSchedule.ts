@@ -1,4 +1,4 @@
-import { addDaysToDate, getLocalTime, type IsoDate } from '../helpers/dates';
+import { addDaysToDate, getLocalDate, type IsoDate } from '../helpers/dates';
 import { convertToTimestamp } from '../helpers/timeOfDay';
 import { findLog, type LogRecord } from '../helpers/trackingRecords';
 import type { Supplement } from '../types/api.generated';
@@ -53,7 +53,7 @@ function isReminderDue(
 /** Returns the reminders after `input.now` whose task is still open, earliest first. */
 export function buildReminderSchedule(input: ScheduleInput): Reminder[] {
   const { settings, now, timezone } = input;
-  const today = getLocalTime(now, timezone).date;
+  const today = getLocalDate(now, timezone);
   const dates = Array.from({ length: SCHEDULE_DAY_COUNT }, (_value, index) =>
     addDaysToDate(today, index),
   );

@@ -62,6 +62,11 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns the server's message for each invalid field. */
+export function getFieldErrors(error: unknown): ApiError['fields'] {
+  return error instanceof ApiError ? error.fields : {};
+}
+
 /** Whether the same request can succeed later. */
 export function isTransientError(error: unknown): boolean {
   return (

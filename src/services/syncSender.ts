@@ -1,4 +1,4 @@
-import { getLocalTime } from '../helpers/dates';
+import { getLocalDate } from '../helpers/dates';
 import {
   applyResult,
   pruneSyncedWrites,
@@ -20,7 +20,7 @@ async function storeResults(
   if (results.length === 0 || sessionStore.getSession() !== session) {
     return;
   }
-  const today = getLocalTime(clock.getCurrentTime(), clock.getTimezone()).date;
+  const today = getLocalDate(clock.getCurrentTime(), clock.getTimezone());
   await storage.updateValue(getSyncQueueKey(session.accountId), queue =>
     pruneSyncedWrites(results.reduce(applyResult, queue), today),
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useLocalDay } from '../../context/LocalDayContext';
-import { formatDate, getLocalTime } from '../../helpers/dates';
+import { formatDate, getLocalDate } from '../../helpers/dates';
 import type { MemoryNote } from '../../types/api.generated';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
@@ -11,7 +11,7 @@ import { MarkdownText } from './MarkdownText';
 
 export function MemoryNoteCard({ note }: { note: MemoryNote }): ReactElement {
   const { timezone } = useLocalDay();
-  const { date } = getLocalTime(new Date(note.updatedAt), timezone);
+  const date = getLocalDate(note.updatedAt, timezone);
 
   return (
     <ListCard>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { useLocalDay } from '../../context/LocalDayContext';
-import { getLocalTime } from '../../helpers/dates';
+import { getLocalDate } from '../../helpers/dates';
 import { useStarterQuestions } from '../../hooks/useChatThread';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ChatMessage } from '../../types/api.generated';
@@ -26,8 +26,7 @@ export function StarterChips({
   const { data: questions = [] } = useStarterQuestions();
   const recentMessages = messages.slice(-RECENT_MESSAGE_COUNT);
   const hasMessageToday = recentMessages.some(
-    ({ createdAt }) =>
-      getLocalTime(new Date(createdAt), timezone).date >= today,
+    ({ createdAt }) => getLocalDate(createdAt, timezone) >= today,
   );
   const unaskedQuestions = questions.filter(
     question => !recentMessages.some(({ text }) => text === question.text),

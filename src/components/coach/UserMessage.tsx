@@ -3,15 +3,14 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useLocalDay } from '../../context/LocalDayContext';
 import type { UserRow } from '../../helpers/chatThread';
-import { formatDate, getLocalTime } from '../../helpers/dates';
+import { formatDate, getLocalDate } from '../../helpers/dates';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 
 /** Returns the day separator's text when `row` is the first of its local date, or null. */
 function useDayLabel({ createdAt, previousCreatedAt }: UserRow): string | null {
   const { today, yesterday, timezone } = useLocalDay();
-  const getDate = (time: string): string =>
-    getLocalTime(new Date(time), timezone).date;
+  const getDate = (time: string): string => getLocalDate(time, timezone);
   const date = createdAt === null ? today : getDate(createdAt);
 
   if (previousCreatedAt !== null && getDate(previousCreatedAt) === date) {

@@ -1,11 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { DerivedQuery } from '../../hooks/useMergedQuery';
 import { ErrorState } from './ErrorState';
 
 interface QueryContentProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
-    refetch: () => Promise<unknown>;
-  };
+  query: DerivedQuery<Data>;
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }

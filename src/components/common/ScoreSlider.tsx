@@ -4,6 +4,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
 import { MAX_SCORE } from '../../constants/metrics';
+import { clampNumber, getScoreOffset } from '../../helpers/numbers';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
 
 const THUMB_SIZE = 28;
@@ -23,10 +24,6 @@ interface ScoreSliderProps {
   onChange: (score: number) => void;
 }
 
-function getTrackOffset(score: number): `${number}%` {
-  return `${(score / MAX_SCORE) * 100}%`;
-}
-
 /**
  * A 0 to 10 slider. The transparent native slider takes the touches, and the track is drawn over it.
  * The container is the accessible control, because the native slider ignores `aria-*` props on iOS.
@@ -41,11 +38,11 @@ export function ScoreSlider({
 }: ScoreSliderProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const offset = getTrackOffset(score ?? 0);
+  const offset = getScoreOffset(score ?? 0);
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     const step = event.nativeEvent.actionName === 'increment' ? 1 : -1;
-    onChange(Math.min(Math.max((score ?? 0) + step, 0), MAX_SCORE));
+    onChange(clampNumber((score ?? 0) + step, 0, MAX_SCORE));
   }
 
   return (
@@ -89,7 +86,7 @@ export function ScoreSlider({
               style={[
                 styles.fill,
                 {
-                  right: getTrackOffset(MAX_SCORE - score),
+                  right: getScoreOffset(MAX_SCORE - score),
                   backgroundColor: colors[color],
                 },
               ]}
@@ -107,7 +104,7 @@ export function ScoreSlider({
           />
           {markerScore !== undefined && markerScore !== score && (
             <View
-              style={[styles.marker, { left: getTrackOffset(markerScore) }]}
+              style={[styles.marker, { left: getScoreOffset(markerScore) }]}
             />
           )}
         </View>

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { openPreviousStep, openQuestion } from '../../helpers/intakeNavigation';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useDraftResult, useEraseDraft } from '../../hooks/useIntake';
-import { ApiError } from '../../services/apiError';
+import { getFieldErrors } from '../../services/apiError';
 import type { IntakeExit, Question } from '../../types/api.generated';
 import { ExitStep } from './ExitStep';
 import { QuestionStep } from './QuestionStep';
@@ -26,7 +26,7 @@ function findRejectedAnswer(
   questions: Question[],
   error: Error | null,
 ): { questionIndex: number; message: string | undefined } | undefined {
-  const fields = error instanceof ApiError ? error.fields : {};
+  const fields = getFieldErrors(error);
   return questions
     .map(({ key }, questionIndex) => ({
       questionIndex,

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { AppText } from '../common/AppText';
 
 /** Below this window height, at a font scale of 1, the largest title would push the controls out of view. */
-const MIN_DISPLAY_TITLE_WINDOW_HEIGHT = 640;
+const MIN_REGULAR_HEIGHT = 640;
 
 interface ScreenHeadingProps extends PropsWithChildren {
   title: string;
@@ -17,17 +18,16 @@ export function ScreenHeading({
   overline,
   children,
 }: ScreenHeadingProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const hasDisplayTitle = height / fontScale >= MIN_DISPLAY_TITLE_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight(MIN_REGULAR_HEIGHT);
 
   return (
-    <View style={hasDisplayTitle ? styles.heading : styles.compactHeading}>
+    <View style={isCompact ? styles.compactHeading : styles.heading}>
       {overline !== undefined && (
         <AppText variant="small" color="textMuted">
           {overline}
         </AppText>
       )}
-      <AppText role="heading" variant={hasDisplayTitle ? 'display' : 'title'}>
+      <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
         {title}
       </AppText>
       <AppText color="textMuted">{children}</AppText>

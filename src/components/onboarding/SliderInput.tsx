@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { MAX_SCORE } from '../../constants/metrics';
 import { DURATION_MS } from '../../constants/motion';
 import { findSliderStep, type Answer } from '../../helpers/intakeAnswers';
+import { clampNumber } from '../../helpers/numbers';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { PictureKey, SliderQuestion } from '../../types/api.generated';
@@ -35,9 +36,10 @@ function ScoreIllustration({
 }: ScoreIllustrationProps): ReactElement {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const discSize = Math.min(
+  const discSize = clampNumber(
+    height - RESERVED_HEIGHT,
+    MIN_DISC_SIZE,
     MAX_DISC_SIZE,
-    Math.max(MIN_DISC_SIZE, height - RESERVED_HEIGHT),
   );
   const scale =
     MIN_PICTURE_SCALE + ((1 - MIN_PICTURE_SCALE) * score) / MAX_SCORE;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { splitSentences } from '../../helpers/text';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { IntakeResult } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
@@ -11,7 +12,7 @@ import { PictureTile } from '../common/Tile';
 import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
 /** Below this window height, at a font scale of 1, the full introduction would push the prices off the screen. */
-const COMPACT_HEIGHT_LIMIT = 740;
+const MIN_REGULAR_HEIGHT = 740;
 
 const GROWTH_TILES = [
   { pictureKey: 'seedling', size: 52 },
@@ -51,8 +52,7 @@ interface PaywallIntroductionProps {
 export function PaywallIntroduction({
   result: { paywallHeadline, notice },
 }: PaywallIntroductionProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < COMPACT_HEIGHT_LIMIT;
+  const isCompact = useIsCompactHeight(MIN_REGULAR_HEIGHT);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { useLocalDay } from '../../context/LocalDayContext';
-import { formatDate, getLocalTime } from '../../helpers/dates';
+import { formatDate, getLocalDate } from '../../helpers/dates';
 import { useAccount } from '../../hooks/useAccount';
 import {
   useEntitlement,
@@ -52,9 +52,7 @@ export function AccountCard(): ReactElement {
   const expiresAt = useEntitlement().data?.expiresAt;
   const { title, detail } = STATUS_TEXTS[status];
   const paidThroughDate =
-    status === 'active' && expiresAt
-      ? getLocalTime(new Date(expiresAt), timezone).date
-      : null;
+    status === 'active' && expiresAt ? getLocalDate(expiresAt, timezone) : null;
 
   return (
     <HeroCard>

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  useWindowDimensions,
-  View,
-  type DimensionValue,
-  type ViewStyle,
-} from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import {
   MAX_SCORE,
@@ -12,6 +7,7 @@ import {
   METRICS,
   type Metric,
 } from '../../constants/metrics';
+import { getScoreOffset } from '../../helpers/numbers';
 import { describeMetricChange, formatMean } from '../../helpers/trendText';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStylesHook, useColors } from '../../hooks/useTheme';
@@ -26,10 +22,6 @@ import { RegularStoolRow } from './RegularStoolRow';
 const DOT_SIZE = 12;
 /** At a font scale of 1. */
 const COLUMN_WIDTHS = { name: 58, values: 56, indicator: 44 };
-
-function getOffset(score: number): DimensionValue {
-  return `${(100 * score) / MAX_SCORE}%`;
-}
 
 interface ChangeRowProps {
   metric: Metric;
@@ -53,8 +45,8 @@ function ChangeTrack({
             styles.span,
             {
               backgroundColor,
-              left: getOffset(Math.min(mean, previousMean)),
-              width: getOffset(Math.abs(mean - previousMean)),
+              left: getScoreOffset(Math.min(mean, previousMean)),
+              width: getScoreOffset(Math.abs(mean - previousMean)),
             },
           ]}
         />
@@ -65,7 +57,7 @@ function ChangeTrack({
             styles.dot,
             styles.ring,
             styles.positioned,
-            { left: getOffset(previousMean) },
+            { left: getScoreOffset(previousMean) },
           ]}
         />
       )}
@@ -74,7 +66,7 @@ function ChangeTrack({
           style={[
             styles.dot,
             styles.positioned,
-            { backgroundColor, left: getOffset(mean) },
+            { backgroundColor, left: getScoreOffset(mean) },
           ]}
         />
       )}

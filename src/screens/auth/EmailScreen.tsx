@@ -11,8 +11,8 @@ import { CODE_DIGIT_COUNT } from '../../helpers/signInCode';
 import { useCodeRequest } from '../../hooks/useSignIn';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
 import {
-  ApiError,
   getErrorMessage,
+  getFieldErrors,
   hasErrorCode,
 } from '../../services/apiError';
 
@@ -21,17 +21,14 @@ const TITLES = { saveResult: 'Save your result', signIn: 'Welcome back' };
 /** Catches a typing error without a request. The server has the full rule. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
-function validateEmail(email: string): true | string {
-  return (
-    EMAIL_PATTERN.test(email.trim()) ||
-    'Enter an email address like name@example.com.'
-  );
+function findEmailError(email: string): string | undefined {
+  return EMAIL_PATTERN.test(email.trim())
+    ? undefined
+    : 'Enter an email address like name@example.com.';
 }
 
 function getRequestErrorMessage(error: Error): string {
-  const fieldMessage =
-    error instanceof ApiError ? error.fields.email : undefined;
-  return fieldMessage ?? getErrorMessage(error);
+  return getFieldErrors(error).email ?? getErrorMessage(error);
 }
 
 export function EmailScreen({
@@ -48,7 +45,7 @@ export function EmailScreen({
   } = useController({
     control,
     name: 'email',
-    rules: { validate: validateEmail },
+    rules: { validate: findEmailError },
   });
   const email = value.trim();
 

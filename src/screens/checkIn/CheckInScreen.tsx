@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { CheckInForm } from '../../components/checkIn/CheckInForm';
-import { FormPlaceholder } from '../../components/common/FormPlaceholder';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import { useCheckIns } from '../../hooks/useCheckIns';
 import type { MainScreenProps } from '../../navigation/routes';
 
 export function CheckInScreen({
   route,
 }: MainScreenProps<'CheckIn'>): ReactElement {
-  const checkInQuery = useCheckIns();
+  const historyQuery = useCheckIns();
 
-  if (checkInQuery.data === undefined) {
-    return <FormPlaceholder query={checkInQuery} />;
-  }
   return (
-    <CheckInForm initialDate={route.params.date} history={checkInQuery.data} />
+    <ScreenLoader query={historyQuery} variant="form">
+      {history => (
+        <CheckInForm initialDate={route.params.date} history={history} />
+      )}
+    </ScreenLoader>
   );
 }

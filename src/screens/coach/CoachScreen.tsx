@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   KeyboardAvoidingView,
   useKeyboardState,
@@ -21,6 +21,7 @@ import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorS
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { useChat } from '../../hooks/useChat';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { usePlan } from '../../hooks/usePlan';
 
 /** The window height, divided by the font scale, below which the layout is compact. */
@@ -30,8 +31,7 @@ export function CoachScreen(): ReactElement {
   const chat = useChat();
   const notice = usePlan().data?.doctorNotice;
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsCompactHeight(MIN_REGULAR_HEIGHT);
   const hasLargeText = useHasLargeText();
   const isThreadEmpty = chat.rows.length === 0;
   const isIdle = !chat.isSending && !isKeyboardOpen && chat.draftText === '';

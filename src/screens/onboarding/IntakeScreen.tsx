@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import {
   EDUCATION_NOTE,
   FooterNote,
 } from '../../components/onboarding/FooterNote';
 import { IntakeFlow } from '../../components/onboarding/IntakeFlow';
-import { IntakeLoader } from '../../components/onboarding/IntakeLoader';
 import { useIsSignedIn } from '../../context/SessionContext';
 import { useQuestions } from '../../hooks/useIntake';
 import { useIntakeDraft } from '../../hooks/useIntakeDraft';
@@ -26,7 +26,7 @@ export function IntakeScreen({
   }
 
   return (
-    <IntakeLoader query={questionsQuery}>
+    <ScreenLoader query={questionsQuery} variant="intake">
       {questions => (
         <IntakeFlow
           questions={questions}
@@ -46,6 +46,6 @@ export function IntakeScreen({
           }
         />
       )}
-    </IntakeLoader>
+    </ScreenLoader>
   );
 }

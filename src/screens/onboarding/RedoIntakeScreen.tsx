@@ -3,9 +3,9 @@ import { Button } from '../../components/common/Button';
 import { ConfirmationSheet } from '../../components/common/ConfirmationSheet';
 import { IconButton } from '../../components/common/IconButton';
 import { InlineError } from '../../components/common/InlineError';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import { FooterNote } from '../../components/onboarding/FooterNote';
 import { IntakeFlow } from '../../components/onboarding/IntakeFlow';
-import { IntakeLoader } from '../../components/onboarding/IntakeLoader';
 import { useToast } from '../../context/ToastContext';
 import { createRedoDraft } from '../../helpers/intakeDraft';
 import { useIsSubscribed } from '../../hooks/useEntitlement';
@@ -124,9 +124,9 @@ export function RedoIntakeScreen({
   const intakeQuery = useCurrentIntake();
 
   return (
-    <IntakeLoader query={questionsQuery}>
+    <ScreenLoader query={questionsQuery} variant="intake">
       {questions => (
-        <IntakeLoader query={intakeQuery}>
+        <ScreenLoader query={intakeQuery} variant="intake">
           {intake => (
             <RedoIntakeFlow
               navigation={navigation}
@@ -134,8 +134,8 @@ export function RedoIntakeScreen({
               savedAnswers={intake.answers}
             />
           )}
-        </IntakeLoader>
+        </ScreenLoader>
       )}
-    </IntakeLoader>
+    </ScreenLoader>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '../../components/onboarding/ResultContent';
 import { ShareDoctorSummaryButton } from '../../components/settings/ShareDoctorSummaryButton';
 import { useLocalDay } from '../../context/LocalDayContext';
-import { formatDate, getLocalTime } from '../../helpers/dates';
+import { formatDate, getLocalDate } from '../../helpers/dates';
 import { useIsSubscribed } from '../../hooks/useEntitlement';
 import { useCurrentIntake } from '../../hooks/useIntake';
 import type { MainScreenProps } from '../../navigation/routes';
@@ -56,10 +56,7 @@ export function SavedResultScreen({
           <>
             <AppText color="textMuted">
               From your answers on{' '}
-              {formatDate(
-                getLocalTime(new Date(completedAt), timezone).date,
-                'withYear',
-              )}
+              {formatDate(getLocalDate(completedAt, timezone), 'withYear')}
             </AppText>
             <ResultContent
               result={result}

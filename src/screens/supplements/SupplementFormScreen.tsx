@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FormPlaceholder } from '../../components/common/FormPlaceholder';
+import { ScreenLoader } from '../../components/common/ScreenLoader';
 import { SupplementForm } from '../../components/supplements/SupplementForm';
 import { useSupplements } from '../../hooks/useSupplements';
 import type { MainScreenProps } from '../../navigation/routes';
@@ -9,14 +9,15 @@ export function SupplementFormScreen({
 }: MainScreenProps<'SupplementForm'>): ReactElement {
   const supplementQuery = useSupplements();
 
-  if (supplementQuery.data === undefined) {
-    return <FormPlaceholder query={supplementQuery} />;
-  }
   return (
-    <SupplementForm
-      initialSupplement={supplementQuery.data.find(
-        ({ id }) => id === route.params?.entryId,
+    <ScreenLoader query={supplementQuery} variant="form">
+      {supplements => (
+        <SupplementForm
+          initialSupplement={supplements.find(
+            ({ id }) => id === route.params?.entryId,
+          )}
+        />
       )}
-    />
+    </ScreenLoader>
   );
 }
