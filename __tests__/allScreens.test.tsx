@@ -4,7 +4,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { AppProviders } from '../src/components/AppProviders';
 import { RootNavigator } from '../src/navigation/RootNavigator';
-import { INTAKE_DRAFT_KEY } from '../src/storage/intakeDraft';
+import { INTAKE_DRAFT_KEY } from '../src/storage/intakeDraftKey';
 import { buildDraft } from './support/questionnaireBuilders';
 import { buildReadHandlers } from './support/readHandlers';
 import { createProviders, TEST_ACCOUNT } from './support/render';

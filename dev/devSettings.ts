@@ -4,7 +4,7 @@ const STORAGE_KEY = 'devSettings';
 
 export type PurchaseOutcome = 'succeed' | 'cancel' | 'fail' | 'unavailable';
 
-/** The stand-ins' state. It is stored, so it survives a reload and is shared with the dev panel. */
+/** The state of the fake adapters. It is stored, so it survives a reload and is shared with the dev panel. */
 export interface DevSettings {
   purchaseOutcome: PurchaseOutcome;
   /** The fake store account's latest purchase. */

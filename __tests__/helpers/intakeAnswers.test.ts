@@ -3,7 +3,7 @@ import {
   formatAnswer,
   listAvailableOptions,
   toggleOption,
-  validateAnswer,
+  findAnswerError,
 } from '../../src/helpers/intakeAnswers';
 import { getQuestion, QUESTIONS } from '../support/questionnaireBuilders';
 
@@ -73,7 +73,7 @@ it.each([
   ['no goal', 'goalText', undefined],
   ['200 characters and surrounding spaces', 'goalText', ` ${'a'.repeat(200)} `],
 ])('accepts %s', (_title, questionKey, answer) => {
-  expect(validateAnswer(getQuestion(questionKey), answer)).toBeUndefined();
+  expect(findAnswerError(getQuestion(questionKey), answer)).toBeUndefined();
 });
 
 it.each([
@@ -83,7 +83,7 @@ it.each([
 ])(
   'explains an invalid answer to %s',
   (questionKey, answer, expectedMessage) => {
-    expect(validateAnswer(getQuestion(questionKey), answer)).toBe(
+    expect(findAnswerError(getQuestion(questionKey), answer)).toBe(
       expectedMessage,
     );
   },

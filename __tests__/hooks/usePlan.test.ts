@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { useStarterQuestions } from '../../src/hooks/useChatThread';
 import { useAddSupplementToToday, usePlan } from '../../src/hooks/usePlan';
+import { useStarterQuestions } from '../../src/hooks/useStarterQuestions';
 import { useSupplements } from '../../src/hooks/useSupplements';
 import { useSyncQueue } from '../../src/hooks/useSyncQueue';
 import { buildPlan } from '../support/planBuilders';

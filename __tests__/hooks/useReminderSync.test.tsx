@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { useSubscriptionStatus } from '../../src/hooks/useEntitlement';
-import { useHasNotificationPermission } from '../../src/hooks/useNotificationPermission';
+import { useHasNotificationPermission } from '../../src/hooks/useHasNotificationPermission';
 import { useReminderSync } from '../../src/hooks/useReminderSync';
 import { useSyncQueue } from '../../src/hooks/useSyncQueue';
 import { createFakeNotifications } from '../support/fakePlatform';

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppProviders } from '../../src/components/AppProviders';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
-import { INTAKE_DRAFT_KEY } from '../../src/storage/intakeDraft';
+import { INTAKE_DRAFT_KEY } from '../../src/storage/intakeDraftKey';
 import { buildIntakeResult, QUESTIONS } from './questionnaireBuilders';
 import { createProviders } from './render';
 

@@ -5,7 +5,7 @@ import type { Backend } from './backend';
 /** The query cache is written at most once a second. */
 const CACHE_WRITE_DELAY_MS = 2200;
 
-/** Controls what surrounds the app in the browser: its process, clock, network and stand-ins. */
+/** Controls what surrounds the app in the browser: its process, clock, network and fake adapters. */
 export class Device {
   constructor(
     private readonly page: Page,

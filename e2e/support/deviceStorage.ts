@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 const BASE64_PATTERN = /[\w+/]{24,}={0,2}/g;
 
 /**
- * Returns AsyncStorage (IndexedDB and localStorage in the browser) without the keychain stand-in.
+ * Returns AsyncStorage (IndexedDB and localStorage in the browser) without the fake keychain.
  * Base64 values are appended decoded, so that an encoding does not pass for encryption.
  */
 export async function dumpDeviceStorage(page: Page) {

@@ -114,7 +114,7 @@ export function dropInvalidAnswers(
 }
 
 /** Returns the message for the user, or undefined when `answer` is valid. */
-export function validateAnswer(
+export function findAnswerError(
   question: Question,
   answer: Answer,
 ): string | undefined {

@@ -3,7 +3,7 @@ import {
   findIntakeExit,
   isChoiceQuestion,
   isQuestionSkipped,
-  validateAnswer,
+  findAnswerError,
 } from './intakeAnswers';
 import { requiresAcknowledgment, type IntakeDraft } from './intakeDraft';
 import { findAnswerNotice } from './intakeNotices';
@@ -12,7 +12,7 @@ function isQuestionComplete(question: Question, draft: IntakeDraft): boolean {
   const { answers } = draft;
   return (
     isQuestionSkipped(question, answers) ||
-    (validateAnswer(question, answers[question.key]) === undefined &&
+    (findAnswerError(question, answers[question.key]) === undefined &&
       findIntakeExit(question, answers) === null &&
       !requiresAcknowledgment(draft, findAnswerNotice(question, answers)))
   );

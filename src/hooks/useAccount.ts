@@ -1,13 +1,6 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../constants/queryKeys';
-import { useLocalDay } from '../context/LocalDayContext';
-import { fetchAccount, updateAccount } from '../services/account.service';
+import { fetchAccount } from '../services/account.service';
 import type { Account } from '../types/api.generated';
 
 export function useAccount(): UseQueryResult<Account> {
@@ -15,23 +8,4 @@ export function useAccount(): UseQueryResult<Account> {
     queryKey: QUERY_KEYS.account,
     queryFn: ({ signal }) => fetchAccount(signal),
   });
-}
-
-/** Sends the device's time zone when the account's differs. A failure is retried after the next account refetch. */
-export function useTimezoneSync(): void {
-  const queryClient = useQueryClient();
-  const { timezone } = useLocalDay();
-  const { data: account, dataUpdatedAt } = useAccount();
-  const { mutate: sendUpdate } = useMutation({
-    mutationFn: updateAccount,
-    // The zone decides the server's "today" in every response.
-    onSuccess: () => queryClient.invalidateQueries(),
-  });
-  const isOutdated = account !== undefined && account.timezone !== timezone;
-
-  useEffect(() => {
-    if (isOutdated) {
-      sendUpdate({ timezone });
-    }
-  }, [isOutdated, timezone, dataUpdatedAt, sendUpdate]);
 }

@@ -22,7 +22,7 @@ type CheckoutRequest =
   { kind: 'purchase'; packageId: string } | { kind: 'restore' };
 
 export type CheckoutOutcome =
-  ConfirmationOutcome | 'cancelled' | 'purchaseFailed' | 'restoreFailed';
+  ConfirmationOutcome | 'canceled' | 'purchaseFailed' | 'restoreFailed';
 
 export function useBillingPackages(): UseQueryResult<BillingPackage[]> {
   const { billing } = usePlatform();
@@ -54,7 +54,7 @@ export function useCheckout(): UseMutationResult<
     const previousPurchaserId = storage.getValue(PURCHASER_ID_KEY);
     await storage.setValue(PURCHASER_ID_KEY, accountId);
     const result = await platform.billing.purchase(packageId).then(
-      purchase => purchase ?? ('cancelled' as const),
+      purchase => purchase ?? ('canceled' as const),
       () => 'purchaseFailed' as const,
     );
     if (typeof result === 'string') {

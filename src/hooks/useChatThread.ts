@@ -6,11 +6,8 @@ import {
 import { useCallback, useState } from 'react';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { mergeMessages } from '../helpers/chatThread';
-import {
-  fetchChatPage,
-  fetchStarterQuestions,
-} from '../services/coach.service';
-import type { ChatMessage, StarterQuestion } from '../types/api.generated';
+import { fetchChatPage } from '../services/coach.service';
+import type { ChatMessage } from '../types/api.generated';
 
 const POLL_INTERVAL_MS = 400;
 
@@ -67,11 +64,4 @@ export function useChatThread(pendingMessageId: string | null): ChatThread {
     historyStatus: firstExchangeNumber === 1 ? 'complete' : olderPageStatus,
     loadOlderMessages,
   };
-}
-
-export function useStarterQuestions(): UseQueryResult<StarterQuestion[]> {
-  return useQuery({
-    queryKey: QUERY_KEYS.starterQuestions,
-    queryFn: ({ signal }) => fetchStarterQuestions(signal),
-  });
 }

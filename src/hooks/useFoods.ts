@@ -25,8 +25,8 @@ import type {
 import { useDebouncedValue } from './useDebouncedValue';
 
 const SUGGESTION_DELAY_MS = 150;
-const RECENT_FOODS_KEY = [...QUERY_KEYS.foods, 'recent'];
-const FOOD_CHECKS_KEY = [...QUERY_KEYS.foods, 'check'];
+const RECENT_FOODS_QUERY_KEY = [...QUERY_KEYS.foods, 'recent'];
+const FOOD_CHECK_QUERY_KEY = [...QUERY_KEYS.foods, 'check'];
 
 /** Results of a search stay for a minute, in memory only, and are not repeated in the background. */
 const SEARCH_QUERY_OPTIONS = {
@@ -46,7 +46,7 @@ export function useFoodExamples(): UseQueryResult<FoodExamples> {
 
 export function useRecentFoods(): UseQueryResult<RecentFood[]> {
   return useQuery({
-    queryKey: RECENT_FOODS_KEY,
+    queryKey: RECENT_FOODS_QUERY_KEY,
     queryFn: ({ signal }) => fetchRecentFoods(signal),
   });
 }
@@ -68,10 +68,10 @@ export function useFoodCheck(
 ): UseQueryResult<FoodCheckResponse> {
   return useQuery({
     ...SEARCH_QUERY_OPTIONS,
-    queryKey: [...FOOD_CHECKS_KEY, request],
+    queryKey: [...FOOD_CHECK_QUERY_KEY, request],
     queryFn: async ({ client, signal }) => {
       const response = await checkFood(request, signal);
-      void client.invalidateQueries({ queryKey: RECENT_FOODS_KEY });
+      void client.invalidateQueries({ queryKey: RECENT_FOODS_QUERY_KEY });
       return response;
     },
     staleTime: 0,
@@ -89,6 +89,6 @@ export function useFoodMarking(): UseMutationResult<
     // A shared scope sends quick successive markings in order.
     scope: { id: 'foodMarking' },
     onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: FOOD_CHECKS_KEY }),
+      queryClient.invalidateQueries({ queryKey: FOOD_CHECK_QUERY_KEY }),
   });
 }

@@ -15,8 +15,8 @@ import {
   fetchIntakeResult,
   fetchQuestions,
 } from '../services/intake.service';
-import { getOrCreateDeviceId } from '../storage/deviceId';
-import { INTAKE_DRAFT_KEY } from '../storage/intakeDraft';
+import { ensureDeviceId } from '../storage/deviceId';
+import { INTAKE_DRAFT_KEY } from '../storage/intakeDraftKey';
 import type {
   Account,
   IntakeResult,
@@ -28,7 +28,7 @@ import type {
 const DRAFT_RESULT_QUERY_KEY = [...QUERY_KEYS.intake, 'draftResult'];
 
 /** The resources that the server derives from the current intake. */
-const DERIVED_QUERY_KEYS = [
+const DEPENDENT_QUERY_KEYS = [
   QUERY_KEYS.plan,
   QUERY_KEYS.planHistory,
   QUERY_KEYS.supplements,
@@ -86,7 +86,7 @@ async function cacheSavedIntake(
   );
   queryClient.setQueryData(QUERY_KEYS.intake, intake);
   await Promise.all(
-    DERIVED_QUERY_KEYS.map(queryKey =>
+    DEPENDENT_QUERY_KEYS.map(queryKey =>
       queryClient.invalidateQueries({ queryKey }),
     ),
   );
@@ -114,7 +114,7 @@ export function useIntakeClaim(): UseMutationResult<
         INTAKE_DRAFT_KEY,
         storedDraft => storedDraft && { ...storedDraft, planChoice },
       );
-      const deviceId = await getOrCreateDeviceId(storage);
+      const deviceId = await ensureDeviceId(storage);
       return claimIntake({
         id,
         answers,

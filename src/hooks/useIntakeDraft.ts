@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { createDraft, type IntakeDraft } from '../helpers/intakeDraft';
-import { INTAKE_DRAFT_KEY } from '../storage/intakeDraft';
+import { INTAKE_DRAFT_KEY } from '../storage/intakeDraftKey';
 
 /** Resumes the stored draft or starts one. It is component state, so no tap waits for the disk. */
 export function useIntakeDraft(): [IntakeDraft, (draft: IntakeDraft) => void] {

@@ -7,7 +7,7 @@ import {
 import { useCheckIns } from './useCheckIns';
 import { useDailyLogs } from './useDailyLogs';
 import { useEntitlement, useSubscriptionStatus } from './useEntitlement';
-import { useHasNotificationPermission } from './useNotificationPermission';
+import { useHasNotificationPermission } from './useHasNotificationPermission';
 import { usePlan } from './usePlan';
 import { useReminderSettings } from './useReminderSettings';
 import { useSupplements } from './useSupplements';

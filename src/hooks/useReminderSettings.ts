@@ -10,7 +10,7 @@ import {
   type ReminderSetting,
   type ReminderSettings,
 } from '../notifications/reminderSettings';
-import { useHasNotificationPermission } from './useNotificationPermission';
+import { useHasNotificationPermission } from './useHasNotificationPermission';
 import { useStoredValue } from './useStoredValue';
 
 export function useReminderSettings(): ReminderSettings {

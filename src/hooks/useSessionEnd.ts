@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext';
-import { deleteAccount, revokeToken } from '../services/account.service';
+import { deleteAccount } from '../services/account.service';
+import { revokeToken } from '../services/auth.service';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { sessionStore } = useRuntime();

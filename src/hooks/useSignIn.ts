@@ -1,10 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useRuntime } from '../context/RuntimeContext';
-import {
-  requestSignInCode,
-  verifySignInCode,
-} from '../services/signIn.service';
+import { requestSignInCode, verifySignInCode } from '../services/auth.service';
 
 /** Takes an email, and resolves with the time in milliseconds from which the code can be resent. */
 export function useCodeRequest(): UseMutationResult<number, Error, string> {

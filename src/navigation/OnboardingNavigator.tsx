@@ -11,7 +11,7 @@ import { TermsScreen } from '../screens/legal/TermsScreen';
 import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
 import { IntakeScreen } from '../screens/onboarding/IntakeScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { INTAKE_DRAFT_KEY } from '../storage/intakeDraft';
+import { INTAKE_DRAFT_KEY } from '../storage/intakeDraftKey';
 import type { OnboardingStackParamList } from './onboardingRoutes';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 

@@ -19,7 +19,7 @@ export function TabNavigator({
   navigation,
 }: MainScreenProps<'Tabs'>): ReactElement {
   const status = useSubscriptionStatus();
-  const proTabListeners =
+  const gatedTabListeners =
     status === 'active' || isAwaitingServer(status)
       ? {}
       : { tabPress: () => navigation.navigate('Paywall') };
@@ -37,22 +37,22 @@ export function TabNavigator({
         <Tab.Screen
           name="Today"
           component={TodayScreen}
-          listeners={proTabListeners}
+          listeners={gatedTabListeners}
         />
         <Tab.Screen
           name="Plan"
           component={PlanScreen}
-          listeners={proTabListeners}
+          listeners={gatedTabListeners}
         />
         <Tab.Screen
           name="Coach"
           component={CoachScreen}
-          listeners={proTabListeners}
+          listeners={gatedTabListeners}
         />
         <Tab.Screen
           name="Track"
           component={TrackScreen}
-          listeners={proTabListeners}
+          listeners={gatedTabListeners}
         />
       </Tab.Group>
       <Tab.Screen name="Settings" component={SettingsScreen} />

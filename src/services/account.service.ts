@@ -16,7 +16,3 @@ export async function updateAccount(
 export async function deleteAccount(): Promise<void> {
   await apiClient.delete('/account');
 }
-
-export async function revokeToken(): Promise<void> {
-  await apiClient.post('/auth/sign-out', {});
-}

@@ -7,7 +7,7 @@ const DEVICE_ID_KEY: StorageKey<string | null> = {
 };
 
 /** Returns a random id for this installation. */
-export async function getOrCreateDeviceId(
+export async function ensureDeviceId(
   storage: EncryptedStorage,
 ): Promise<string> {
   const deviceId = storage.getValue(DEVICE_ID_KEY) ?? uuid.v4();

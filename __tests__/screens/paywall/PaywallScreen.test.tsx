@@ -176,7 +176,7 @@ describe('a purchase that the store already holds', () => {
     );
   });
 
-  it('is not submitted for another account, even after its cancelled purchase', async () => {
+  it('is not submitted for another account, even after its canceled purchase', async () => {
     const { listSubmissions } = await renderPaywall({
       billing,
       purchaserId: 'other-account',

@@ -27,7 +27,7 @@ async function renderPlan(planOverrides = {}, handlers = {}) {
   return requests;
 }
 
-async function rejectSupplement() {
+async function replaceSupplement() {
   await pressButton('Not for me: Psyllium husk');
   await pressControl('radio', /side effect/);
   await pressButton('Replace it');
@@ -107,7 +107,7 @@ describe('item replacement', () => {
   it('sends the selected reason', async () => {
     const requests = await renderPlan();
 
-    await rejectSupplement();
+    await replaceSupplement();
 
     expect(listRequestBodies(requests, REPLACE_ROUTE)).toEqual([
       { reason: 'side_effect' },
@@ -120,7 +120,7 @@ describe('item replacement', () => {
       { [REPLACE_ROUTE]: buildPlan({ items: [WALKING_ITEM] }) },
     );
 
-    await rejectSupplement();
+    await replaceSupplement();
 
     expect(
       await screen.findByText(/Nothing takes its place/),
@@ -130,7 +130,7 @@ describe('item replacement', () => {
   it('keeps the selected reason after a failed request', async () => {
     await renderPlan();
 
-    await rejectSupplement();
+    await replaceSupplement();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
       /could not reach/,

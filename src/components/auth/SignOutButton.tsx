@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useSignOut } from '../../hooks/useSessionEnd';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
-import { INTAKE_DRAFT_KEY } from '../../storage/intakeDraft';
+import { INTAKE_DRAFT_KEY } from '../../storage/intakeDraftKey';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { TextButton } from '../common/TextButton';
 
@@ -11,7 +11,7 @@ export function SignOutButton(): ReactElement {
   const signOut = useSignOut();
   const hasDraft = useStoredValue(INTAKE_DRAFT_KEY) !== null;
   const { queue, unsentCount } = useSyncQueue();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasUnsavedData =
     hasDraft || unsentCount + queue.rejectedWrites.length > 0;
 
@@ -19,10 +19,10 @@ export function SignOutButton(): ReactElement {
     <>
       <TextButton
         label="Sign out"
-        onPress={hasUnsavedData ? () => setIsConfirming(true) : signOut.mutate}
+        onPress={hasUnsavedData ? () => setIsSheetOpen(true) : signOut.mutate}
       />
       <ConfirmationSheet
-        isOpen={isConfirming}
+        isOpen={isSheetOpen}
         isDestructive
         title="Sign out?"
         message={`This erases the ${hasDraft ? 'answers' : 'entries'} on this phone that have not reached your account.`}
@@ -30,7 +30,7 @@ export function SignOutButton(): ReactElement {
         cancelLabel="Stay signed in"
         error={signOut.error}
         onConfirm={signOut.mutate}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useStarterQuestions } from '../../hooks/useChatThread';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStarterQuestions } from '../../hooks/useStarterQuestions';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';

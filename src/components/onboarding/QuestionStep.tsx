@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { findIntakeExit, validateAnswer } from '../../helpers/intakeAnswers';
+import { findIntakeExit, findAnswerError } from '../../helpers/intakeAnswers';
 import {
   acknowledgeNotice,
   requiresAcknowledgment,
@@ -55,7 +55,7 @@ export function QuestionStep({
   const { fieldState } = useController({
     control,
     name: 'answer',
-    rules: { validate: answer => validateAnswer(question, answer) },
+    rules: { validate: answer => findAnswerError(question, answer) },
   });
 
   const errorMessage = fieldState.error?.message ?? serverErrorMessage;

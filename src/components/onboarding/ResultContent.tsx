@@ -14,17 +14,20 @@ import { NextStepCard } from './NextStepCard';
 import { PastAttemptList } from './PastAttemptList';
 import { PhasePreviewList } from './PhasePreviewList';
 
-const REVEAL_STAGGER_MS = 120;
+const SECTION_DELAY_MS = 120;
 
-interface RevealProps extends PropsWithChildren {
+interface AnimatedSectionProps extends PropsWithChildren {
   sequenceIndex: number;
 }
 
-function Reveal({ sequenceIndex, children }: RevealProps): ReactElement {
+function AnimatedSection({
+  sequenceIndex,
+  children,
+}: AnimatedSectionProps): ReactElement {
   return (
     <Animated.View
       entering={FadeInDown.duration(DURATION_MS.long).delay(
-        sequenceIndex * REVEAL_STAGGER_MS,
+        sequenceIndex * SECTION_DELAY_MS,
       )}
       style={styles.section}
     >
@@ -55,17 +58,17 @@ export function ResultContent({
   return (
     <>
       <DoctorFirstBanner notice={notice}>{noticeAction}</DoctorFirstBanner>
-      <Reveal sequenceIndex={0}>
+      <AnimatedSection sequenceIndex={0}>
         <GutProfileCard profile={profile} scores={result.scores} />
-      </Reveal>
-      <Reveal sequenceIndex={1}>
+      </AnimatedSection>
+      <AnimatedSection sequenceIndex={1}>
         {nextStep.kind === 'tell_doctor' && (
           <NextStepCard nextStep={nextStep} />
         )}
         <SectionHeader title="Your top three focus areas" />
         <FocusAreaList focusAreas={result.focusAreas} />
-      </Reveal>
-      <Reveal sequenceIndex={2}>
+      </AnimatedSection>
+      <AnimatedSection sequenceIndex={2}>
         {nextStep.kind === 'try_today' && <NextStepCard nextStep={nextStep} />}
         {pastAttempts && (
           <>
@@ -79,7 +82,7 @@ export function ResultContent({
             <PhasePreviewList phases={result.phases} />
           </>
         )}
-      </Reveal>
+      </AnimatedSection>
     </>
   );
 }

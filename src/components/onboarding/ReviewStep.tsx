@@ -5,7 +5,7 @@ import {
   formatAnswer,
   isQuestionSkipped,
   listSelectedOptions,
-  validateAnswer,
+  findAnswerError,
   type DraftAnswers,
 } from '../../helpers/intakeAnswers';
 import { openQuestion, openResult } from '../../helpers/intakeNavigation';
@@ -55,7 +55,8 @@ function AnswerRow({
   onPress,
 }: AnswerRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const isValid = validateAnswer(question, answers[question.key]) === undefined;
+  const isValid =
+    findAnswerError(question, answers[question.key]) === undefined;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {!hasLargeText && <AnswerTile question={question} answers={answers} />}

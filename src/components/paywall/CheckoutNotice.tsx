@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 const NOTICES: Partial<
   Record<CheckoutOutcome, { tone: Tone; message: string }>
 > = {
-  cancelled: {
+  canceled: {
     tone: 'info',
     message: 'Purchase canceled. You were not charged.',
   },

@@ -13,13 +13,13 @@ import { WarningLine } from './WarningLine';
 interface FocusItemCardProps {
   item: PlanItem;
   isExpandedByDefault: boolean;
-  onReject: () => void;
+  onReplace: () => void;
 }
 
 export function FocusItemCard({
   item,
   isExpandedByDefault,
-  onReject,
+  onReplace,
 }: FocusItemCardProps): ReactElement {
   const hasSchedule = item.kind === 'supplement' || item.endDate !== null;
 
@@ -44,7 +44,7 @@ export function FocusItemCard({
           label="Not for me"
           accessibilityLabel={`Not for me: ${item.title}`}
           isSmall
-          onPress={onReject}
+          onPress={onReplace}
         />
       </ActionRow>
     </ExpandableCard>

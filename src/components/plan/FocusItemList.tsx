@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import type { PlanItem } from '../../types/api.generated';
 import { SectionHeader } from '../common/SectionHeader';
 import { FocusItemCard } from './FocusItemCard';
-import type { ItemRejection } from './ReplacementOutcome';
+import type { ReplacementTarget } from './ReplacementOutcome';
 import { ReplacementSheet } from './ReplacementSheet';
 
 /** Owns the "Not for me" sheet, which outlives the card that opened it. */
 export function FocusItemList({ items }: { items: PlanItem[] }): ReactElement {
-  const [rejection, setRejection] = useState<ItemRejection | null>(null);
+  const [target, setTarget] = useState<ReplacementTarget | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const orderedItems = [
     ...items.filter(({ isNew }) => isNew),
@@ -15,7 +15,7 @@ export function FocusItemList({ items }: { items: PlanItem[] }): ReactElement {
   ];
 
   function openSheet(item: PlanItem): void {
-    setRejection({ item, previousItemIds: items.map(({ id }) => id) });
+    setTarget({ item, previousItemIds: items.map(({ id }) => id) });
     setIsSheetOpen(true);
   }
 
@@ -27,13 +27,13 @@ export function FocusItemList({ items }: { items: PlanItem[] }): ReactElement {
           key={item.id}
           item={item}
           isExpandedByDefault={index === 0}
-          onReject={() => openSheet(item)}
+          onReplace={() => openSheet(item)}
         />
       ))}
-      {rejection && (
+      {target && (
         <ReplacementSheet
-          key={rejection.item.id}
-          rejection={rejection}
+          key={target.item.id}
+          target={target}
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -6,13 +6,13 @@ import { ChipGroup } from '../common/Chip';
 import { ChangeDetails } from './ChangeDetails';
 import { ClinicianBadge } from './ClinicianBadge';
 
-export interface ItemRejection {
+export interface ReplacementTarget {
   item: PlanItem;
   /** The plan's items before the request. */
   previousItemIds: string[];
 }
 
-interface ReplacementOutcomeProps extends ItemRejection {
+interface ReplacementOutcomeProps extends ReplacementTarget {
   updatedPlan: Plan;
 }
 

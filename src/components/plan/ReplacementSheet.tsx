@@ -10,7 +10,10 @@ import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { InlineError } from '../common/InlineError';
 import { OptionCard } from '../common/OptionCard';
-import { ReplacementOutcome, type ItemRejection } from './ReplacementOutcome';
+import {
+  ReplacementOutcome,
+  type ReplacementTarget,
+} from './ReplacementOutcome';
 
 const OUTCOME_TITLE = 'Your plan is updated';
 
@@ -33,14 +36,14 @@ const REASON_OPTIONS = [
 ] as const;
 
 interface ReplacementSheetProps {
-  rejection: ItemRejection;
+  target: ReplacementTarget;
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** Asks for the reason, and then shows the outcome in the same sheet. */
 export function ReplacementSheet({
-  rejection,
+  target,
   isOpen,
   onClose,
 }: ReplacementSheetProps): ReactElement {
@@ -52,7 +55,7 @@ export function ReplacementSheet({
     error,
     reset,
   } = useReplacePlanItem();
-  const { item } = rejection;
+  const { item } = target;
   useAnnouncement(updatedPlan && OUTCOME_TITLE);
 
   function handleCancel(): void {
@@ -70,7 +73,7 @@ export function ReplacementSheet({
         onClose={onClose}
         footer={<Button label="Done" onPress={onClose} />}
       >
-        <ReplacementOutcome {...rejection} updatedPlan={updatedPlan} />
+        <ReplacementOutcome {...target} updatedPlan={updatedPlan} />
       </BottomSheet>
     );
   }

@@ -16,7 +16,7 @@ interface TimeFieldProps {
   onChange: (time: TimeOfDay) => void;
 }
 
-/** A labelled time that opens the system's time picker. */
+/** A labeled time that opens the system's time picker. */
 export function TimeField({
   label,
   time,

@@ -11,12 +11,12 @@ import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { SettingsRow } from './SettingsRow';
 
 export function DeleteAccountRow(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasPurchased = useSubscriptionStatus() !== 'free';
   const deletion = useDeleteAccount();
 
   function closeSheet(): void {
-    setIsOpen(false);
+    setIsSheetOpen(false);
     deletion.reset();
   }
 
@@ -27,10 +27,10 @@ export function DeleteAccountRow(): ReactElement {
         tone="danger"
         title="Delete account"
         titleColor="danger"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <ConfirmationSheet
-        isOpen={isOpen}
+        isOpen={isSheetOpen}
         title="Delete account?"
         message="This erases your data now, for good. It does not stop billing."
         confirmLabel="Delete everything"

@@ -3,7 +3,7 @@ import { DoctorSummarySheet } from './DoctorSummarySheet';
 import { SettingsRow } from './SettingsRow';
 
 export function DoctorSummaryRow(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
@@ -12,9 +12,12 @@ export function DoctorSummaryRow(): ReactElement {
         tone="info"
         title="Summary for your doctor"
         subtitle="One page to bring to a visit"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <DoctorSummarySheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <DoctorSummarySheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

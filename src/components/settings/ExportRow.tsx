@@ -5,7 +5,7 @@ import { FileExportSheet } from './FileExportSheet';
 import { SettingsRow } from './SettingsRow';
 
 export function ExportRow(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
@@ -14,16 +14,16 @@ export function ExportRow(): ReactElement {
         tone="info"
         title="Export data"
         subtitle="A copy of everything you saved"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <FileExportSheet
-        isOpen={isOpen}
+        isOpen={isSheetOpen}
         title="Export your data"
         message="You get one JSON file. Anyone who has it can read it, so keep it somewhere private."
         confirmLabel="Create export"
         successMessage="Export created"
         fetchFile={fetchDataExport}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetOpen(false)}
       >
         <DataList kind="included" labels={ACCOUNT_DATA_LABELS} />
       </FileExportSheet>

@@ -15,10 +15,10 @@ const RETAINED_DATA_LABELS = [
 export function RedoIntakeRow(): ReactElement {
   const navigation = useNavigation();
   const hasPlan = useSubscriptionStatus() !== 'free';
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function startIntake(): void {
-    setIsOpen(false);
+    setIsSheetOpen(false);
     navigation.navigate('RedoIntake');
   }
 
@@ -28,10 +28,10 @@ export function RedoIntakeRow(): ReactElement {
         icon="refresh-outline"
         title="Redo intake"
         subtitle="When something has changed"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <ConfirmationSheet
-        isOpen={isOpen}
+        isOpen={isSheetOpen}
         title="Redo your intake?"
         message={
           hasPlan
@@ -40,7 +40,7 @@ export function RedoIntakeRow(): ReactElement {
         }
         confirmLabel="Review my answers"
         onConfirm={startIntake}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetOpen(false)}
       >
         {hasPlan && <DataList kind="included" labels={RETAINED_DATA_LABELS} />}
       </ConfirmationSheet>

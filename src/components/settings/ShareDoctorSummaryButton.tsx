@@ -6,7 +6,7 @@ import { DoctorSummarySheet } from './DoctorSummarySheet';
 
 /** For use inside a `DoctorFirstBanner`. Requires a session. */
 export function ShareDoctorSummaryButton(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
@@ -16,10 +16,13 @@ export function ShareDoctorSummaryButton(): ReactElement {
         icon="share-outline"
         color="text"
         isSmall
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       />
-      <DoctorSummarySheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <DoctorSummarySheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { SettingsRow } from './SettingsRow';
 import { UnsentEntriesBanner } from './UnsentEntriesBanner';
 
 export function SignOutRow(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isSending, setIsSending] = useState(false);
   const { queue, unsentCount, sendQueue } = useSyncQueue();
   const signOut = useSignOut();
@@ -15,7 +15,7 @@ export function SignOutRow(): ReactElement {
   const signOutLabel = hasDataLoss ? 'Sign out anyway' : 'Sign out now';
 
   function openSheet(): void {
-    setIsOpen(true);
+    setIsSheetOpen(true);
     if (unsentCount > 0) {
       setIsSending(true);
       void sendQueue().then(() => setIsSending(false));
@@ -31,7 +31,7 @@ export function SignOutRow(): ReactElement {
         onPress={openSheet}
       />
       <ConfirmationSheet
-        isOpen={isOpen}
+        isOpen={isSheetOpen}
         title="Sign out?"
         message={
           hasDataLoss
@@ -44,7 +44,7 @@ export function SignOutRow(): ReactElement {
         isBusy={isSending || signOut.isPending}
         error={signOut.error}
         onConfirm={signOut.mutate}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetOpen(false)}
       >
         {hasDataLoss && (
           <UnsentEntriesBanner

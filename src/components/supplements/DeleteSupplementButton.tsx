@@ -16,17 +16,17 @@ export function DeleteSupplementButton({
 }: DeleteSupplementButtonProps): ReactElement {
   const showToast = useToast();
   const deletion = useDeleteSupplement(supplement.id);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function closeConfirmation(): void {
-    setIsConfirming(false);
+  function closeSheet(): void {
+    setIsSheetOpen(false);
     if (deletion.isError) {
       deletion.reset();
     }
   }
 
   function handleDeleted(): void {
-    closeConfirmation();
+    closeSheet();
     showToast('Supplement deleted');
     onDeleted();
   }
@@ -37,10 +37,10 @@ export function DeleteSupplementButton({
         label="Delete supplement"
         icon="trash-outline"
         color="danger"
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <ConfirmationSheet
-        isOpen={isConfirming}
+        isOpen={isSheetOpen}
         title="Delete this supplement?"
         message={`“${supplement.name}” will leave Today and your reminders. The days you already logged stay in your history.`}
         confirmLabel="Delete"
@@ -50,7 +50,7 @@ export function DeleteSupplementButton({
         onConfirm={() =>
           deletion.mutate(undefined, { onSuccess: handleDeleted })
         }
-        onClose={closeConfirmation}
+        onClose={closeSheet}
       />
     </>
   );

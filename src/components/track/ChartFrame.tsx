@@ -1,11 +1,10 @@
 import {
   useEffect,
-  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,8 +14,7 @@ import Svg, { G, Line, Text } from 'react-native-svg';
 import { MAX_SCORE } from '../../constants/metrics';
 import { DURATION_MS } from '../../constants/motion';
 import { FONTS } from '../../constants/typography';
-import { ChartScale, listAxisTicks } from '../../helpers/chartLayout';
-import type { DateRange } from '../../helpers/dateRanges';
+import { listAxisTicks, type ChartScale } from '../../helpers/chartLayout';
 import { useColors } from '../../hooks/useTheme';
 
 export const CHART_FONT_SIZE = 11;
@@ -27,18 +25,6 @@ const DATE_AXIS_HEIGHT = 24;
 const POINT_OVERHANG = 4;
 const LABEL_GAP = 6;
 const TEXT_BASELINE_OFFSET = 4;
-
-/** Returns the scale for the view that receives `handleLayout`, with `headerHeight` points free above the plot. */
-export function useChartScale(
-  range: DateRange,
-  headerHeight = 0,
-): { scale: ChartScale; handleLayout: (event: LayoutChangeEvent) => void } {
-  const [width, setWidth] = useState(0);
-  return {
-    scale: new ChartScale(range, width, headerHeight),
-    handleLayout: event => setWidth(event.nativeEvent.layout.width),
-  };
-}
 
 interface LayerProps extends PropsWithChildren {
   scale: ChartScale;

@@ -9,10 +9,11 @@ import {
   type CheckInHistory,
 } from '../../helpers/trackingRecords';
 import { describeChart } from '../../helpers/trendText';
+import { useChartScale } from '../../hooks/useChartScale';
 import type { Trends } from '../../types/api.generated';
 import { Badge } from '../common/Badge';
 import { Touchable } from '../common/Touchable';
-import { ChartFrame, useChartScale } from './ChartFrame';
+import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
 import { DayBar } from './DayBar';
 import { DayColumns } from './DayColumns';

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { METRIC_LABELS, METRICS, type Metric } from '../../constants/metrics';
 import { formatDateRange, type DateRange } from '../../helpers/dateRanges';
+import { useChartScale } from '../../hooks/useChartScale';
 import { useTrends } from '../../hooks/useTrends';
 import type { PeriodSummary } from '../../types/api.generated';
 import { Card } from '../common/Card';
 import { ChoicePicker } from '../common/ChoicePicker';
-import { ChartFrame, useChartScale } from './ChartFrame';
+import { ChartFrame } from './ChartFrame';
 import { MeanLine } from './MeanLine';
 import { TitleBlock } from './TitleBlock';
 

@@ -39,15 +39,15 @@ export function CoachMemoryScreen(): ReactElement {
   const memoryQuery = useCoachMemory();
   const clearMutation = useClearCoachMemory();
   const showToast = useToast();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openConfirmation(): void {
+  function openSheet(): void {
     clearMutation.reset();
-    setIsConfirming(true);
+    setIsSheetOpen(true);
   }
 
   function handleCleared(): void {
-    setIsConfirming(false);
+    setIsSheetOpen(false);
     showToast('Memory cleared');
   }
 
@@ -60,7 +60,7 @@ export function CoachMemoryScreen(): ReactElement {
             label="Clear memory"
             icon="trash-outline"
             variant="secondary"
-            onPress={openConfirmation}
+            onPress={openSheet}
           />
         )
       }
@@ -85,7 +85,7 @@ export function CoachMemoryScreen(): ReactElement {
         ))}
       </ListCard>
       <ConfirmationSheet
-        isOpen={isConfirming}
+        isOpen={isSheetOpen}
         title="Clear this note?"
         message="It will be erased for good. Your messages stay in the chat, and your coach still sees the last 20."
         confirmLabel="Clear note"
@@ -95,7 +95,7 @@ export function CoachMemoryScreen(): ReactElement {
         onConfirm={() =>
           clearMutation.mutate(undefined, { onSuccess: handleCleared })
         }
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </Screen>
   );

@@ -21,7 +21,7 @@ import { SPACE } from '../../constants/layout';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useIsSignedIn } from '../../context/SessionContext';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
-import { INTAKE_DRAFT_KEY } from '../../storage/intakeDraft';
+import { INTAKE_DRAFT_KEY } from '../../storage/intakeDraftKey';
 
 interface Statement extends ComponentProps<typeof IconTile> {
   title: string;

@@ -16,10 +16,10 @@ import {
   type SubscriptionStatus,
 } from '../../hooks/useEntitlement';
 import { useCurrentIntake } from '../../hooks/useIntake';
-import { LOCKED_TABS, type ProTabName } from './lockedTabs';
+import { LOCKED_TABS, type GatedTabName } from './lockedTabs';
 
 interface LockedTabScreenProps {
-  tabName: ProTabName;
+  tabName: GatedTabName;
   status: SubscriptionStatus;
 }
 

@@ -7,7 +7,7 @@ import {
 import { useSubscriptionStatus } from '../../hooks/useEntitlement';
 import type { MainStackParamList, TabParamList } from '../../navigation/routes';
 import { LockedStackScreen } from './LockedStackScreen';
-import { isProTabName } from './lockedTabs';
+import { isGatedTabName } from './lockedTabs';
 import { LockedTabScreen } from './LockedTabScreen';
 
 interface SubscriptionGateProps extends PropsWithChildren {
@@ -15,7 +15,7 @@ interface SubscriptionGateProps extends PropsWithChildren {
 }
 
 /**
- * Renders a Pro screen for a subscriber, and its locked state for anyone else.
+ * Renders `children` for a subscriber, and a locked state for anyone else.
  * A screen that locks while it is open keeps its state, such as typed text.
  */
 export function SubscriptionGate({
@@ -30,7 +30,7 @@ export function SubscriptionGate({
     setHasBeenUnlocked(true);
   }
 
-  const lockedScreen = isProTabName(routeName) ? (
+  const lockedScreen = isGatedTabName(routeName) ? (
     <LockedTabScreen tabName={routeName} status={status} />
   ) : (
     <LockedStackScreen status={status} />

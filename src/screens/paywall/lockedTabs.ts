@@ -6,7 +6,7 @@ import { TrackPreview } from '../../components/paywall/TrackPreview';
 import type { TabParamList } from '../../navigation/routes';
 import type { PictureKey, SavedIntake } from '../../types/api.generated';
 
-export type ProTabName = Exclude<keyof TabParamList, 'Settings'>;
+export type GatedTabName = Exclude<keyof TabParamList, 'Settings'>;
 
 export interface Offer {
   title: string;
@@ -21,7 +21,7 @@ interface LockedTab {
   expiredOffer: Offer;
 }
 
-export const LOCKED_TABS: Record<ProTabName, LockedTab> = {
+export const LOCKED_TABS: Record<GatedTabName, LockedTab> = {
   Today: {
     Preview: TodayPreview,
     pictureKey: 'sun',
@@ -79,6 +79,6 @@ export const LOCKED_TABS: Record<ProTabName, LockedTab> = {
   },
 };
 
-export function isProTabName(routeName: string): routeName is ProTabName {
+export function isGatedTabName(routeName: string): routeName is GatedTabName {
   return routeName in LOCKED_TABS;
 }

@@ -7,10 +7,10 @@ import type { MainScreenProps } from '../../navigation/routes';
 export function SupplementFormScreen({
   route,
 }: MainScreenProps<'SupplementForm'>): ReactElement {
-  const supplementQuery = useSupplements();
+  const supplementsQuery = useSupplements();
 
   return (
-    <ScreenLoader query={supplementQuery} variant="form">
+    <ScreenLoader query={supplementsQuery} variant="form">
       {supplements => (
         <SupplementForm
           initialSupplement={supplements.find(

@@ -11,7 +11,7 @@ import type { MainScreenProps } from '../../navigation/routes';
 export function SupplementsScreen({
   navigation,
 }: MainScreenProps<'Supplements'>): ReactElement {
-  const supplementQuery = useSupplements();
+  const supplementsQuery = useSupplements();
 
   return (
     <Screen
@@ -23,10 +23,10 @@ export function SupplementsScreen({
           onPress={() => navigation.navigate('SupplementForm')}
         />
       }
-      onRefresh={supplementQuery.refetch}
+      onRefresh={supplementsQuery.refetch}
     >
       <QueryContent
-        query={supplementQuery}
+        query={supplementsQuery}
         skeleton={<Skeleton shapes={['heading', 'row', 'heading', 'row']} />}
       >
         {supplements => <SupplementList supplements={supplements} />}

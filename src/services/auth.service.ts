@@ -30,3 +30,7 @@ export async function verifySignInCode(
   );
   return response.data;
 }
+
+export async function revokeToken(): Promise<void> {
+  await apiClient.post('/auth/sign-out', {});
+}
