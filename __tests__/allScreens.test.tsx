@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
@@ -7,12 +6,15 @@ import { RootNavigator } from '../src/navigation/RootNavigator';
 import { INTAKE_DRAFT_KEY } from '../src/storage/intakeDraftKey';
 import { buildDraft } from './support/questionnaireBuilders';
 import { buildReadHandlers } from './support/readHandlers';
-import { createProviders, TEST_ACCOUNT } from './support/render';
+import { createProviders } from './support/render';
 import {
-  FREE_ENTITLEMENT,
+  FREE_MEMBER,
   MONTHLY_PACKAGE,
   YEARLY_PACKAGE,
 } from './support/subscriptionBuilders';
+import { TEST_ACCOUNT } from './support/testAccount';
+
+import '@shopify/flash-list/jestSetup';
 
 // This file runs as both iOS and Android. Each row is a route, text that its loaded screen shows, and its params.
 
@@ -60,7 +62,6 @@ const MAIN_ROUTES = [
   ['FoodChecker', 'Garlic'],
 ];
 
-const FREE_MEMBER = { handlers: { 'GET /entitlement': FREE_ENTITLEMENT } };
 const MEMBER_WITHOUT_INTAKE = {
   handlers: { 'GET /account': { ...TEST_ACCOUNT, hasIntake: false } },
 };

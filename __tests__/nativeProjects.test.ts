@@ -59,11 +59,11 @@ it.each(Object.values(FONTS))('links the font %s on iOS', fontFamily => {
 });
 
 it.each([
-  ['values', 0, LIGHT_COLORS],
-  ['values-night', 1, DARK_COLORS],
+  ['light', 0, LIGHT_COLORS],
+  ['dark', 1, DARK_COLORS],
 ])(
-  'launches on the theme’s background for %s',
-  (androidDirectory, iosIndex, { background }) => {
+  'launches iOS on the %s background',
+  (_themeName, iosIndex, { background }) => {
     const { colors } = JSON.parse(
       readFileSync(
         'ios/Lovage/Images.xcassets/Background.colorset/Contents.json',
@@ -73,6 +73,15 @@ it.each([
     const { red, green, blue } = colors[iosIndex].color.components;
 
     expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(background);
+  },
+);
+
+it.each([
+  ['light', 'values', LIGHT_COLORS],
+  ['dark', 'values-night', DARK_COLORS],
+])(
+  'launches Android on the %s background',
+  (_themeName, androidDirectory, { background }) => {
     expect(
       readFileSync(
         `android/app/src/main/res/${androidDirectory}/colors.xml`,

@@ -1,6 +1,7 @@
 import { openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { fetchPlan, PLAN_CASES } from './support/planCases';
+import { fetchPlan } from './support/planActions';
+import { PLAN_CASES } from './support/planCases';
 
 const { constipation, reflux } = PLAN_CASES;
 

@@ -9,7 +9,7 @@ import {
   openReminders,
   setNotificationPermission,
   toggleReminder,
-} from './support/notifications';
+} from './support/reminderActions';
 
 function expectNextTime(page: Page, time: string) {
   return expect

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { openTab, pressButton } from './support/actions';
 import { answerRequiredFields, completeCheckIn } from './support/checkIn';
 import { expect, test } from './support/fixtures';
-import { followPlan } from './support/planCases';
+import { followPlan } from './support/planActions';
 
 /** These answers put psyllium on Today from day 1. */
 const CONSTIPATION_ANSWERS = {

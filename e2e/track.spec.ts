@@ -2,7 +2,7 @@ import { openTab, pressButton } from './support/actions';
 import { completeCheckIn } from './support/checkIn';
 import { createDemoUser } from './support/demoAccounts';
 import { expect, test } from './support/fixtures';
-import { openTrack } from './support/track';
+import { openTrack } from './support/trackActions';
 
 function getChart(page) {
   return page.getByRole('button', { name: /^Bloating chart/ });

@@ -6,7 +6,7 @@ import {
 
 const REQUEST = { id: 'message', text: 'Hi' };
 
-function buildDraft(text, status) {
+function buildChatDraft(text, status) {
   return { text, outgoing: { ...REQUEST, status } };
 }
 
@@ -25,7 +25,7 @@ it.each([
 ])(
   'changes the input %j of a %s message to %j on failure',
   (text, status, expected) => {
-    expect(markFailed(buildDraft(text, status)).text).toBe(expected);
+    expect(markFailed(buildChatDraft(text, status)).text).toBe(expected);
   },
 );
 
@@ -36,7 +36,7 @@ it.each([
 ])(
   'changes the input %j of a %s message to %j on a reply',
   (text, status, expected) => {
-    expect(markAnswered(buildDraft(text, status))).toEqual({
+    expect(markAnswered(buildChatDraft(text, status))).toEqual({
       text: expected,
       outgoing: null,
     });

@@ -1,5 +1,5 @@
 import { buildChatRows, mergeMessages } from '../../src/helpers/chatThread';
-import { buildExchange, buildPage } from '../support/chatBuilders';
+import { buildExchange, buildChatPage } from '../support/chatBuilders';
 
 it.each([
   ['adjacent pages', [1, 2], [3], [1, 2, 3]],
@@ -8,9 +8,9 @@ it.each([
   ['an empty older page', [], [4], [4]],
   ['an empty newer page', [1], [], [1]],
 ])('merges %s', (_description, older, newer, expected) => {
-  expect(mergeMessages(buildPage(...older), buildPage(...newer))).toEqual(
-    buildPage(...expected),
-  );
+  expect(
+    mergeMessages(buildChatPage(...older), buildChatPage(...newer)),
+  ).toEqual(buildChatPage(...expected));
 });
 
 it.each([

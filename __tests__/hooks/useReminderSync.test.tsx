@@ -4,11 +4,11 @@ import {
   renderHook,
   waitFor,
 } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { useSubscriptionStatus } from '../../src/hooks/useEntitlement';
 import { useHasNotificationPermission } from '../../src/hooks/useHasNotificationPermission';
 import { useReminderSync } from '../../src/hooks/useReminderSync';
 import { useSyncQueue } from '../../src/hooks/useSyncQueue';
+import { emitAppState } from '../support/appState';
 import { createFakeNotifications } from '../support/fakePlatform';
 import { createErrorHandler } from '../support/mockApi';
 import { buildPauseState, buildPlan } from '../support/planBuilders';
@@ -22,24 +22,6 @@ import {
   buildEntitlement,
   FREE_ENTITLEMENT,
 } from '../support/subscriptionBuilders';
-
-const appStateListeners = new Set();
-
-beforeEach(() => {
-  jest
-    .spyOn(AppState, 'addEventListener')
-    .mockImplementation((_type, listener) => {
-      appStateListeners.add(listener);
-      return { remove: () => appStateListeners.delete(listener) };
-    });
-});
-
-function resumeApp() {
-  return act(async () => {
-    appStateListeners.forEach(listener => listener('background'));
-    appStateListeners.forEach(listener => listener('active'));
-  });
-}
 
 async function renderReminderSync(options = {}) {
   const { wrapper, ...context } = await createProviders(
@@ -111,7 +93,7 @@ it('reschedules in the new time zone on resume', async () => {
   await expectNextTime(notifications, '2027-01-15T18:00Z');
 
   clock.timezone = 'America/New_York';
-  await resumeApp();
+  await emitAppState('active');
 
   await expectNextTime(notifications, '2027-01-15T23:00Z');
 });
@@ -122,8 +104,9 @@ it('schedules on resume once permission is granted in system settings', async ()
   });
   expect(notifications.schedule).toEqual([]);
 
+  await emitAppState('background');
   notifications.isGranted = true;
-  await resumeApp();
+  await emitAppState('active');
 
   await expectNextTime(notifications, '2027-01-15T18:00Z');
 });

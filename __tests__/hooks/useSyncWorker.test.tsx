@@ -3,8 +3,8 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useSyncQueue } from '../../src/hooks/useSyncQueue';
 import { useSyncWorker } from '../../src/hooks/useSyncWorker';
 import { useTrends } from '../../src/hooks/useTrends';
+import { emitAppState } from '../support/appState';
 import { createFakeSyncServer } from '../support/fakeSyncServer';
-import { emitForeground } from '../support/foreground';
 import { createProviders } from '../support/render';
 import { buildCheckInWrite } from '../support/trackingBuilders';
 
@@ -55,7 +55,7 @@ it('sends on foreground without waiting for the backoff', async () => {
   const { enqueueCheckIn, countRequests } = await renderWorker();
   await enqueueCheckIn();
 
-  await emitForeground();
+  await emitAppState('active');
 
   expect(countRequests('POST /checkins')).toBe(2);
 });

@@ -4,13 +4,13 @@ import {
   buildDraft,
   buildIntakeResult,
 } from '../support/questionnaireBuilders';
-import { TEST_SESSION } from '../support/render';
 import { renderWithDraft } from '../support/renderWithDraft';
 import {
   findHeading,
   pressButton,
   pressControl,
 } from '../support/screenActions';
+import { TEST_SESSION } from '../support/testAccount';
 
 const CLAIM_HANDLERS = {
   'POST /intakes/claim': ({ body }) => ({

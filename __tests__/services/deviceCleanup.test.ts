@@ -1,5 +1,6 @@
 import { createFakePlatform } from '../support/fakePlatform';
-import { createProviders, TEST_SESSION } from '../support/render';
+import { createProviders } from '../support/render';
+import { TEST_SESSION } from '../support/testAccount';
 
 it.each([
   ['keeps', TEST_SESSION, 1],

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { connectQueryManagers } from '../../src/services/queryClient';
-import { emitForeground } from '../support/foreground';
+import { emitAppState } from '../support/appState';
 
 it.each([
   [{ isConnected: false }, false],
@@ -19,7 +19,7 @@ it.each([
 it('reads the network state again after the background', async () => {
   connectQueryManagers();
 
-  await emitForeground();
+  await emitAppState('active');
 
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -31,6 +31,6 @@ export function buildExchange(
   ];
 }
 
-export function buildPage(...exchangeNumbers: number[]) {
+export function buildChatPage(...exchangeNumbers: number[]) {
   return exchangeNumbers.flatMap(number => buildExchange(number));
 }

@@ -3,11 +3,7 @@ import { startRuntime } from '../../src/services/runtime';
 import { sendPendingWrites } from '../../src/services/syncSender';
 import { getSyncQueueKey } from '../../src/storage/syncQueueStore';
 import { createFakePlatform } from './fakePlatform';
-
-export const SYNC_SESSION = {
-  accountId: 'first-account',
-  token: 'first-token',
-};
+import { TEST_SESSION } from './testAccount';
 
 /** Keeps the newest write of each record, as the server does. `deliverRequest` can delay, repeat or fail a request. */
 export function createFakeSyncServer(
@@ -47,7 +43,7 @@ export function createFakeSyncServer(
 /** Starts the app's runtime without its screens. Passing the same `platform` again is a restart. */
 export async function startDevice(
   platform = createFakePlatform(),
-  session = SYNC_SESSION,
+  session = TEST_SESSION,
 ) {
   const runtime = await startRuntime(platform);
   const { storage, clock, sessionStore } = runtime;

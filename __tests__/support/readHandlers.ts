@@ -1,4 +1,4 @@
-import { buildPage } from './chatBuilders';
+import { buildChatPage } from './chatBuilders';
 import { buildPlan, buildPlanItem, buildPlanReview } from './planBuilders';
 import {
   buildDraft,
@@ -50,7 +50,7 @@ export function buildReadHandlers() {
       startMarkers: [],
       nextBeforeDate: null,
     },
-    'GET /chat': { messages: buildPage(1) },
+    'GET /chat': { messages: buildChatPage(1) },
     'GET /chat/starters': { questions: [] },
     'GET /chat/memory': {
       note: { summary: '- You work late.', updatedAt: '2027-01-14T12:00:00Z' },

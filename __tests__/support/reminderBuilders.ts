@@ -1,9 +1,8 @@
 import { getReminderSettingsKey } from '../../src/notifications/reminderSettings';
 import { openEncryptedStorage } from '../../src/storage/encryptedStorage';
 import { createFakeNotifications, createFakePlatform } from './fakePlatform';
-import { buildPlan } from './planBuilders';
-import { TEST_SESSION } from './render';
-import { buildSupplement } from './trackingBuilders';
+import { TEST_SESSION } from './testAccount';
+import { buildSupplement, buildTodayHandlers } from './trackingBuilders';
 
 export const SETTINGS_KEY = getReminderSettingsKey(TEST_SESSION.accountId);
 
@@ -29,21 +28,13 @@ export async function arrangeReminders({
   await storage.setValue(SETTINGS_KEY, buildReminderSettings(timeByKind));
   return {
     platform,
-    handlers: {
-      'GET /plan': buildPlan(),
+    handlers: buildTodayHandlers({
       'GET /supplements': {
         supplements: [
           buildSupplement({ id: 'evening-entry', slot: 'evening' }),
         ],
       },
-      'GET /daily-logs': { dailyLogs: [] },
-      'GET /checkins': {
-        startDate: '2026-12-19',
-        endDate: '2027-01-15',
-        checkIns: [],
-        precedingStreakStartDate: null,
-      },
       ...handlers,
-    },
+    }),
   };
 }

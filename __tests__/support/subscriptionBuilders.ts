@@ -28,3 +28,8 @@ export const FREE_ENTITLEMENT = buildEntitlement({
   productId: null,
   expiresAt: null,
 });
+
+/** Render options for a member who has never subscribed. */
+export const FREE_MEMBER = {
+  handlers: { 'GET /entitlement': FREE_ENTITLEMENT },
+};

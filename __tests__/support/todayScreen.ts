@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { emitAppState } from './appState';
 import { createFakeClock, createFakePlatform } from './fakePlatform';
-import { emitForeground } from './foreground';
 import { renderApp } from './render';
 import { buildTodayHandlers } from './trackingBuilders';
 
@@ -19,7 +19,7 @@ export async function renderToday(handlers = {}, time = undefined) {
         .map(({ body }) => body),
     resumeAt: async nextTime => {
       clock.time = nextTime;
-      await emitForeground();
+      await emitAppState('active');
     },
   };
 }

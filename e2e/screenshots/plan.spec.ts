@@ -1,7 +1,8 @@
 import { buildClaim } from '../../server/test/support/intakeBuilders';
 import { openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { followPlan, PLAN_CASES } from '../support/planCases';
+import { followPlan } from '../support/planActions';
+import { PLAN_CASES } from '../support/planCases';
 import { captureScreen } from '../support/screenshots';
 
 const { constipation, reflux, stress } = PLAN_CASES;

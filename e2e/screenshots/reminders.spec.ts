@@ -4,7 +4,7 @@ import {
   openReminders,
   setNotificationPermission,
   toggleReminder,
-} from '../support/notifications';
+} from '../support/reminderActions';
 import { captureScreen } from '../support/screenshots';
 
 test('reminders', async ({ page, backend, device }) => {

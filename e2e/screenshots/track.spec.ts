@@ -2,7 +2,7 @@ import { openTab, pressButton } from '../support/actions';
 import { createDemoUser } from '../support/demoAccounts';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { openTrack } from '../support/track';
+import { openTrack } from '../support/trackActions';
 
 const FRIDAY = '2027-01-29T14:00:00Z';
 

@@ -77,8 +77,14 @@ export class Backend {
 
   async createSubscriber(answers = {}) {
     const member = await this.createMember(answers);
-    const receipt = `sandbox:monthly:${randomUUID()}:${(await this.getCurrentTime()).getTime()}`;
-    await member.api.post('/entitlement', { receipt });
+    await this.purchasePackage(member, 'monthly');
     return member;
+  }
+
+  async purchasePackage(user, packageId: 'monthly' | 'yearly') {
+    const purchaseTimeMs = (await this.getCurrentTime()).getTime();
+    await user.api.post('/entitlement', {
+      receipt: `sandbox:${packageId}:${randomUUID()}:${purchaseTimeMs}`,
+    });
   }
 }

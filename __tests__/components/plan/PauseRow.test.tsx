@@ -3,6 +3,7 @@ import { PauseRow } from '../../../src/components/plan/PauseRow';
 import { createErrorHandler } from '../../support/mockApi';
 import { buildPauseState, buildPlan } from '../../support/planBuilders';
 import { createProviders } from '../../support/render';
+import { FREE_MEMBER } from '../../support/subscriptionBuilders';
 
 const PAUSED_PLAN = buildPlan({
   pause: buildPauseState({ canPause: false, resumeDate: '2027-01-29' }),
@@ -15,14 +16,7 @@ async function renderRow(handlers) {
 }
 
 it('sends no plan request for a free member', async () => {
-  const requests = await renderRow({
-    'GET /entitlement': {
-      active: false,
-      productId: null,
-      expiresAt: null,
-      checkedAt: '2027-01-15T09:00:00Z',
-    },
-  });
+  const requests = await renderRow(FREE_MEMBER.handlers);
 
   expect(
     await screen.findByRole('button', { name: /with a subscription/ }),

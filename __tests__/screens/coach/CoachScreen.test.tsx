@@ -9,7 +9,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CoachScreen } from '../../../src/screens/coach/CoachScreen';
 import {
   buildExchange,
-  buildPage,
+  buildChatPage,
   DOCTOR_NOTICE,
 } from '../../support/chatBuilders';
 import { createFakePlatform } from '../../support/fakePlatform';
@@ -51,7 +51,7 @@ async function renderCoach(handlers = {}) {
   const providers = await createProviders({
     platform,
     handlers: {
-      'GET /chat': { messages: buildPage(1) },
+      'GET /chat': { messages: buildChatPage(1) },
       'GET /chat/starters': { questions: [] },
       ...handlers,
     },
@@ -80,12 +80,26 @@ describe('sending', () => {
     await sendMessage('Hello');
 
     expect(screen.getByLabelText('You: Hello')).toBeOnTheScreen();
+  });
+
+  it('shows the typing indicator until the server answers', async () => {
+    await renderCoach({ 'POST /chat': stallRequest });
+
+    await sendMessage('Hello');
+
     expect(screen.getByLabelText('Coach is typing')).toBeOnTheScreen();
+  });
+
+  it('clears the input before the server answers', async () => {
+    await renderCoach({ 'POST /chat': stallRequest });
+
+    await sendMessage('Hello');
+
     expect(getInput()).toHaveDisplayValue('');
   });
 
   it('shows the doctor-first reply while the request is pending', async () => {
-    let messages = buildPage(1);
+    let messages = buildChatPage(1);
     await renderCoach({
       'GET /chat': () => ({ messages }),
       'POST /chat': ({ body }) => {
@@ -204,7 +218,7 @@ describe('thread', () => {
   it('keeps older pages out of the cache on disk', async () => {
     const { runtime } = await renderCoach({
       'GET /chat': ({ params }) => ({
-        messages: buildPage(params.before === 2 ? 1 : 2),
+        messages: buildChatPage(params.before === 2 ? 1 : 2),
       }),
     });
     const readCache = () =>

@@ -126,23 +126,34 @@ it('keeps a goal that is too long', async () => {
   expect(screen.getByText('230 of 200')).toBeOnTheScreen();
 });
 
-it('hides the result behind the notice for the goal text', async () => {
-  await renderWithDraft(
-    buildDraft({ view: 'result', answers: { goalText: 'No more fever' } }),
-    {
-      handlers: {
-        'POST /intakes/result': buildIntakeResult({
-          goalTextNotice: buildNotice('Fever.'),
-        }),
+describe('a notice for the goal text', () => {
+  async function renderNotice() {
+    await renderWithDraft(
+      buildDraft({ view: 'result', answers: { goalText: 'No more fever' } }),
+      {
+        handlers: {
+          'POST /intakes/result': buildIntakeResult({
+            goalTextNotice: buildNotice('Fever.'),
+          }),
+        },
       },
-    },
-  );
-  await screen.findByText('Fever.');
-  expect(screen.queryByText('Easily bloated')).toBeNull();
+    );
+    await screen.findByText('Fever.');
+  }
 
-  await pressButton('I understand');
+  it('hides the result', async () => {
+    await renderNotice();
 
-  expect(await findHeading('Easily bloated')).toBeOnTheScreen();
+    expect(screen.queryByText('Easily bloated')).toBeNull();
+  });
+
+  it('opens the result once it is acknowledged', async () => {
+    await renderNotice();
+
+    await pressButton('I understand');
+
+    expect(await findHeading('Easily bloated')).toBeOnTheScreen();
+  });
 });
 
 it('shows a 422 on the question that it names', async () => {

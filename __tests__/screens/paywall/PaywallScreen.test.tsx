@@ -5,7 +5,7 @@ import { PURCHASER_ID_KEY } from '../../../src/storage/purchaseKeys';
 import { createFakePlatform } from '../../support/fakePlatform';
 import { createErrorHandler, listRequestBodies } from '../../support/mockApi';
 import { buildIntakeResult } from '../../support/questionnaireBuilders';
-import { createProviders, TEST_SESSION } from '../../support/render';
+import { createProviders } from '../../support/render';
 import { pressButton, pressControl } from '../../support/screenActions';
 import {
   buildEntitlement,
@@ -13,6 +13,7 @@ import {
   MONTHLY_PACKAGE,
   YEARLY_PACKAGE,
 } from '../../support/subscriptionBuilders';
+import { TEST_SESSION } from '../../support/testAccount';
 
 const resolvePurchase = async () => ({ receipt: 'store-receipt' });
 const rejectRequest = () => Promise.reject(new Error('Request failed'));

@@ -5,9 +5,7 @@ import { createFakeNotifications } from '../../support/fakePlatform';
 import { arrangeReminders } from '../../support/reminderBuilders';
 import { createProviders } from '../../support/render';
 import { pressButton, pressControl } from '../../support/screenActions';
-import { FREE_ENTITLEMENT } from '../../support/subscriptionBuilders';
-
-const FREE_MEMBER = { handlers: { 'GET /entitlement': FREE_ENTITLEMENT } };
+import { FREE_MEMBER } from '../../support/subscriptionBuilders';
 
 async function renderReminders(options = {}, element = <RemindersScreen />) {
   const { wrapper, platform, runtime } = await createProviders(

@@ -4,8 +4,9 @@ import { useIsSignedIn } from '../../../src/context/SessionContext';
 import { EMPTY_QUEUE } from '../../../src/helpers/syncQueue';
 import { SettingsScreen } from '../../../src/screens/settings/SettingsScreen';
 import { getSyncQueueKey } from '../../../src/storage/syncQueueStore';
-import { createProviders, TEST_SESSION } from '../../support/render';
+import { createProviders } from '../../support/render';
 import { pressButton } from '../../support/screenActions';
+import { TEST_SESSION } from '../../support/testAccount';
 import { buildSupplementLogWrite } from '../../support/trackingBuilders';
 
 const QUEUE_KEY = getSyncQueueKey(TEST_SESSION.accountId);

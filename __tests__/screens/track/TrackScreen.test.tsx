@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { TabParamList } from '../../../src/navigation/routes';
 import { TrackScreen } from '../../../src/screens/track/TrackScreen';
 import { createProviders } from '../../support/render';
+import { pressControl } from '../../support/screenActions';
 import { buildCheckIn, buildCheckInList } from '../../support/trackingBuilders';
 import { buildTrends, buildWeek } from '../../support/trendBuilders';
 
@@ -49,7 +50,7 @@ describe('TrackScreen', () => {
   it('charts the metric of a pressed tile', async () => {
     await renderTrack();
 
-    await fireEvent.press(screen.getByRole('radio', { name: /^Energy/ }));
+    await pressControl('radio', /^Energy/);
 
     expect(screen.getByLabelText(/^Energy chart/)).toBeOnTheScreen();
   });
@@ -57,7 +58,7 @@ describe('TrackScreen', () => {
   it('shows adherence for the selected period', async () => {
     await renderTrack();
 
-    await fireEvent.press(screen.getByRole('radio', { name: '4 weeks' }));
+    await pressControl('radio', '4 weeks');
 
     expect(screen.getByText('Taken 14 of 28 days')).toBeOnTheScreen();
   });

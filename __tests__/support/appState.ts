@@ -5,11 +5,11 @@ const addEventListener = jest.mocked(AppState.addEventListener);
 
 beforeEach(() => addEventListener.mockClear());
 
-/** Tells the current test's listeners that the app returned from the background. */
-export async function emitForeground() {
+/** Tells the current test's listeners that the app's state changed to `status`. */
+export async function emitAppState(status: 'active' | 'background') {
   await act(async () => {
     for (const [, listener] of [...addEventListener.mock.calls]) {
-      listener('active');
+      listener(status);
     }
   });
 }

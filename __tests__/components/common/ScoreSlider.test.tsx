@@ -1,26 +1,5 @@
-import {
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
-import { Button } from '../../../src/components/common/Button';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScoreSlider } from '../../../src/components/common/ScoreSlider';
-
-describe('Button', () => {
-  it.each([
-    [{}, 1],
-    [{ isBusy: true }, 0],
-    [{ isDisabled: true }, 0],
-  ])('with %j handles %i of 1 press', async (props, expectedCallCount) => {
-    const onPress = jest.fn();
-    await render(<Button label="Save" onPress={onPress} {...props} />);
-
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-
-    expect(onPress).toHaveBeenCalledTimes(expectedCallCount);
-  });
-});
 
 describe('ScoreSlider', () => {
   async function renderSlider(score) {
