@@ -144,7 +144,7 @@ export const PROFILE_RULES: ProfileRule[] = [
 export const PAYWALL_HEADLINE_RULES: AnswerRule[] = [
   {
     requires: ['doctor_visit'],
-    text: 'See a doctor first. Your plan will be waiting',
+    text: 'Your plan will be here when you are ready',
   },
   {
     requires: ['morning', 'evening'],

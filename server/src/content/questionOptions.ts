@@ -417,7 +417,7 @@ export const REMEDY_OPTIONS: Record<Remedy, OptionContent> = {
   inulin: {
     label: 'Inulin',
     description: 'Prebiotic or chicory root fiber',
-    pictureKey: 'jar',
+    pictureKey: 'blossom',
   },
   peppermint_oil: {
     label: 'Peppermint oil',
@@ -442,7 +442,7 @@ export const REMEDY_OPTIONS: Record<Remedy, OptionContent> = {
   low_fodmap: {
     label: 'Low-FODMAP diet',
     description: 'Less onion, wheat, beans and some fruit',
-    pictureKey: 'onion',
+    pictureKey: 'magnifying-glass-tilted-left',
   },
   dairy_free: {
     label: 'Dairy-free diet',

@@ -156,7 +156,7 @@ const HISTORY_QUESTIONS: QuestionContent[] = [
     key: 'conditions',
     type: 'multi',
     title: 'Do you have any of these conditions?',
-    hint: 'Pick any that a clinician has diagnosed.',
+    hint: 'Pick any that a doctor has diagnosed.',
     whyWeAsk:
       'Advice that suits most people can be wrong with some conditions. Knowing yours lets us steer around it.',
     options: CONDITION_OPTIONS,

@@ -30,7 +30,7 @@ export const SCORE_SCALES: Record<
       zero: 'Drained',
       veryLow: 'Very low',
       low: 'Low',
-      medium: 'Okay',
+      medium: 'OK',
       high: 'Good',
       veryHigh: 'Great',
     },

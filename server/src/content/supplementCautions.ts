@@ -478,7 +478,7 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
     cautions: [
       THYROID_LEVELS,
       {
-        effect: "can affect a baby's thyroid at high doses",
+        effect: 'can affect a baby’s thyroid at high doses',
         pregnancyStatuses: ['pregnant', 'breastfeeding'],
       },
     ],
@@ -687,7 +687,7 @@ export const LISTED_SUPPLEMENTS: ListedSupplement[] = [
   },
   {
     key: 'st_johns_wort',
-    name: "St. John's wort",
+    name: 'St. John’s wort',
     aliases: ['johns wort', 'john wort', 'johns wart', 'hypericum'],
     cautions: [
       {

@@ -202,7 +202,7 @@ it.each<AnswerCase<[string]>>([
   [{ symptomTiming: ['evening'] }, 'Your plan for calmer evenings is ready'],
   [
     { symptomTiming: ['evening'], pain: 9 },
-    'See a doctor first. Your plan will be waiting',
+    'Your plan will be here when you are ready',
   ],
 ])('fits the paywall headline to %j', (overrides, expectedHeadline) => {
   expect(buildResult(overrides).paywallHeadline).toBe(expectedHeadline);

@@ -39,17 +39,17 @@ describe('GET /trends overview', () => {
     [
       { bloating: 4, energy: 8 },
       'Bloating is down 2.0 since intake',
-      'You rated it 6 then. Your last 7 days average 4.0. Energy is better.',
+      'It was 6 then, and averaged 4.0 in the last 7 days. Energy is better.',
     ],
     [
       { gas: 5, energy: 3 },
       'Bloating is steady since intake',
-      'You rated it 6 then. Your last 7 days average 6.0. Gas and energy are worse.',
+      'It was 6 then, and averaged 6.0 in the last 7 days. Gas and energy are worse.',
     ],
     [
       { bloating: 8 },
       'Bloating is up 2.0 since intake',
-      'You rated it 6 then. Your last 7 days average 8.0. If this keeps up, talk to a doctor.',
+      'It was 6 then, and averaged 8.0 in the last 7 days. If this keeps up, talk to a doctor.',
     ],
   ])(
     'compares 3 days of %o with the intake',

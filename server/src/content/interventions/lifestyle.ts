@@ -89,7 +89,7 @@ export const LIFESTYLE_INTERVENTIONS: Intervention[] = [
     key: 'exercise',
     kind: 'lifestyle',
     title: 'Get moving',
-    pictureKey: 'high-voltage',
+    pictureKey: 'green-heart',
     phases: PHASE_KEYS,
     focusAreaKeys: ['movement'],
     targetMetric: 'stool',

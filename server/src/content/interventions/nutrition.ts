@@ -440,7 +440,7 @@ export const NUTRITION_INTERVENTIONS: Intervention[] = [
     key: 'mineral_water',
     kind: 'nutrition',
     title: 'Mineral-rich water',
-    pictureKey: 'water-wave',
+    pictureKey: 'droplet',
     phases: ['rebalance', 'maintenance'],
     focusAreaKeys: ['hydration'],
     remedyKeys: ['magnesium'],

@@ -465,7 +465,7 @@ export const SUPPLEMENT_INTERVENTIONS: Intervention[] = [
     key: 'alginate',
     kind: 'supplement',
     title: 'Alginate',
-    pictureKey: 'water-wave',
+    pictureKey: 'pill',
     phases: PHASE_KEYS,
     focusAreaKeys: ['reflux_comfort'],
     targetMetric: 'pain',

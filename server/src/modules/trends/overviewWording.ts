@@ -101,7 +101,7 @@ export function buildOverview(
     };
   }
   const sentences = [
-    `You rated it ${previousMean} then. Your last 7 days average ${mean.toFixed(1)}.`,
+    `It was ${previousMean} then, and averaged ${mean.toFixed(1)} in the last 7 days.`,
     ...describeOtherMetrics(metric, sinceIntake),
     label === 'worse' && 'If this keeps up, talk to a doctor.',
   ];

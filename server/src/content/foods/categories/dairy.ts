@@ -51,7 +51,7 @@ export const DAIRY: FoodEntry[] = [
     fodmaps: ['lactose'],
     foodGroups: ['dairy'],
     allergens: ['milk'],
-    note: "It has nearly as much as cow's milk.",
+    note: 'It has nearly as much as cow’s milk.',
     portion: 'A quarter of a cup',
     swaps: ['lactose_free_milk', 'rice_milk'],
   },

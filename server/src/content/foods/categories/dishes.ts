@@ -1018,7 +1018,7 @@ export const DISHES: FoodEntry[] = [
   },
   {
     key: 'shepherds_pie',
-    label: "Shepherd's pie",
+    label: 'Shepherd’s pie',
     aliases: ['cottage pie'],
     fodmapLevel: 'high',
     fodmaps: ['fructans'],

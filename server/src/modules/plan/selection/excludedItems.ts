@@ -5,6 +5,7 @@ import {
 } from '../../../content/interventions/index.ts';
 import { REMEDY_GUIDANCE } from '../../../content/interventions/remedies.ts';
 import type { Intervention } from '../../../content/interventions/types.ts';
+import { REMEDY_INSIGHTS } from '../../../content/remedyInsights.ts';
 import type { ExcludedItem } from '../plan.schemas.ts';
 import type { OutcomeResult, PlanState } from '../planTypes.ts';
 import type { UserTraits } from '../traits/intakeTraits.ts';
@@ -35,12 +36,16 @@ function explainOmittedRemedy(
   if (explainRequiredDiet(remedyKey, traits) !== null) {
     return null;
   }
-  const failure = explainFailedRemedy([remedyKey], traits);
-  if (failure !== null) {
-    const summary = traits.has(`worsened:${remedyKey}`)
-      ? 'made things worse'
-      : 'no help after a fair try';
-    return { summary, reason: failure };
+  if (explainFailedRemedy([remedyKey], traits) !== null) {
+    return traits.has(`worsened:${remedyKey}`)
+      ? {
+          summary: 'made things worse',
+          reason: `You felt worse on this. ${REMEDY_INSIGHTS[remedyKey].worsened}`,
+        }
+      : {
+          summary: 'no help after a fair try',
+          reason: 'You tried this for four weeks or more and felt no better.',
+        };
   }
   const risk = explainUnsafeRemedy(remedyKey, traits);
   if (traits.has(`helped:${remedyKey}`)) {
