@@ -52,7 +52,7 @@ test('food checker', async ({ page, device, backend }) => {
 
   await page.route('/api/foods/check', route => route.abort());
   await searchFood(page, 'oats');
-  await expect(page.getByText('We could not check that')).toBeVisible();
+  await expect(page.getByText('That did not load')).toBeVisible();
   await captureScreen(page, 'foods-error');
 
   await device.setAirplaneMode(true);

@@ -119,7 +119,7 @@ test('saved result and redo', async ({ page, device, backend }) => {
     }),
   );
   await openTab(page, 'Settings');
-  await pressButton(page, /Saved result/);
+  await pressButton(page, /^Your result/);
   await captureWhenVisible(page, 'From your answers', 'result-saved');
 
   await pressButton(page, 'Back');

@@ -24,7 +24,7 @@ export const SEVERE_PAIN_NOTICE: DoctorNotice = {
 const SCORE_BANDS = [
   { minScore: SEVERE_PAIN_SCORE, symptom: 'Severe', energy: 'Great' },
   { minScore: 7, symptom: 'Strong', energy: 'Good' },
-  { minScore: 5, symptom: 'Moderate', energy: 'Okay' },
+  { minScore: 5, symptom: 'Moderate', energy: 'OK' },
   { minScore: 3, symptom: 'Mild', energy: 'Low' },
   { minScore: 1, symptom: 'Slight', energy: 'Very low' },
 ];

@@ -110,7 +110,7 @@ describe('search', () => {
     await searchFood('lawn mower');
 
     expect(
-      await screen.findByText('We do not know that as a food'),
+      await screen.findByText('We do not know that food'),
     ).toBeOnTheScreen();
   });
 

@@ -8,17 +8,17 @@ import type {
 } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { BannerButton } from '../common/BannerButton';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DoctorFirstBanner } from '../common/DoctorFirstBanner';
 import { Skeleton } from '../common/Skeleton';
-import { TextButton } from '../common/TextButton';
 import { FoodChips } from './FoodChips';
 import { FoodResultCard } from './FoodResultCard';
 import { VERDICT_APPEARANCES } from './verdictAppearances';
 
 const SUGGESTIONS_TITLE = 'Did you mean…';
-const UNKNOWN_FOOD_TITLE = 'We do not know that as a food';
+const UNKNOWN_FOOD_TITLE = 'We do not know that food';
 
 function buildAnnouncement({
   notice,
@@ -63,11 +63,12 @@ export function FoodCheckOutcome({
       <Banner
         tone="caution"
         icon="alert-circle-outline"
-        title="We could not check that"
+        title="That did not load"
         message={getErrorMessage(error)}
       >
-        <TextButton
+        <BannerButton
           label="Try again"
+          icon="refresh"
           color="caution"
           onPress={() => void refetch()}
         />

@@ -40,7 +40,7 @@ function PlanClockRow({ plan }: { plan: Plan }): ReactElement {
         <SettingsRow
           icon="pause-outline"
           title={PAUSE_TITLE}
-          subtitle={`${formatCount(remainingDayCount, 'pause day')} left, to start by day ${lastEligiblePlanDay}`}
+          subtitle={`${formatCount(remainingDayCount, 'pause day')} left · Start by day ${lastEligiblePlanDay}`}
           onPress={() => setIsSheetOpen(true)}
         />
       )}
@@ -70,7 +70,7 @@ export function PauseRow(): ReactElement {
   const { data: plan, isFetching } = usePlan();
 
   if (!isSubscribed) {
-    return <DisabledPauseRow reason="Available with a subscription" />;
+    return <DisabledPauseRow reason="Included with a subscription" />;
   }
   if (plan === undefined) {
     return (

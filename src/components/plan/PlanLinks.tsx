@@ -39,7 +39,7 @@ export function PlanLinks({ plan }: { plan: Plan }): ReactElement {
         />
         {plan.version > 1 && (
           <ListRow
-            leading={<IconTile icon="albums-outline" tone="info" />}
+            leading={<IconTile icon="albums-outline" />}
             title="Earlier plans"
             subtitle={`${formatCount(plan.version - 1, 'plan')} before this one`}
             onPress={() => navigation.navigate('PlanHistory')}

@@ -3,12 +3,17 @@ import { usePlan } from '../../hooks/usePlan';
 import { ExpandableNotice } from '../common/ExpandableNotice';
 import { ShareDoctorSummaryButton } from '../settings/ShareDoctorSummaryButton';
 
-/** The items that new answers ruled out, and the suggestion to see a doctor. */
+/** The suggestion to see a doctor, and the items that new answers ruled out. */
 export function PlanSafetyNotices(): ReactElement {
   const { data: plan } = usePlan();
 
   return (
     <>
+      {plan?.doctorSuggestion && (
+        <ExpandableNotice notice={plan.doctorSuggestion} isExpandedByDefault>
+          <ShareDoctorSummaryButton />
+        </ExpandableNotice>
+      )}
       {plan?.safetyRemovals.map(({ id, title, explanation }) => (
         <ExpandableNotice
           key={id}
@@ -20,11 +25,6 @@ export function PlanSafetyNotices(): ReactElement {
           isExpandedByDefault
         />
       ))}
-      {plan?.doctorSuggestion && (
-        <ExpandableNotice notice={plan.doctorSuggestion} isExpandedByDefault>
-          <ShareDoctorSummaryButton />
-        </ExpandableNotice>
-      )}
     </>
   );
 }

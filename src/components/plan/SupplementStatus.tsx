@@ -70,7 +70,7 @@ export function SupplementStatus({
       <ConfirmationSheet
         isOpen={isSheetOpen}
         title="Have you asked your clinician?"
-        message="Given your answers, a doctor or pharmacist should say this is right for you before you take it."
+        message="Because of your health answers, check with a doctor or pharmacist before you take this."
         confirmLabel="Yes, add it to Today"
         cancelLabel="Not yet"
         isBusy={addition.isPending}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePlatform } from '../../context/RuntimeContext';
 import { Banner } from '../common/Banner';
-import { TextButton } from '../common/TextButton';
+import { BannerButton } from '../common/BannerButton';
 
 export function PermissionBanner(): ReactElement {
   const { notifications } = usePlatform();
@@ -13,7 +13,7 @@ export function PermissionBanner(): ReactElement {
       title="Notifications are off"
       message="Your reminders are saved. They start once you allow notifications for Lovage."
     >
-      <TextButton
+      <BannerButton
         label="Open phone settings"
         icon="open-outline"
         color="caution"

@@ -10,7 +10,7 @@ const TYPING_DELAY_MS = 400;
 const APPEARANCES = {
   caution: {
     tone: 'caution',
-    icon: 'warning-outline',
+    icon: 'medkit-outline',
     title: 'Ask your clinician first',
   },
   nothing_found: {

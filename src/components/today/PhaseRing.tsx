@@ -47,7 +47,7 @@ export function PhaseRing({ day }: { day: PlanDay }): ReactElement {
           <Circle {...CIRCLE} stroke={colors.heroTile} />
           <AnimatedCircle
             {...CIRCLE}
-            stroke={isPaused ? colors.heroCaution : colors.heroAccent}
+            stroke={isPaused ? colors.comparison : colors.heroAccent}
             strokeLinecap="round"
             strokeDasharray={CIRCUMFERENCE}
             animatedProps={arcProps}

@@ -28,7 +28,7 @@ export function PlanDayHero({
       <View style={[styles.text, !hasLargeText && styles.rowText]}>
         <AppText
           variant="smallStrong"
-          color={day.isPaused ? 'heroCaution' : 'heroAccent'}
+          color={day.isPaused ? 'heroMuted' : 'heroAccent'}
         >
           {day.isPaused ? 'Paused for now' : `This week: ${plan.weekTheme}`}
         </AppText>

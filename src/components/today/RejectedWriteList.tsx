@@ -5,7 +5,7 @@ import { formatScores } from '../../helpers/todayText';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { TextButton } from '../common/TextButton';
+import { BannerButton } from '../common/BannerButton';
 
 function getWriteName(write: QueuedWrite): string {
   switch (write.kind) {
@@ -38,11 +38,10 @@ export function RejectedWriteList(): ReactElement[] {
             {write.note !== '' && `\n“${write.note}”`}
           </AppText>
         )}
-        <TextButton
+        <BannerButton
           label="Dismiss"
           accessibilityLabel={`Dismiss ${label}`}
           color="caution"
-          isSmall
           onPress={() => void dismissRejection(write)}
         />
       </Banner>

@@ -4,6 +4,7 @@ import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { PictureTile } from '../common/Tile';
+import { ManageSupplementsRow } from '../supplements/ManageSupplementsRow';
 
 export function ShortcutSection(): ReactElement {
   const navigation = useNavigation();
@@ -18,12 +19,7 @@ export function ShortcutSection(): ReactElement {
           subtitle="Look up a food before you eat it"
           onPress={() => navigation.navigate('FoodChecker')}
         />
-        <ListRow
-          leading={<PictureTile pictureKey="pill" />}
-          title="Manage supplements"
-          subtitle="Add one, or change a dose or time"
-          onPress={() => navigation.navigate('Supplements')}
-        />
+        <ManageSupplementsRow />
       </ListCard>
     </>
   );

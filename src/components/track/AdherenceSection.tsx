@@ -15,6 +15,7 @@ import { ListRow } from '../common/ListRow';
 import { ProgressMeter } from '../common/ProgressMeter';
 import { SectionHeader } from '../common/SectionHeader';
 import { IconTile, PictureTile } from '../common/Tile';
+import { ManageSupplementsRow } from '../supplements/ManageSupplementsRow';
 
 function describeAdherence({
   adherence,
@@ -95,12 +96,7 @@ export function AdherenceSection({
           <SupplementRow key={supplement.id} supplement={supplement} />
         ))}
         {hasActiveSupplement ? (
-          <ListRow
-            title="Manage supplements"
-            subtitle="Add, edit or delete"
-            leading={<IconTile icon="create-outline" />}
-            onPress={() => navigation.navigate('Supplements')}
-          />
+          <ManageSupplementsRow />
         ) : (
           <ListRow
             title="Add a supplement"

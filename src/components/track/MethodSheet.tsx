@@ -12,7 +12,7 @@ const TOPICS: { pictureKey: PictureKey; title: string; text: string }[] = [
   {
     pictureKey: 'magnifying-glass-tilted-left',
     title: 'Better and worse days',
-    text: 'From 15 check-ins, each Monday we compare days with and without every supplement, habit and tag, and the day after.',
+    text: 'Once you have 15 check-ins, we compare days with and without each supplement, habit and tag, and the days after them. This updates on Mondays.',
   },
   {
     pictureKey: 'bullseye',
@@ -41,8 +41,8 @@ export function MethodSheet({
   onClose,
 }: MethodSheetProps): ReactElement {
   return (
-    <BottomSheet isOpen={isOpen} title="How we work it out" onClose={onClose}>
-      <Callout title="Clues from your own diary">
+    <BottomSheet isOpen={isOpen} title="How it works" onClose={onClose}>
+      <Callout title="Clues from your check-ins">
         A pattern shows what goes together, not why. Something with no pattern
         may still be helping.
       </Callout>

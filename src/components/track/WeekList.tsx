@@ -15,7 +15,7 @@ function EmptyWeekList(): ReactElement {
   return (
     <EmptyState
       icon="calendar-outline"
-      title="Your weeks will gather here"
+      title="No weeks to show yet"
       message="From your first check-in, each week gets its own averages."
     >
       <Button

@@ -10,6 +10,7 @@ import { ChipGroup } from '../../components/common/Chip';
 import { TextButton } from '../../components/common/TextButton';
 import { WelcomeHero } from '../../components/onboarding/WelcomeHero';
 import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
+import { useRuntime } from '../../context/RuntimeContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
 
@@ -19,6 +20,15 @@ export function WelcomeScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasSessionExpired = useRuntime().sessionStore.endReason === 'expired';
+
+  function openDisclaimer(): void {
+    navigation.navigate('Disclaimer');
+  }
+
+  function openSignIn(): void {
+    navigation.navigate('Email', { purpose: 'signIn' });
+  }
 
   return (
     <View
@@ -46,14 +56,20 @@ export function WelcomeScreen({
         </View>
       </ScrollView>
       <View style={styles.actions}>
-        <Button
-          label="Start"
-          onPress={() => navigation.navigate('Disclaimer')}
-        />
-        <TextButton
-          label="I already have an account"
-          onPress={() => navigation.navigate('Email', { purpose: 'signIn' })}
-        />
+        {hasSessionExpired ? (
+          <>
+            <Button label="Sign in" onPress={openSignIn} />
+            <TextButton label="I am new here" onPress={openDisclaimer} />
+          </>
+        ) : (
+          <>
+            <Button label="Start" onPress={openDisclaimer} />
+            <TextButton
+              label="I already have an account"
+              onPress={openSignIn}
+            />
+          </>
+        )}
       </View>
     </View>
   );

@@ -33,6 +33,7 @@ export function LockedStackScreen({
   offer = DEFAULT_OFFER,
 }: LockedStackScreenProps): ReactElement {
   const navigation = useNavigation();
+  const isExpired = status === 'expired';
 
   if (isAwaitingServer(status)) {
     return (
@@ -46,14 +47,15 @@ export function LockedStackScreen({
       header={<StackHeader />}
       footer={
         <Button
-          label="See subscriptions"
+          label={isExpired ? 'Subscribe again' : 'See subscriptions'}
+          icon="lock-open-outline"
           onPress={() => navigation.navigate('Paywall')}
         />
       }
     >
       <EmptyState
         icon="lock-closed-outline"
-        {...(status === 'expired' ? EXPIRED_OFFER : offer)}
+        {...(isExpired ? EXPIRED_OFFER : offer)}
       />
     </Screen>
   );

@@ -25,7 +25,7 @@ function LatestReview({ plan }: { plan: Plan }): ReactElement {
       <EmptyState
         icon="calendar-outline"
         title={`Coming on day ${nextReviewDay}`}
-        message="Every 7 days we read your check-ins, adjust your plan and show you why."
+        message="Your check-ins shape your plan. Each week, see what changed and why."
       />
     );
   }
@@ -58,7 +58,7 @@ export function WeeklyReviewScreen({
         requiresCheckIns &&
         isCheckInDue && (
           <Button
-            label="Check in now"
+            label="Check in"
             onPress={() => navigation.navigate('CheckIn', { date: today })}
           />
         )

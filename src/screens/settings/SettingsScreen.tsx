@@ -29,8 +29,8 @@ export function SettingsScreen({
         {status !== 'free' && <PauseRow />}
         <SettingsRow
           icon="document-text-outline"
-          title="Saved result"
-          subtitle="Your gut profile and focus areas"
+          title="Your result"
+          subtitle="Gut profile and focus areas"
           onPress={() => navigation.navigate('SavedResult')}
         />
         <RedoIntakeRow />
