@@ -59,7 +59,7 @@ function listRows(item: ItemTrend): ComparisonRow[] {
 
   return [
     item.before && buildRow('Before', item.before, 'comparison'),
-    item.since && buildRow('Since', item.since, item.metric),
+    item.since && buildRow('Lately', item.since, item.metric),
   ].filter(row => row !== null);
 }
 

@@ -22,7 +22,7 @@ const TOPICS: { pictureKey: PictureKey; title: string; text: string }[] = [
   {
     pictureKey: 'seedling',
     title: 'Before and since',
-    text: 'A week after you start something, we compare the two weeks before it with your latest days on it, up to four weeks.',
+    text: 'A week after you start something, we compare the two weeks before it with your last 7 days.',
   },
   {
     pictureKey: 'bar-chart',
