@@ -25,7 +25,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    {
+      name: 'benchmarks',
+      testMatch: 'benchmarks/**/*.spec.ts',
+      fullyParallel: false,
+      timeout: 600_000,
+    },
     { ...SCREENSHOT_PROJECT, name: 'screenshots' },
     {
       ...SCREENSHOT_PROJECT,
