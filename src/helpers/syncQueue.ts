@@ -57,6 +57,9 @@ export interface SyncQueue {
   unreadNotices: UnreadNotice[];
 }
 
+/** The writes that screens merge into fetched data. */
+export type LocalWrites = Pick<SyncQueue, 'pendingWrites' | 'syncedWrites'>;
+
 export const EMPTY_QUEUE: SyncQueue = {
   pendingWrites: [],
   syncedWrites: [],
@@ -96,6 +99,17 @@ export function filterWrites<Kind extends WriteKind>(
   return writes.filter(
     (write): write is WriteOfKind<Kind> => write.kind === kind,
   );
+}
+
+export function selectLocalWrites(
+  queue: SyncQueue,
+  kinds: WriteKind[],
+): LocalWrites {
+  const isSelected = ({ kind }: QueuedWrite): boolean => kinds.includes(kind);
+  return {
+    pendingWrites: queue.pendingWrites.filter(isSelected),
+    syncedWrites: queue.syncedWrites.filter(isSelected),
+  };
 }
 
 export function removeRejection(queue: SyncQueue, write: NewWrite): SyncQueue {

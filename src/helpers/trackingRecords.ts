@@ -4,7 +4,7 @@ import type {
   DailyLogList,
 } from '../types/api.generated';
 import type { IsoDate } from './dates';
-import { filterWrites, type QueuedWrite, type SyncQueue } from './syncQueue';
+import { filterWrites, type LocalWrites, type QueuedWrite } from './syncQueue';
 
 interface SyncState {
   /** True while the value is saved only on this device. */
@@ -59,11 +59,11 @@ function listCheckInValues(writes: QueuedWrite[]): CheckInValue[] {
 
 export function mergeCheckIns(
   list: CheckInList,
-  queue: SyncQueue,
+  { pendingWrites, syncedWrites }: LocalWrites,
 ): CheckInHistory {
   const checkIns = mergeValues(
-    [...listCheckInValues(queue.syncedWrites), ...list.checkIns],
-    listCheckInValues(queue.pendingWrites),
+    [...listCheckInValues(syncedWrites), ...list.checkIns],
+    listCheckInValues(pendingWrites),
     ({ date }) => date,
   ).sort((first, second) => (first.date < second.date ? -1 : 1));
   return { ...list, checkIns };
@@ -89,7 +89,7 @@ function listLogValues(writes: QueuedWrite[]): LogValue[] {
 
 export function mergeDailyLogs(
   list: DailyLogList,
-  queue: SyncQueue,
+  { pendingWrites, syncedWrites }: LocalWrites,
 ): LogRecord[] {
   const fetchedValues = list.dailyLogs.flatMap(
     ({ date, supplementLogs, habitLogs }) =>
@@ -98,8 +98,8 @@ export function mergeDailyLogs(
       ),
   );
   return mergeValues(
-    [...listLogValues(queue.syncedWrites), ...fetchedValues],
-    listLogValues(queue.pendingWrites),
+    [...listLogValues(syncedWrites), ...fetchedValues],
+    listLogValues(pendingWrites),
     ({ date, itemId }) => `${date}/${itemId}`,
   );
 }

@@ -10,7 +10,7 @@ import {
 } from '../helpers/checkInForm';
 import type { IsoDate } from '../helpers/dates';
 import { findCheckIn, type CheckInHistory } from '../helpers/trackingRecords';
-import { STORAGE_FAILURE_MESSAGE, useSyncQueue } from './useSyncQueue';
+import { STORAGE_FAILURE_MESSAGE, useSyncActions } from './useSyncQueue';
 
 const DATE_ERROR_MESSAGE =
   'You can check in for today or yesterday only. Choose a day at the top to keep these answers.';
@@ -35,7 +35,7 @@ export function useCheckInForm(
   history: CheckInHistory,
 ): CheckInFormState {
   const { clock, platform } = useRuntime();
-  const { enqueueWrite } = useSyncQueue();
+  const { enqueueWrite } = useSyncActions();
   const showToast = useToast();
   const [date, setDate] = useState(initialDate);
   const form = useForm<CheckInFormValues, unknown, CheckInAnswers>({

@@ -2,7 +2,6 @@ import { CHECK_IN_HISTORY_DAY_COUNT } from '../constants/checkIn';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { useLocalDay } from '../context/LocalDayContext';
 import { addDaysToDate } from '../helpers/dates';
-import { countStreakDays } from '../helpers/streak';
 import { mergeCheckIns, type CheckInHistory } from '../helpers/trackingRecords';
 import { fetchCheckIns } from '../services/checkIn.service';
 import { useMergedQuery, type DerivedQuery } from './useMergedQuery';
@@ -14,13 +13,7 @@ export function useCheckIns(): DerivedQuery<CheckInHistory> {
   return useMergedQuery(
     QUERY_KEYS.checkIns,
     ({ signal }) => fetchCheckIns({ startDate }, signal),
+    ['checkIn'],
     mergeCheckIns,
   );
-}
-
-/** The streak in days, or undefined until the check-ins have loaded. */
-export function useStreak(): number | undefined {
-  const { today } = useLocalDay();
-  const { data: history } = useCheckIns();
-  return history && countStreakDays(history, today);
 }

@@ -8,6 +8,7 @@ export function useDailyLogs(): DerivedQuery<LogRecord[]> {
   return useMergedQuery(
     QUERY_KEYS.dailyLogs,
     ({ signal }) => fetchDailyLogs(signal),
+    ['supplementLog', 'habitLog'],
     mergeDailyLogs,
   );
 }

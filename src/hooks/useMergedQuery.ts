@@ -4,9 +4,13 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { SyncQueue } from '../helpers/syncQueue';
+import {
+  selectLocalWrites,
+  type LocalWrites,
+  type WriteKind,
+} from '../helpers/syncQueue';
 import { useIsSubscribed } from './useEntitlement';
-import { useSyncQueue } from './useSyncQueue';
+import { useQueueSelector } from './useSyncQueue';
 
 /** The part of a query result that `QueryContent` reads. */
 export interface DerivedQuery<Data> {
@@ -16,21 +20,24 @@ export interface DerivedQuery<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** Runs a subscriber's query and merges the sync queue into its data. `mergeQueue` must be referentially stable. */
+/** Runs a subscriber's query and merges the queue's writes of `writeKinds` into its data. `mergeWrites` must be referentially stable. */
 export function useMergedQuery<Fetched, Merged>(
   queryKey: QueryKey,
   queryFn: QueryFunction<Fetched>,
-  mergeQueue: (fetched: Fetched, queue: SyncQueue) => Merged,
+  writeKinds: WriteKind[],
+  mergeWrites: (fetched: Fetched, writes: LocalWrites) => Merged,
 ): DerivedQuery<Merged> {
-  const { queue } = useSyncQueue();
+  const writes = useQueueSelector(queue =>
+    selectLocalWrites(queue, writeKinds),
+  );
   const { data, error, isPaused, refetch } = useQuery({
     queryKey,
     queryFn,
     enabled: useIsSubscribed(),
   });
   const mergedData = useMemo(
-    () => (data === undefined ? undefined : mergeQueue(data, queue)),
-    [data, queue, mergeQueue],
+    () => (data === undefined ? undefined : mergeWrites(data, writes)),
+    [data, writes, mergeWrites],
   );
   return { data: mergedData, error, isPaused, refetch };
 }

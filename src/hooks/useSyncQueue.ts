@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useSession } from '../context/SessionContext';
 import type { IsoDate } from '../helpers/dates';
@@ -16,9 +17,7 @@ import { useStoredValue } from './useStoredValue';
 export const STORAGE_FAILURE_MESSAGE =
   'We could not save this on your phone. Free up some space and try again.';
 
-interface SyncQueueControls {
-  queue: SyncQueue;
-  unsentCount: number;
+interface SyncActions {
   /** Resolves to whether the server has answered every pending write. Never rejects. */
   sendQueue: () => Promise<boolean>;
   /** Resolves once `write` is on disk. */
@@ -27,20 +26,23 @@ interface SyncQueueControls {
   dismissNotice: (date: IsoDate) => Promise<void>;
 }
 
-export function useSyncQueue(): SyncQueueControls {
+interface SyncQueueControls extends SyncActions {
+  queue: SyncQueue;
+  unsentCount: number;
+}
+
+/** Does not subscribe to the queue. */
+export function useSyncActions(): SyncActions {
   const runtime = useRuntime();
   const session = useSession();
   const { storage, clock } = runtime;
   const queueKey = getSyncQueueKey(session.accountId);
-  const queue = useStoredValue(queueKey);
   const sendQueue = useCallback(
     () => sendPendingWrites(runtime, session),
     [runtime, session],
   );
 
   return {
-    queue,
-    unsentCount: queue.pendingWrites.length,
     sendQueue,
     enqueueWrite: write =>
       storage.updateValue(queueKey, current =>
@@ -50,5 +52,30 @@ export function useSyncQueue(): SyncQueueControls {
       storage.updateValue(queueKey, current => removeRejection(current, write)),
     dismissNotice: date =>
       storage.updateValue(queueKey, current => removeNotice(current, date)),
+  };
+}
+
+/** Re-renders only when the result of `selectValue` changes by deep equality. */
+export function useQueueSelector<Value>(
+  selectValue: (queue: SyncQueue) => Value,
+): Value {
+  const { storage } = useRuntime();
+  const queueKey = getSyncQueueKey(useSession().accountId);
+  const valueRef = useRef<Value>(undefined);
+
+  return useSyncExternalStore(storage.addListener, () => {
+    const value = selectValue(storage.getValue(queueKey));
+    valueRef.current = replaceEqualDeep(valueRef.current, value);
+    return valueRef.current;
+  });
+}
+
+/** Re-renders on every change to the queue. A component with a large subtree uses the two hooks above. */
+export function useSyncQueue(): SyncQueueControls {
+  const queue = useStoredValue(getSyncQueueKey(useSession().accountId));
+  return {
+    ...useSyncActions(),
+    queue,
+    unsentCount: queue.pendingWrites.length,
   };
 }

@@ -5,7 +5,7 @@ import { useDailyLogs } from './useDailyLogs';
 import type { DerivedQuery } from './useMergedQuery';
 import { usePlan } from './usePlan';
 import { useSupplements } from './useSupplements';
-import { useSyncQueue } from './useSyncQueue';
+import { useSyncActions } from './useSyncQueue';
 import { useTrends } from './useTrends';
 
 export interface TodayData {
@@ -18,7 +18,7 @@ export interface TodayData {
 
 /** Combines the queries that Today needs. It does not wait for the trends. */
 export function useTodayData(): DerivedQuery<TodayData> {
-  const { sendQueue } = useSyncQueue();
+  const { sendQueue } = useSyncActions();
   const trendQuery = useTrends();
   const queries = [
     usePlan(),

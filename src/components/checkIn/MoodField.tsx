@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MOODS, MOOD_LABELS } from '../../constants/checkIn';
@@ -7,7 +7,9 @@ import { Chip, ChipGroup } from '../common/Chip';
 import { InlineError } from '../common/InlineError';
 import { FieldHeader } from './FieldHeader';
 
-export function MoodField({ control }: CheckInFieldProps): ReactElement {
+export const MoodField = memo(function MoodField({
+  control,
+}: CheckInFieldProps): ReactElement {
   const { field, fieldState } = useController({
     control,
     name: 'mood',
@@ -32,6 +34,6 @@ export function MoodField({ control }: CheckInFieldProps): ReactElement {
       <InlineError message={fieldState.error?.message} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ options: { maxWidth: '100%' } });

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { MAX_NOTE_LENGTH } from '../../constants/checkIn';
 import { findTextError } from '../../helpers/textValidation';
 import type { CheckInFieldProps } from '../../hooks/useCheckInForm';
 import { TextField } from '../common/TextField';
 
-export function NoteField({ control }: CheckInFieldProps): ReactElement {
+export const NoteField = memo(function NoteField({
+  control,
+}: CheckInFieldProps): ReactElement {
   const { field, fieldState } = useController({
     control,
     name: 'note',
@@ -23,4 +25,4 @@ export function NoteField({ control }: CheckInFieldProps): ReactElement {
       errorMessage={fieldState.error?.message}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -22,7 +22,7 @@ interface ScoreFieldProps extends CheckInFieldProps {
   previousScore: number | undefined;
 }
 
-export function ScoreField({
+export const ScoreField = memo(function ScoreField({
   control,
   metric,
   previousScore,
@@ -67,6 +67,6 @@ export function ScoreField({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ withMessage: { paddingBottom: SPACE.md } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 import { describeStoolType, STOOL_TYPES } from '../../constants/checkIn';
@@ -23,7 +23,7 @@ const MIN_SINGLE_ROW_WIDTH =
   TILE_GAP +
   2 * SCREEN_MARGIN;
 
-export function StoolField({
+export const StoolField = memo(function StoolField({
   control,
   datePhrase,
 }: CheckInFieldProps & { datePhrase: string }): ReactElement {
@@ -90,7 +90,7 @@ export function StoolField({
       </ChipGroup>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   field: { gap: SPACE.sm },

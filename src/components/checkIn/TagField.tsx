@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CONTEXT_TAGS, CONTEXT_TAG_KEYS } from '../../constants/checkIn';
@@ -8,7 +8,7 @@ import type { ContextTagKey } from '../../types/api.generated';
 import { Chip, ChipGroup } from '../common/Chip';
 import { FieldHeader } from './FieldHeader';
 
-export function TagField({
+export const TagField = memo(function TagField({
   control,
   datePhrase,
 }: CheckInFieldProps & { datePhrase: string }): ReactElement {
@@ -44,6 +44,6 @@ export function TagField({
       </ChipGroup>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

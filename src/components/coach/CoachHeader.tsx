@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { HeaderChip } from '../common/HeaderChip';
 import { TabHeader } from '../common/TabHeader';
 
-export function CoachHeader(): ReactElement {
+export const CoachHeader = memo(function CoachHeader(): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -15,4 +15,4 @@ export function CoachHeader(): ReactElement {
       />
     </TabHeader>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown, {
+  MarkdownIt,
   type ASTNode,
   type RenderRules,
 } from 'react-native-markdown-display';
@@ -8,6 +9,9 @@ import { SPACE } from '../../constants/layout';
 import { FONTS } from '../../constants/typography';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
+
+/** By default the library builds this parser again for every message. */
+const PARSER = new MarkdownIt({ typographer: true });
 
 function formatListMarker(item: ASTNode, list: ASTNode | undefined): string {
   return list?.type === 'ordered_list'
@@ -46,7 +50,12 @@ const RULES: RenderRules = {
 export function MarkdownText({ text }: { text: string }): ReactElement {
   const nodeStyles = useNodeStyles();
   return (
-    <Markdown rules={RULES} style={nodeStyles} mergeStyle={false}>
+    <Markdown
+      markdownit={PARSER}
+      rules={RULES}
+      style={nodeStyles}
+      mergeStyle={false}
+    >
       {text}
     </Markdown>
   );

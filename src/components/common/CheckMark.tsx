@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -16,7 +16,9 @@ interface CheckMarkProps {
 }
 
 /** The round indicator of a checkbox or radio. The pressable row around it carries the role and state. */
-export function CheckMark({ isChecked }: CheckMarkProps): ReactElement {
+export const CheckMark = memo(function CheckMark({
+  isChecked,
+}: CheckMarkProps): ReactElement {
   const styles = useStyles();
   const fillStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isChecked ? 1 : 0, { duration: DURATION_MS.short }),
@@ -35,7 +37,7 @@ export function CheckMark({ isChecked }: CheckMarkProps): ReactElement {
       </Animated.View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   outline: {

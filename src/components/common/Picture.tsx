@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { PICTURE_SOURCES } from '../../constants/pictures.generated';
@@ -10,7 +10,10 @@ interface PictureProps {
 }
 
 /** A decorative Fluent Emoji drawing. */
-export function Picture({ pictureKey, size = 28 }: PictureProps): ReactElement {
+export const Picture = memo(function Picture({
+  pictureKey,
+  size = 28,
+}: PictureProps): ReactElement {
   // A newer server can name a picture that this build does not include.
   const source =
     pictureKey in PICTURE_SOURCES
@@ -22,4 +25,4 @@ export function Picture({ pictureKey, size = 28 }: PictureProps): ReactElement {
       <SvgXml xml={source} width={size} height={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type ColorName, type Tone } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
@@ -36,7 +36,7 @@ interface PictureTileProps {
   color?: ColorName;
 }
 
-export function PictureTile({
+export const PictureTile = memo(function PictureTile({
   pictureKey,
   size = DEFAULT_SIZE,
   color = 'primaryTint',
@@ -49,7 +49,7 @@ export function PictureTile({
       />
     </Tile>
   );
-}
+});
 
 interface IconTileProps {
   icon: IconName;
@@ -57,7 +57,7 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   size = DEFAULT_SIZE,
   tone = 'primary',
@@ -72,7 +72,7 @@ export function IconTile({
       />
     </Tile>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

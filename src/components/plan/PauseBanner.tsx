@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useLocalDay } from '../../context/LocalDayContext';
 import { getPauseStatus } from '../../helpers/planClock';
 import { usePlan } from '../../hooks/usePlan';
@@ -7,7 +7,7 @@ import { PauseSheet } from './PauseSheet';
 import { ResumeBanner } from './ResumeBanner';
 
 /** Offers a pause while one is available, and Resume during one. */
-export function PauseBanner(): ReactElement | null {
+export const PauseBanner = memo(function PauseBanner(): ReactElement | null {
   const { data: plan } = usePlan();
   const { today } = useLocalDay();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -34,4 +34,4 @@ export function PauseBanner(): ReactElement | null {
       />
     </>
   );
-}
+});

@@ -1,27 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { describeReviewOutcome } from '../../helpers/planReview';
 import { useUnreadReview } from '../../hooks/useReviewReadState';
 import { Banner } from '../common/Banner';
 
 /** Links to the latest review until it has been read. */
-export function WeeklyReviewCard(): ReactElement | null {
-  const navigation = useNavigation();
-  const review = useUnreadReview();
+export const WeeklyReviewCard = memo(
+  function WeeklyReviewCard(): ReactElement | null {
+    const navigation = useNavigation();
+    const review = useUnreadReview();
 
-  if (review === null) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="primary"
-      icon="calendar-outline"
-      title={review.title}
-      message={describeReviewOutcome(review)}
-      action={{
-        label: 'Read',
-        onPress: () => navigation.navigate('WeeklyReview'),
-      }}
-    />
-  );
-}
+    if (review === null) {
+      return null;
+    }
+    return (
+      <Banner
+        tone="primary"
+        icon="calendar-outline"
+        title={review.title}
+        message={describeReviewOutcome(review)}
+        action={{
+          label: 'Read',
+          onPress: () => navigation.navigate('WeeklyReview'),
+        }}
+      />
+    );
+  },
+);

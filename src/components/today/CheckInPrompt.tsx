@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useLocalDay } from '../../context/LocalDayContext';
@@ -9,7 +9,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { IconTile } from '../common/Tile';
 
-export function CheckInPrompt({
+export const CheckInPrompt = memo(function CheckInPrompt({
   streakDayCount,
 }: {
   streakDayCount: number;
@@ -31,6 +31,6 @@ export function CheckInPrompt({
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { gap: 0, paddingTop: SPACE.xs } });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { BRAND_COLORS } from '../../constants/colors';
@@ -46,7 +46,7 @@ interface CheckInSummaryProps {
 }
 
 /** Both appearances have the same height, so the last log of the day moves no row. */
-export function CheckInSummary({
+export const CheckInSummary = memo(function CheckInSummary({
   checkIn,
   streakDayCount,
   isRoutineComplete,
@@ -88,7 +88,7 @@ export function CheckInSummary({
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   completeCard: {

@@ -8,7 +8,7 @@ import type { NewWrite } from '../../helpers/syncQueue';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   STORAGE_FAILURE_MESSAGE,
-  useSyncQueue,
+  useSyncActions,
 } from '../../hooks/useSyncQueue';
 import type { PictureKey } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
@@ -35,7 +35,7 @@ export function LogRow({
   children,
 }: LogRowProps): ReactElement {
   const { haptics } = usePlatform();
-  const { enqueueWrite } = useSyncQueue();
+  const { enqueueWrite } = useSyncActions();
   const showToast = useToast();
   const hasLargeText = useHasLargeText();
 

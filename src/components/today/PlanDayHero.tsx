@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -15,7 +15,7 @@ interface PlanDayHeroProps {
   highlight: string | null;
 }
 
-export function PlanDayHero({
+export const PlanDayHero = memo(function PlanDayHero({
   plan,
   day,
   highlight,
@@ -41,7 +41,7 @@ export function PlanDayHero({
       </View>
     </HeroCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },

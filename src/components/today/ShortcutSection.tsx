@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { PictureTile } from '../common/Tile';
 import { ManageSupplementsRow } from '../supplements/ManageSupplementsRow';
 
-export function ShortcutSection(): ReactElement {
+export const ShortcutSection = memo(function ShortcutSection(): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -23,4 +23,4 @@ export function ShortcutSection(): ReactElement {
       </ListCard>
     </>
   );
-}
+});

@@ -32,18 +32,20 @@ function describeCheckInCount(
 interface ConsistencyCalendarProps {
   /** From the first check-in to today. */
   trackedRange: DateRange;
+  recentHistory: CheckInHistory;
   markers: StartMarker[];
 }
 
 export function ConsistencyCalendar({
   trackedRange,
+  recentHistory,
   markers,
 }: ConsistencyCalendarProps): ReactElement {
   const { startDate: firstDate, endDate: today } = trackedRange;
   const [pageIndex, setPageIndex] = useState(0);
   const [selection, setSelection] = useState({ date: today, isOpen: false });
   const range = getCalendarRange(firstDate, today, pageIndex);
-  const historyQuery = useCheckInRange(range);
+  const historyQuery = useCheckInRange(range, recentHistory);
 
   return (
     <Card>

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { formatCount } from '../../helpers/text';
 import { formatPercentage } from '../../helpers/trendText';
-import { useStreak } from '../../hooks/useCheckIns';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSyncQueue } from '../../hooks/useSyncQueue';
+import { useQueueSelector } from '../../hooks/useSyncQueue';
 import type { AdherenceReport, Trends } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
 import { HeroCard, HeroTile, HeroTileRow } from '../common/HeroCard';
@@ -14,6 +13,7 @@ import { IconLine } from './IconLine';
 interface OverviewHeroProps {
   trends: Trends;
   adherence: AdherenceReport;
+  streakDayCount: number;
   checkInCount: number;
   dayCount: number;
 }
@@ -21,13 +21,14 @@ interface OverviewHeroProps {
 export function OverviewHero({
   trends: { overview, patterns },
   adherence,
+  streakDayCount,
   checkInCount,
   dayCount,
 }: OverviewHeroProps): ReactElement {
-  const streakDayCount = useStreak() ?? 0;
   const isOnline = useIsOnline();
-  const { unsentCount } = useSyncQueue();
-  const isOutdated = !isOnline && unsentCount > 0;
+  const isOutdated = useQueueSelector(
+    queue => !isOnline && queue.pendingWrites.length > 0,
+  );
   const helpfulFinding = patterns.findings.find(
     ({ confidence, direction }) =>
       confidence === 'high' && direction === 'decrease',

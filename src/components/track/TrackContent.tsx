@@ -7,6 +7,7 @@ import {
   listCountedDates,
 } from '../../helpers/consistency';
 import { filterByRange, getTrailingRange } from '../../helpers/dateRanges';
+import { countStreakDays } from '../../helpers/streak';
 import type { CheckInHistory } from '../../helpers/trackingRecords';
 import type { Trends } from '../../types/api.generated';
 import { ListCard } from '../common/ListCard';
@@ -49,6 +50,7 @@ export function TrackContent({
       <OverviewHero
         trends={trends}
         adherence={trends.adherence[period]}
+        streakDayCount={countStreakDays(history, today)}
         checkInCount={filterByRange(history.checkIns, range).length}
         dayCount={listCountedDates(history.checkIns, range, firstDate).length}
       />
@@ -66,6 +68,7 @@ export function TrackContent({
       <SectionHeader title="Consistency" />
       <ConsistencyCalendar
         trackedRange={{ startDate: firstDate, endDate: today }}
+        recentHistory={history}
         markers={trends.startMarkers}
       />
       <ListCard>

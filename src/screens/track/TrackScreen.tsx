@@ -6,6 +6,7 @@ import {
   type Ref,
 } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { DeferredContent } from '../../components/common/DeferredContent';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -80,34 +81,37 @@ export function TrackScreen({
       }
     >
       {!isHeaderFixed && header}
-      <QueryContent
-        query={historyQuery}
-        skeleton={
-          <Skeleton shapes={[CHECK_IN_ROW_HEIGHT, ...CONTENT_SHAPES]} />
-        }
-      >
-        {history => (
-          <>
-            <CheckInRow history={history} />
-            <QueryContent
-              query={trendsQuery}
-              skeleton={<Skeleton shapes={CONTENT_SHAPES} />}
-            >
-              {trends => (
-                <TrackContent
-                  trends={trends}
-                  history={history}
-                  period={period}
-                  selection={{
-                    metric: route.params?.metric ?? trends.mainMetric,
-                    onChange: selectMetric,
-                  }}
-                />
-              )}
-            </QueryContent>
-          </>
-        )}
-      </QueryContent>
+      {/* A check-in saved on another screen must not wait for the charts. */}
+      <DeferredContent>
+        <QueryContent
+          query={historyQuery}
+          skeleton={
+            <Skeleton shapes={[CHECK_IN_ROW_HEIGHT, ...CONTENT_SHAPES]} />
+          }
+        >
+          {history => (
+            <>
+              <CheckInRow history={history} />
+              <QueryContent
+                query={trendsQuery}
+                skeleton={<Skeleton shapes={CONTENT_SHAPES} />}
+              >
+                {trends => (
+                  <TrackContent
+                    trends={trends}
+                    history={history}
+                    period={period}
+                    selection={{
+                      metric: route.params?.metric ?? trends.mainMetric,
+                      onChange: selectMetric,
+                    }}
+                  />
+                )}
+              </QueryContent>
+            </>
+          )}
+        </QueryContent>
+      </DeferredContent>
     </Screen>
   );
 }
