@@ -40,7 +40,7 @@ function QueryCacheProvider({ children }: PropsWithChildren): ReactElement {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
-      // The stored cache can miss the last second before the app closed.
+      // The stored cache can miss the last responses before the app closed.
       onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
     >
       {children}

@@ -14,9 +14,10 @@ import {
  * - `account/<id>/` survives an expired session and is removed when that account signs out.
  */
 type StoragePrefix = 'device/' | 'session/' | `account/${string}/`;
+type StorageName = `${StoragePrefix}${string}`;
 
 export interface StorageKey<Value> {
-  name: `${StoragePrefix}${string}`;
+  name: StorageName;
   /** Returned while nothing is stored. Must be referentially stable. */
   defaultValue: Value;
 }
@@ -62,7 +63,7 @@ export class EncryptedStorage extends ChangeNotifier {
     });
   }
 
-  removeValues(prefix: StoragePrefix): Promise<void> {
+  removeValues(prefix: StorageName): Promise<void> {
     return this.enqueueWrite(async () => {
       const names = [...this.values.keys()].filter(name =>
         name.startsWith(prefix),

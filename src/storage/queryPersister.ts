@@ -1,53 +1,89 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Persister } from '@tanstack/react-query-persist-client';
+import type { DehydratedState } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  Persister,
+} from '@tanstack/react-query-persist-client';
 import type { EncryptedStorage, StorageKey } from './encryptedStorage';
 import type { SessionStore } from './sessionStore';
 
-const QUERY_CACHE_KEY: StorageKey<string | null> = {
-  name: 'session/queryCache',
-  defaultValue: null,
-};
+const RECORD_PREFIX = 'session/queryCache/';
 
-/**
- * Every cache event requests a write, such as each keystroke of a search, and encryption blocks
- * the JavaScript thread. Structural sharing keeps the identity of data that did not change.
- */
-function skipUnchangedWrites(persister: Persister): Persister {
-  let previousValues: unknown[] = [];
+type StoredQuery = DehydratedState['queries'][number];
 
-  return {
-    ...persister,
-    persistClient(client) {
-      const values = client.clientState.queries.map(({ state }) => state.data);
-      const isUnchanged =
-        values.length === previousValues.length &&
-        values.every((value, index) => value === previousValues[index]);
-      previousValues = values;
-      return isUnchanged ? undefined : persister.persistClient(client);
-    },
-  };
+interface QueryRecord extends Pick<PersistedClient, 'buster' | 'timestamp'> {
+  query: StoredQuery;
 }
 
-/** Creates the persister of the current session's query cache. */
+/** Names are stored unencrypted, so they hold an index and not the query key. */
+function getRecordKey(index: number): StorageKey<QueryRecord | null> {
+  return { name: `${RECORD_PREFIX}${index}`, defaultValue: null };
+}
+
+function readRecords(storage: EncryptedStorage, startIndex = 0): QueryRecord[] {
+  const record = storage.getValue(getRecordKey(startIndex));
+  return record === null
+    ? []
+    : [record, ...readRecords(storage, startIndex + 1)];
+}
+
+/** Structural sharing keeps the identity of data that did not change. */
+function listChangedIndexes(
+  previousQueries: StoredQuery[],
+  queries: StoredQuery[],
+): number[] {
+  const length = Math.max(previousQueries.length, queries.length);
+  return Array.from({ length }, (_value, index) => index).filter(
+    index =>
+      queries[index]?.queryHash !== previousQueries[index]?.queryHash ||
+      queries[index]?.state.data !== previousQueries[index]?.state.data,
+  );
+}
+
+/**
+ * Creates the persister of the current session's query cache. Encryption blocks the JavaScript
+ * thread in proportion to its input, so each query has its own record, written when its data changes.
+ */
 export function createQueryPersister(
   storage: EncryptedStorage,
   sessionStore: SessionStore,
 ): Persister {
   const session = sessionStore.getSession();
+  let storedQueries: StoredQuery[] = [];
 
-  async function storeCache(serializedCache: string | null): Promise<void> {
-    // Writes are throttled, so one can arrive after its session has ended.
-    if (sessionStore.getSession() === session) {
-      await storage.setValue(QUERY_CACHE_KEY, serializedCache);
-    }
-  }
-
-  const persister = createAsyncStoragePersister({
-    storage: {
-      getItem: () => storage.getValue(QUERY_CACHE_KEY),
-      setItem: (_name, serializedCache) => storeCache(serializedCache),
-      removeItem: () => storeCache(null),
+  return {
+    async persistClient({ buster, timestamp, clientState: { queries } }) {
+      // A response can arrive after its session has ended.
+      if (sessionStore.getSession() !== session) {
+        return;
+      }
+      const writes = listChangedIndexes(storedQueries, queries).map(index => {
+        const query = queries[index];
+        return storage.setValue(
+          getRecordKey(index),
+          query === undefined ? null : { buster, timestamp, query },
+        );
+      });
+      storedQueries = queries;
+      // A failed write is not reported: the next launch fetches the data again.
+      await Promise.allSettled(writes);
     },
-  });
-  return skipUnchangedWrites(persister);
+
+    restoreClient() {
+      const records = readRecords(storage);
+      const [firstRecord] = records;
+      storedQueries = records.map(({ query }) => query);
+      return (
+        firstRecord && {
+          buster: firstRecord.buster,
+          timestamp: firstRecord.timestamp,
+          clientState: { queries: storedQueries, mutations: [] },
+        }
+      );
+    },
+
+    removeClient() {
+      storedQueries = [];
+      return storage.removeValues(RECORD_PREFIX);
+    },
+  };
 }

@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CoachScreen } from '../../../src/screens/coach/CoachScreen';
+import { createQueryPersister } from '../../../src/storage/queryPersister';
 import {
   buildExchange,
   buildChatPage,
@@ -221,11 +222,11 @@ describe('thread', () => {
         messages: buildChatPage(params.before === 2 ? 1 : 2),
       }),
     });
-    const readCache = () =>
-      runtime.storage.getValue({
-        name: 'session/queryCache',
-        defaultValue: '',
-      });
+    const persister = createQueryPersister(
+      runtime.storage,
+      runtime.sessionStore,
+    );
+    const readCache = () => JSON.stringify(persister.restoreClient());
 
     await waitFor(() => expect(readCache()).toContain('Reply 2'));
 
