@@ -1,5 +1,4 @@
 import {
-  replaceEqualDeep,
   useMutation,
   useQuery,
   useQueryClient,
@@ -10,6 +9,7 @@ import {
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { usePlatform, useRuntime } from '../context/RuntimeContext';
 import { useSession } from '../context/SessionContext';
+import { isDeepEqual } from '../helpers/equality';
 import {
   addSupplementToToday,
   fetchPlan,
@@ -35,7 +35,7 @@ const DEPENDENT_QUERY_KEYS = [
 /** Any plan request, a read included, can create and end supplement entries on the server. */
 function refetchDependentQueries(queryClient: QueryClient, plan: Plan): void {
   const cachedPlan = queryClient.getQueryData<Plan>(QUERY_KEYS.plan);
-  if (replaceEqualDeep(cachedPlan, plan) === cachedPlan) {
+  if (isDeepEqual(cachedPlan, plan)) {
     return;
   }
   for (const queryKey of DEPENDENT_QUERY_KEYS) {

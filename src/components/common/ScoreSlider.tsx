@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
@@ -28,7 +28,7 @@ interface ScoreSliderProps {
  * A 0 to 10 slider. The transparent native slider takes the touches, and the track is drawn over it.
  * The container is the accessible control, because the native slider ignores `aria-*` props on iOS.
  */
-export function ScoreSlider({
+export const ScoreSlider = memo(function ScoreSlider({
   accessibilityLabel,
   score,
   scoreLabel = '',
@@ -111,7 +111,7 @@ export function ScoreSlider({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   container: { justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { usePlatform } from '../../context/RuntimeContext';
 import {
   getAnswerText,
@@ -18,7 +18,7 @@ interface AnswerInputProps {
   onChange: (answer: Answer) => void;
 }
 
-export function AnswerInput({
+export const AnswerInput = memo(function AnswerInput({
   question,
   answers,
   errorMessage,
@@ -60,4 +60,4 @@ export function AnswerInput({
       onChange={handleSelect}
     />
   );
-}
+});

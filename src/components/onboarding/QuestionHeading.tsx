@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { DURATION_MS } from '../../constants/motion';
@@ -49,7 +49,7 @@ interface QuestionHeadingProps {
   isEarlierQuestion: boolean;
 }
 
-export function QuestionHeading({
+export const QuestionHeading = memo(function QuestionHeading({
   question,
   isEarlierQuestion,
 }: QuestionHeadingProps): ReactElement {
@@ -67,7 +67,7 @@ export function QuestionHeading({
       )}
     </>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   // The touch target extends into the gaps around the one-line label.

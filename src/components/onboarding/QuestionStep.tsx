@@ -1,8 +1,18 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { findIntakeExit, findAnswerError } from '../../helpers/intakeAnswers';
+import {
+  findIntakeExit,
+  findAnswerError,
+  type Answer,
+} from '../../helpers/intakeAnswers';
 import {
   acknowledgeNotice,
   requiresAcknowledgment,
@@ -66,6 +76,13 @@ export function QuestionStep({
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [questionIndex]);
+
+  // Stable, so the form's reset after each answer does not render the options a second time.
+  const handleAnswer = useCallback(
+    (answer: Answer) =>
+      onChange(setAnswer(questions, draft, question.key, answer)),
+    [onChange, questions, draft, question.key],
+  );
 
   function handleContinue(): void {
     const exit = findIntakeExit(question, answers);
@@ -135,9 +152,7 @@ export function QuestionStep({
           question={question}
           answers={answers}
           errorMessage={errorMessage}
-          onChange={answer =>
-            onChange(setAnswer(questions, draft, question.key, answer))
-          }
+          onChange={handleAnswer}
         />
       </StepTransition>
       {isNoticeOpen && answerNotice && (

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { usePlatform } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
+import { isDeepEqual } from '../../helpers/equality';
 import type { LogState } from '../../helpers/routine';
 import type { NewWrite } from '../../helpers/syncQueue';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -16,23 +17,25 @@ import { CheckMark } from '../common/CheckMark';
 import { PictureTile } from '../common/Tile';
 import { Touchable } from '../common/Touchable';
 import { PendingLabel } from '../common/PendingLabel';
+import { ClinicianBadge } from '../plan/ClinicianBadge';
 
-interface LogRowProps extends PropsWithChildren {
+interface LogRowProps {
   title: string;
   subtitle: string | null;
   pictureKey?: PictureKey;
+  requiresClinician?: boolean;
   state: LogState;
   /** The write that a press queues. */
   write: NewWrite;
 }
 
-export function LogRow({
+export const LogRow = memo(function LogRow({
   title,
   subtitle,
   pictureKey,
+  requiresClinician = false,
   state,
   write,
-  children,
 }: LogRowProps): ReactElement {
   const { haptics } = usePlatform();
   const { enqueueWrite } = useSyncActions();
@@ -61,13 +64,13 @@ export function LogRow({
             {subtitle}
           </AppText>
         )}
-        {children}
+        {requiresClinician && <ClinicianBadge />}
         <PendingLabel isPending={state.isPending} />
       </View>
       <CheckMark isChecked={state.isCompleted} />
     </Touchable>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   row: {

@@ -7,7 +7,6 @@ import {
 } from '../../helpers/routine';
 import { ListCard } from '../common/ListCard';
 import { SectionHeader } from '../common/SectionHeader';
-import { ClinicianBadge } from '../plan/ClinicianBadge';
 import { SlotHeading } from '../supplements/SlotHeading';
 import { LogRow } from './LogRow';
 
@@ -35,6 +34,7 @@ export function SupplementChecklist({
                   key={id}
                   title={name}
                   subtitle={dose}
+                  requiresClinician={cautionCheck.requiresClinician}
                   state={state}
                   write={{
                     kind: 'supplementLog',
@@ -43,9 +43,7 @@ export function SupplementChecklist({
                     taken: !state.isCompleted,
                     entrySnapshot: { name, dose },
                   }}
-                >
-                  {cautionCheck.requiresClinician && <ClinicianBadge />}
-                </LogRow>
+                />
               ),
             )}
           </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { formatDate } from '../../helpers/dates';
+import { isDeepEqual } from '../../helpers/equality';
 import {
   formatProgress,
   listRoutineItems,
@@ -30,7 +31,7 @@ interface YesterdaySectionProps {
   routine: Routine;
 }
 
-export function YesterdaySection({
+export const YesterdaySection = memo(function YesterdaySection({
   checkIn,
   routine,
 }: YesterdaySectionProps): ReactElement {
@@ -70,4 +71,4 @@ export function YesterdaySection({
       </BottomSheet>
     </>
   );
-}
+}, isDeepEqual);
