@@ -5,6 +5,7 @@ import { useLocalDay } from '../../context/LocalDayContext';
 import { formatDatePhrase } from '../../helpers/checkInForm';
 import type { UnreadNotice } from '../../helpers/syncQueue';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButtonBlocker } from '../../hooks/useBackButtonBlocker';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -27,6 +28,7 @@ export function CheckInNotice({
   const { today } = useLocalDay();
   useAnnouncement(`${notice.title}. ${notice.message}`);
   useEffect(() => Keyboard.dismiss(), []);
+  useBackButtonBlocker();
 
   return (
     <Screen footer={<Button label="I understand" onPress={onAcknowledge} />}>
