@@ -1,5 +1,5 @@
 import { getPurchaseButton } from './support/accountActions';
-import { getHeading, openTab, pressButton } from './support/actions';
+import { getHeading, openTab, pressButton, setSlider } from './support/actions';
 import { generateEmail } from './support/backend';
 import { expect, test } from './support/fixtures';
 import {
@@ -224,6 +224,20 @@ test('changes nothing when a redo is left', async ({
   await expect(getHeading(page, 'Settings')).toBeVisible();
   const { answers } = (await member.api.get('/intakes/current')).data;
   expect(answers.symptoms).toEqual(['bloating']);
+});
+
+test('a slider selects the pressed score after its step slides in', async ({
+  page,
+  device,
+  backend,
+}) => {
+  await device.launchApp();
+  await startIntake(page);
+  await answerQuestions(page, backend, {}, 'bloating');
+
+  await setSlider(page, /bloat/, 10);
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '10');
 });
 
 test.describe('with large text on a small phone', () => {

@@ -11,4 +11,8 @@ const { fontScale } = await loadDevSettings();
 if (fontScale !== 1) {
   emulateFontScale(fontScale);
 }
+// The browser slider caches its x position at layout, mid-animation, and measures again only after `resize`.
+document.addEventListener('animationend', () =>
+  window.dispatchEvent(new Event('resize')),
+);
 createRoot(rootElement).render(<BrowserShell />);
