@@ -63,3 +63,19 @@ it('shows a nested sheet over its parent', async () => {
 
   expect(listVisibleTitles()).toEqual(['Replace', 'Evidence']);
 });
+
+it.each([
+  [300, 1],
+  [400, 0],
+])(
+  '%i ms after opening, has %i double-tap guards',
+  async (elapsedMs, expectedCount) => {
+    await renderSheets(['Warning']);
+
+    await act(() => jest.advanceTimersByTime(elapsedMs));
+
+    expect(screen.queryAllByTestId('double-tap-guard')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

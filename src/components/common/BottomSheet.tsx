@@ -17,6 +17,7 @@ import {
 import { SheetSuspensionContext } from '../../context/SheetSuspensionContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 
 const CORNER_RADIUS = 28;
@@ -92,6 +93,8 @@ export function BottomSheet({
           </ScrollView>
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
+        {/* `footer` can appear over the button that opened the sheet. */}
+        <DoubleTapGuard />
       </View>
     </Modal>
   );
