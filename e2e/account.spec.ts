@@ -79,6 +79,7 @@ test('acceptance check 12: deletion', async ({ page, device, backend }) => {
 
   await openTab(page, 'Settings');
   await pressButton(page, 'Delete account');
+  await expect(page.getByText(/Cancel it separately/)).toBeVisible();
   await pressButton(page, 'Delete everything');
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   await signIn(page, backend, member.email);
