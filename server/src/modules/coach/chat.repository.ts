@@ -8,7 +8,12 @@ const MAX_INTEGER = 2 ** 31 - 1;
 
 const getPageQuery = definePreparedQuery(database =>
   database
-    .select()
+    .select({
+      id: chatExchanges.id,
+      number: chatExchanges.number,
+      content: chatExchanges.content,
+      createdAt: chatExchanges.createdAt,
+    })
     .from(chatExchanges)
     .where(
       and(
@@ -23,7 +28,7 @@ const getPageQuery = definePreparedQuery(database =>
 
 function decryptExchanges(
   { cipher }: UserContext,
-  rows: (typeof chatExchanges.$inferSelect)[],
+  rows: Omit<typeof chatExchanges.$inferSelect, 'userId'>[],
 ): ChatExchange[] {
   return rows.map(({ id, number, content, createdAt }) => ({
     id,

@@ -1,7 +1,6 @@
 import {
   and,
   eq,
-  getTableColumns,
   gte,
   inArray,
   isNull,
@@ -20,7 +19,10 @@ import { supplementEntries } from '../../database/schema/supplements.ts';
 import type { IntakeProfile } from '../intake/redFlags.ts';
 import type { SupplementEntry } from './supplement.schemas.ts';
 
-type EntryRow = typeof supplementEntries.$inferSelect;
+type EntryRow = Omit<
+  typeof supplementEntries.$inferSelect,
+  'userId' | 'sequenceNumber'
+>;
 
 /** `active` is derived from `endDate`. */
 type EntryValues = Omit<SupplementEntry, 'active'>;
@@ -46,7 +48,11 @@ const getRangeQuery = definePreparedQuery(database =>
 const getRangeWithProfileQuery = definePreparedQuery(database =>
   database
     .select({
-      ...getTableColumns(supplementEntries),
+      id: supplementEntries.id,
+      planItemId: supplementEntries.planItemId,
+      details: supplementEntries.details,
+      startDate: supplementEntries.startDate,
+      endDate: supplementEntries.endDate,
       profile: currentIntake.profile,
     })
     .from(supplementEntries)
@@ -63,10 +69,7 @@ function buildEntryCondition(userId: string, id: string): SQL | undefined {
   );
 }
 
-function encryptEntry(
-  cipher: RecordCipher,
-  entry: EntryValues,
-): Omit<EntryRow, 'userId' | 'sequenceNumber'> {
+function encryptEntry(cipher: RecordCipher, entry: EntryValues): EntryRow {
   const { interventionKey, name, dose, slot } = entry;
   return {
     id: entry.id,
