@@ -242,6 +242,18 @@ describe('caution checks', () => {
     expect(supplement.cautionCheck.status).toBe('caution');
   });
 
+  it('sets requiresClinician for a red flag in a later intake that kept the plan', async () => {
+    const user = await server.createSubscriber();
+    await user.post('/intakes/claim', buildClaim());
+    await putEntry(user, { name: 'Shilajit' });
+    const goalText = 'There is blood in my stool';
+    await user.post('/intakes/claim', buildClaim({ goalText }, 'keep'));
+
+    const [supplement] = await fetchSupplements(user);
+
+    expect(supplement.cautionCheck.requiresClinician).toBe(true);
+  });
+
   it.each([
     [{}, false],
     [{ warningSigns: ['weight_loss'] }, true],
