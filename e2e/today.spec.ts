@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { followPlan } from './support/planActions';
 
 /** These answers put psyllium on Today from day 1. */
-const CONSTIPATION_ANSWERS = {
+const PSYLLIUM_ANSWERS = {
   symptoms: ['constipation'],
   stoolPattern: 'hard',
 };
@@ -43,7 +43,7 @@ test('acceptance check 8: streak', async ({ page, device, backend }) => {
 });
 
 test('acceptance check 9: offline queue', async ({ page, device, backend }) => {
-  const user = await backend.createSubscriber(CONSTIPATION_ANSWERS);
+  const user = await backend.createSubscriber(PSYLLIUM_ANSWERS);
   const listCheckIns = async () =>
     (await user.api.get('/checkins')).data.checkIns;
   const listDailyLogs = async () =>
@@ -74,7 +74,7 @@ test('Today opens from the cache after an offline restart on the next day', asyn
 }) => {
   // 21:00 on Monday in New York.
   await backend.setTime('2027-01-05T02:00:00Z');
-  await device.launchApp(await backend.createSubscriber(CONSTIPATION_ANSWERS));
+  await device.launchApp(await backend.createSubscriber(PSYLLIUM_ANSWERS));
   await getPsylliumCheckbox(page).click();
   await completeCheckIn(page);
   await device.waitForCacheWrite();
@@ -135,7 +135,7 @@ test('a supplement that the weekly review stops leaves Today at once', async ({
   backend,
 }) => {
   const user = await backend.createSubscriber({
-    ...CONSTIPATION_ANSWERS,
+    ...PSYLLIUM_ANSWERS,
     bloating: 1,
     triedRemedies: ['psyllium'],
     worseningRemedies: ['psyllium'],

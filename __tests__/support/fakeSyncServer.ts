@@ -1,7 +1,7 @@
 import { addWrite, getRecordKey } from '../../src/helpers/syncQueue';
 import { startRuntime } from '../../src/services/runtime';
 import { sendPendingWrites } from '../../src/services/syncSender';
-import { getSyncQueueKey } from '../../src/storage/syncQueueStore';
+import { getSyncQueueKey } from '../../src/storage/syncQueueKey';
 import { createFakePlatform } from './fakePlatform';
 import { TEST_SESSION } from './testAccount';
 

@@ -8,6 +8,7 @@ import type {
   SliderQuestion,
   SliderStep,
 } from '../types/api.generated';
+import { toggleValue } from './lists';
 import { findTextError } from './textValidation';
 
 const UNANSWERED_LABEL = 'Not answered';
@@ -86,11 +87,7 @@ function buildSelection(optionKeys: string[]): Answer {
 
 export function toggleOption(answer: Answer, optionKey: string): Answer {
   const optionKeys = Array.isArray(answer) ? answer : [];
-  return buildSelection(
-    optionKeys.includes(optionKey)
-      ? optionKeys.filter(key => key !== optionKey)
-      : [...optionKeys, optionKey],
-  );
+  return buildSelection(toggleValue(optionKeys, optionKey));
 }
 
 /** Removes the answers to skipped questions, and selected options that are no longer available. */

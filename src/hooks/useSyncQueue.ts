@@ -11,7 +11,7 @@ import {
   type SyncQueue,
 } from '../helpers/syncQueue';
 import { sendPendingWrites } from '../services/syncSender';
-import { getSyncQueueKey } from '../storage/syncQueueStore';
+import { getSyncQueueKey } from '../storage/syncQueueKey';
 import { useStoredValue } from './useStoredValue';
 
 export const STORAGE_FAILURE_MESSAGE =

@@ -5,7 +5,7 @@ import {
   type WriteResult,
 } from '../helpers/syncQueue';
 import type { Session } from '../storage/sessionStore';
-import { getSyncQueueKey } from '../storage/syncQueueStore';
+import { getSyncQueueKey } from '../storage/syncQueueKey';
 import type { Runtime } from './runtime';
 import { startSyncRequests } from './syncRequests';
 

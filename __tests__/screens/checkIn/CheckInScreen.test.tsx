@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ciphertextStorage } from '../../../src/storage/encryptedStorage';
 import { pressButton, pressControl } from '../../support/screenActions';
-import { renderToday } from '../../support/todayScreen';
+import { renderToday } from '../../support/renderToday';
 import {
   buildCheckIn,
   buildCheckInList,

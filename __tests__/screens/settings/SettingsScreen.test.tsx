@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { useIsSignedIn } from '../../../src/context/SessionContext';
 import { EMPTY_QUEUE } from '../../../src/helpers/syncQueue';
 import { SettingsScreen } from '../../../src/screens/settings/SettingsScreen';
-import { getSyncQueueKey } from '../../../src/storage/syncQueueStore';
+import { getSyncQueueKey } from '../../../src/storage/syncQueueKey';
 import { createProviders } from '../../support/render';
 import { pressButton } from '../../support/screenActions';
 import { TEST_SESSION } from '../../support/testAccount';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorHandler } from '../../support/mockApi';
 import { pressButton } from '../../support/screenActions';
-import { renderToday } from '../../support/todayScreen';
+import { renderToday } from '../../support/renderToday';
 
 async function openForm(buttonName, handlers = {}) {
   const app = await renderToday(handlers);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPlan, buildPlanItem } from '../../support/planBuilders';
 import { pressButton, pressControl } from '../../support/screenActions';
-import { renderToday } from '../../support/todayScreen';
+import { renderToday } from '../../support/renderToday';
 import {
   buildCheckIn,
   buildCheckInList,

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CONTEXT_TAGS, CONTEXT_TAG_KEYS } from '../../constants/checkIn';
 import { SPACE } from '../../constants/layout';
+import { toggleValue } from '../../helpers/lists';
 import type { CheckInFieldProps } from '../../hooks/useCheckInForm';
-import type { ContextTagKey } from '../../types/api.generated';
 import { Chip, ChipGroup } from '../common/Chip';
 import { FieldHeader } from './FieldHeader';
 
@@ -14,14 +14,6 @@ export const TagField = memo(function TagField({
 }: CheckInFieldProps & { datePhrase: string }): ReactElement {
   const { field } = useController({ control, name: 'tags' });
   const selectedKeys = field.value;
-
-  function toggleTag(key: ContextTagKey): void {
-    field.onChange(
-      selectedKeys.includes(key)
-        ? selectedKeys.filter(selectedKey => selectedKey !== key)
-        : [...selectedKeys, key],
-    );
-  }
 
   return (
     <View style={styles.field}>
@@ -37,7 +29,7 @@ export const TagField = memo(function TagField({
               // The check mark replaces the picture, so a selection does not reflow the rows.
               pictureKey={isSelected ? undefined : CONTEXT_TAGS[key].pictureKey}
               isSelected={isSelected}
-              onPress={() => toggleTag(key)}
+              onPress={() => field.onChange(toggleValue(selectedKeys, key))}
             />
           );
         })}

@@ -6,7 +6,7 @@ import { findCheckIn } from '../../helpers/trackingRecords';
 import type { TodayData } from '../../hooks/useTodayData';
 import { PauseBanner } from '../plan/PauseBanner';
 import { PlanSafetyNotices } from '../plan/PlanSafetyNotices';
-import { WeeklyReviewCard } from '../plan/WeeklyReviewCard';
+import { WeeklyReviewBanner } from '../plan/WeeklyReviewBanner';
 import { CheckInSection } from './CheckInSection';
 import { HabitChecklist } from './HabitChecklist';
 import { PlanDayHero } from './PlanDayHero';
@@ -35,7 +35,7 @@ export function TodayContent({
       />
       <CheckInSection history={history} routine={routine} />
       <PlanSafetyNotices />
-      <WeeklyReviewCard />
+      <WeeklyReviewBanner />
       <SupplementSection plan={plan} routine={routine} />
       <PauseBanner />
       <HabitChecklist routine={routine} />

@@ -17,7 +17,7 @@ import { IconTile } from '../common/Tile';
 import { AdherenceSection } from './AdherenceSection';
 import { ConsistencyCalendar } from './ConsistencyCalendar';
 import { DailyChart } from './DailyChart';
-import { HelpingSection } from './HelpingSection';
+import { InsightsSection } from './InsightsSection';
 import type { MetricSelection } from './MetricTiles';
 import { OverviewHero } from './OverviewHero';
 import { TrendCard } from './TrendCard';
@@ -63,7 +63,7 @@ export function TrackContent({
           trends={trends}
         />
       </TrendCard>
-      <HelpingSection trends={trends} />
+      <InsightsSection trends={trends} />
       <AdherenceSection report={trends.adherence[period]} periodLabel={label} />
       <SectionHeader title="Consistency" />
       <ConsistencyCalendar

@@ -26,7 +26,7 @@ function Subsection({
   );
 }
 
-export function HelpingSection({
+export function InsightsSection({
   trends: { patterns, items, sinceIntake },
 }: {
   trends: Trends;

@@ -5,8 +5,8 @@ import { useUnreadReview } from '../../hooks/useReviewReadState';
 import { Banner } from '../common/Banner';
 
 /** Links to the latest review until it has been read. */
-export const WeeklyReviewCard = memo(
-  function WeeklyReviewCard(): ReactElement | null {
+export const WeeklyReviewBanner = memo(
+  function WeeklyReviewBanner(): ReactElement | null {
     const navigation = useNavigation();
     const review = useUnreadReview();
 
