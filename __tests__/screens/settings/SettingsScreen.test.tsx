@@ -89,13 +89,15 @@ describe('export', () => {
     await waitFor(() => expect(fileSharing.shareFile).toHaveBeenCalledTimes(1));
   });
 
-  it('shares nothing after the sheet is closed', async () => {
+  it('shares no file that arrives after the session has ended', async () => {
     let resolveExport;
     const response = new Promise(resolve => (resolveExport = resolve));
-    const { fileSharing } = await renderSettings({
+    const { fileSharing, sessionStore } = await renderSettings({
       handlers: { 'GET /export': () => response },
     });
-    await pressButtons(/Export data/, 'Create export', 'Close');
+    await pressButtons(/Export data/, 'Create export');
+    await screen.findByRole('button', { busy: true });
+    await act(() => sessionStore.endSession('expired'));
 
     await act(async () => resolveExport({}));
 
