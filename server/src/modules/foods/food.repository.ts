@@ -42,23 +42,19 @@ const getInsertQuery = definePreparedQuery(database =>
     .prepare('insert_food_check'),
 );
 
-const getProfileQuery = definePreparedQuery(database => {
-  const userId = sql.placeholder('userId');
-  const weeks = database
-    .select({ checkIns: sql`encode(${checkInWeeks.checkIns}, 'hex')` })
-    .from(checkInWeeks)
-    .where(WEEK_RANGE_CONDITION);
-  return database
+/** Returns one row for each week that has check-ins, or one row with null `checkIns`. */
+const getProfileQuery = definePreparedQuery(database =>
+  database
     .select({
       profile: currentIntake.profile,
-      // pg parses a JSON array natively, and a SQL array one character at a time.
-      weeks: sql<string[]>`to_json(array${weeks})`,
+      checkIns: checkInWeeks.checkIns,
       markings: foodMarkings.markings,
     })
     .from(currentIntake)
-    .leftJoin(foodMarkings, eq(foodMarkings.userId, userId))
-    .prepare('select_food_profile');
-});
+    .leftJoin(foodMarkings, eq(foodMarkings.userId, sql.placeholder('userId')))
+    .leftJoin(checkInWeeks, WEEK_RANGE_CONDITION)
+    .prepare('select_food_profile'),
+);
 
 function decryptMarkings(
   cipher: RecordCipher,
@@ -123,14 +119,15 @@ export async function findProfileRecords(
   { database, cipher, userId }: UserContext,
   checkInRange: DateRange,
 ): Promise<ProfileRecords | null> {
-  const [row] = await getProfileQuery(database).execute({
+  const rows = await getProfileQuery(database).execute({
     ...checkInRange,
     userId,
   });
+  const [row] = rows;
   if (!row?.profile) {
     return null;
   }
-  const weeks = row.weeks.map(hex => ({ checkIns: Buffer.from(hex, 'hex') }));
+  const weeks = rows.flatMap(({ checkIns }) => (checkIns ? { checkIns } : []));
   return {
     answers: cipher.decrypt(row.profile).answers,
     checkIns: decryptCheckIns(cipher, weeks, checkInRange),
