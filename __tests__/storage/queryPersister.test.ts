@@ -62,6 +62,17 @@ it.each([
   expect(await restoreAfterRestart()).toEqual(buildClient(data));
 });
 
+it('repeats a failed write on the next cache event', async () => {
+  const { storage, persister, restoreAfterRestart } = await createStoredCache();
+  const client = buildClient({ plan: { planDay: 13 }, trends: TRENDS });
+  jest.spyOn(storage, 'setValue').mockRejectedValueOnce(new Error('Disk full'));
+  await persister.persistClient(client);
+
+  await persister.persistClient(client);
+
+  expect(await restoreAfterRestart()).toEqual(client);
+});
+
 it('restores nothing after the cache is removed', async () => {
   const { persister, restoreAfterRestart } = await createStoredCache();
 

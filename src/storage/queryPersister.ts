@@ -56,16 +56,21 @@ export function createQueryPersister(
       if (sessionStore.getSession() !== session) {
         return;
       }
-      const writes = listChangedIndexes(storedQueries, queries).map(index => {
+      const previousQueries = storedQueries;
+      storedQueries = queries;
+      const writes = listChangedIndexes(previousQueries, queries).map(index => {
         const query = queries[index];
         return storage.setValue(
           getRecordKey(index),
           query === undefined ? null : { buster, timestamp, query },
         );
       });
-      storedQueries = queries;
-      // A failed write is not reported: the next launch fetches the data again.
-      await Promise.allSettled(writes);
+      try {
+        await Promise.all(writes);
+      } catch {
+        // The next cache event repeats the writes.
+        storedQueries = previousQueries;
+      }
     },
 
     restoreClient() {
