@@ -81,7 +81,7 @@ test('coach memory', async ({ page, device, backend }) => {
   await pressButton(page, 'Clear memory');
   await captureScreen(page, 'coach-memory-clear');
 
-  await pressButton(page, 'Clear note');
+  await pressButton(page, 'Yes, clear it');
   await expect(page.getByText('Nothing noted yet')).toBeVisible();
   await captureScreen(page, 'coach-memory-empty');
 });

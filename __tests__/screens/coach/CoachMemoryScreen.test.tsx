@@ -11,7 +11,7 @@ async function clearNote(handlers) {
   });
   await render(<CoachMemoryScreen />, { wrapper });
   await pressButton('Clear memory');
-  await pressButton('Clear note');
+  await pressButton('Yes, clear it');
 }
 
 it('clears the note after a confirmation', async () => {

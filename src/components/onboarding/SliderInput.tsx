@@ -94,7 +94,7 @@ export function SliderInput({
           align="center"
           style={styles.valueLabel}
         >
-          {step?.label ?? 'Slide or tap to answer'}
+          {step?.label ?? 'Tap or slide to answer'}
         </AppText>
       </View>
       <View>

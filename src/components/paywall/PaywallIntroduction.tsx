@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { splitSentences } from '../../helpers/text';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { IntakeResult } from '../../types/api.generated';
 import { AppText } from '../common/AppText';
@@ -38,11 +37,9 @@ const BENEFITS = [
   },
 ] as const;
 
-/** Starts each sentence on a new line, and keeps the last two words together. */
+/** Keeps the last two words on one line. */
 function formatHeadline(headline: string): string {
-  return splitSentences(headline)
-    .join('\n')
-    .replace(/ (?=\S+$)/, '\u00A0');
+  return headline.replace(/ (?=\S+$)/, '\u00A0');
 }
 
 interface PaywallIntroductionProps {

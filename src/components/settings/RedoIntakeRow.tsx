@@ -35,8 +35,8 @@ export function RedoIntakeRow(): ReactElement {
         title="Redo your intake?"
         message={
           hasPlan
-            ? 'Saving new answers restarts your plan at day 1. You begin from your earlier ones, and you keep:'
-            : 'You begin from your earlier answers. When you finish, the new result replaces your saved one.'
+            ? 'Your earlier answers are filled in. Saving restarts your plan at day 1, and you keep:'
+            : 'Your earlier answers are filled in. When you finish, the new result replaces your saved one.'
         }
         confirmLabel="Review my answers"
         onConfirm={startIntake}

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/layout';
-import { TextButton } from '../common/TextButton';
+import { BannerButton } from '../common/BannerButton';
 import { DoctorSummarySheet } from './DoctorSummarySheet';
 
 /** For use inside a `DoctorFirstBanner`. Requires a session. */
@@ -10,14 +8,12 @@ export function ShareDoctorSummaryButton(): ReactElement {
 
   return (
     <>
-      <TextButton
+      <BannerButton
         label="Share a summary"
         accessibilityLabel="Share a summary with your doctor"
         icon="share-outline"
         color="text"
-        isSmall
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
       />
       <DoctorSummarySheet
         isOpen={isSheetOpen}
@@ -26,6 +22,3 @@ export function ShareDoctorSummaryButton(): ReactElement {
     </>
   );
 }
-
-// The touch target overlaps the banner's bottom padding.
-const styles = StyleSheet.create({ button: { marginBottom: -SPACE.sm } });

@@ -35,7 +35,7 @@ export function SignOutRow(): ReactElement {
         title="Sign out?"
         message={
           hasDataLoss
-            ? 'Signing out now erases what has not reached your account.'
+            ? 'If you sign out now, anything not yet saved to your account is erased.'
             : 'This clears your data and reminders from this phone. What is saved to your account will be there when you sign back in.'
         }
         confirmLabel={isSending ? 'Saving your entries' : signOutLabel}

@@ -42,7 +42,7 @@ export function DeleteSupplementButton({
       <ConfirmationSheet
         isOpen={isSheetOpen}
         title="Delete this supplement?"
-        message={`“${supplement.name}” will leave Today and your reminders. The days you already logged stay in your history.`}
+        message={`“${supplement.name}” will be removed from Today and your reminders. The days you already logged stay in your history.`}
         confirmLabel="Delete"
         isDestructive
         isBusy={deletion.isPending}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { MemoryNoteCard } from '../../components/coach/MemoryNoteCard';
-import { Button } from '../../components/common/Button';
 import { ConfirmationSheet } from '../../components/common/ConfirmationSheet';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { Skeleton } from '../../components/common/Skeleton';
 import { StackHeader } from '../../components/common/StackHeader';
+import { TextButton } from '../../components/common/TextButton';
 import { IconTile } from '../../components/common/Tile';
 import { useToast } from '../../context/ToastContext';
 import {
@@ -56,10 +56,10 @@ export function CoachMemoryScreen(): ReactElement {
       header={<StackHeader title="Coach’s memory" />}
       footer={
         memoryQuery.data?.note && (
-          <Button
+          <TextButton
             label="Clear memory"
             icon="trash-outline"
-            variant="secondary"
+            color="danger"
             onPress={openSheet}
           />
         )
@@ -86,9 +86,9 @@ export function CoachMemoryScreen(): ReactElement {
       </ListCard>
       <ConfirmationSheet
         isOpen={isSheetOpen}
-        title="Clear this note?"
-        message="It will be erased for good. Your messages stay in the chat, and your coach still sees the last 20."
-        confirmLabel="Clear note"
+        title="Clear the memory?"
+        message="What your coach noted is erased for good. Your messages stay in the chat, and your coach still sees the last 20."
+        confirmLabel="Yes, clear it"
         isDestructive
         isBusy={clearMutation.isPending}
         error={clearMutation.error}

@@ -39,7 +39,7 @@ const STATEMENTS: Statement[] = [
     icon: 'medkit-outline',
     tone: 'caution',
     title: 'When to ask first',
-    text: 'With severe symptoms, a chronic condition, prescription medicines or a pregnancy, talk to your provider before you change your routine.',
+    text: 'Talk to your doctor before you change your routine if you have severe symptoms or a chronic condition, take prescription medicines or are pregnant.',
   },
   {
     icon: 'sparkles-outline',
