@@ -210,6 +210,9 @@ function describeTopic(request: ReplyRequest, text: string) {
   if (/do i have|diagnos|what.s wrong with me/i.test(text)) {
     return 'I cannot tell you what is behind your symptoms, but **a doctor can find out**. Your check-ins make a useful record to bring along.';
   }
+  if (/forgot|missed|double up/i.test(text)) {
+    return 'A missed day is fine. **Do not double up:** take the usual amount next time.';
+  }
   const topic = SYMPTOM_TOPICS.find(({ pattern }) => pattern.test(text));
   if (topic !== undefined) {
     return joinParagraphs([
@@ -217,6 +220,9 @@ function describeTopic(request: ReplyRequest, text: string) {
       topic.metric !== undefined && describeMetric(request, topic.metric),
       formatBullets(topic.tips),
     ]);
+  }
+  if (/\beat\b|breakfast|lunch|dinner|snack/i.test(text)) {
+    return 'Keep it **simple and unhurried**, built on foods that already sit well with you. Name one that you are unsure of, and we can look at it together.';
   }
   if (/progress|trend|doing|going|check-in/i.test(text)) {
     return describeTrend(request);

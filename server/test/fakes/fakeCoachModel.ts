@@ -6,6 +6,7 @@ import type {
   MemoryRequest,
   ReplyRequest,
 } from '../../src/modules/coach/coachModel.ts';
+import { findFoodMentions } from '../../src/modules/foods/foodMentions.ts';
 import { buildCannedReply, formatBullets } from './cannedReplies.ts';
 
 /** In `slow` mode no call settles before its signal aborts. In `failing` mode every call rejects. */
@@ -42,6 +43,25 @@ const FOOD_TRAITS: [RegExp, Omit<FoodEstimate, 'label'>][] = [
   ],
 ];
 
+/** Merges the traits of the catalog foods that `name` mentions. */
+function combineMentionedFoods(
+  name: string,
+): Omit<FoodEstimate, 'label'> | undefined {
+  const foods = findFoodMentions(name).map(({ food }) => food);
+  const fodmapLevel = (['high', 'moderate', 'low'] as const).find(level =>
+    foods.some(food => food.fodmapLevel === level),
+  );
+  return (
+    fodmapLevel && {
+      category: 'dishes',
+      fodmapLevel,
+      fodmaps: foods.find(food => food.fodmapLevel === fodmapLevel)?.fodmaps,
+      irritants: [...new Set(foods.flatMap(food => food.irritants ?? []))],
+      allergens: [...new Set(foods.flatMap(food => food.allergens ?? []))],
+    }
+  );
+}
+
 export class FakeCoachModel implements CoachModel {
   mode: (typeof FAKE_COACH_MODES)[number] = 'normal';
 
@@ -75,7 +95,7 @@ export class FakeCoachModel implements CoachModel {
     signal: AbortSignal,
   ): Promise<FoodEstimate | null> {
     await this.applyMode(signal);
-    const [, traits] =
+    const [, traits = combineMentionedFoods(name)] =
       FOOD_TRAITS.find(([pattern]) => pattern.test(normalizeText(name))) ?? [];
     return traits
       ? { ...traits, label: capitalizeText(name.toLowerCase()) }
