@@ -77,6 +77,15 @@ describe('POST /foods/check', () => {
     });
   });
 
+  it('estimates an unlisted combination of catalog foods', async () => {
+    const { result } = await checkFood(
+      await createPlanUser(server),
+      'salmon with asparagus',
+    );
+
+    expect(result).toMatchObject({ isEstimate: true, verdict: 'caution' });
+  });
+
   it('repeats a recent estimate without the model', async () => {
     const user = await createPlanUser(server);
     await checkFood(user, 'khachapuri');
@@ -170,6 +179,7 @@ describe('PUT /foods/marking', () => {
 
     expect((await checkFood(user, 'milk')).result).toMatchObject({
       verdict: 'trigger',
+      isAllergen: true,
       canMark: false,
     });
   });

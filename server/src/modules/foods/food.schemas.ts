@@ -51,6 +51,9 @@ const foodResultSchema = recentFoodSchema
       .describe(
         "Whether the food's traits come from the model instead of the catalog.",
       ),
+    isAllergen: z
+      .boolean()
+      .describe('Whether an allergy or celiac disease rules the food out.'),
     reason: z.string(),
     personalReason: z.string(),
     relatedMetrics: z.array(z.enum(SYMPTOM_METRICS)),

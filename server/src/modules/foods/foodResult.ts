@@ -26,6 +26,7 @@ export function buildFoodResult(
     ...judgment,
     label,
     isEstimate,
+    isAllergen: judgment.basis === 'allergy',
     foodKey: food.key,
     pictureKey: food.pictureKey,
     marking: profile.markings.get(food.key) ?? null,
