@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { METRICS, METRIC_LABELS, type Metric } from '../constants/metrics';
 import type { CheckInWriteInput } from '../types/api.generated';
-import { addDaysToDate, formatDate, getLocalDate, type IsoDate } from './dates';
+import { addDaysToDate, getLocalDate, type IsoDate } from './dates';
 
 /** Less than the server's 15 minutes, so that the server accepts every date that the form does. */
 const MIDNIGHT_TOLERANCE_MS = 10 * millisecondsInMinute;
@@ -61,7 +61,7 @@ export function buildFormValues(checkIn = EMPTY_VALUES): CheckInFormValues {
 
 /** Names the invalid fields, some of which can be scrolled out of view. */
 export function summarizeErrors(
-  errors: Partial<Record<keyof CheckInFormValues, unknown>>,
+  errors: Partial<Record<keyof CheckInFormValues, { message?: string }>>,
 ): string | null {
   const labels = REQUIRED_FIELDS.filter(
     field => errors[field] !== undefined,
@@ -69,9 +69,7 @@ export function summarizeErrors(
   if (labels.length > 0) {
     return `Still to answer: ${labels.join(', ')}.`;
   }
-  return errors.note === undefined
-    ? null
-    : 'Your note needs a change before we can save it.';
+  return errors.note?.message ?? null;
 }
 
 export function isEditableDate(
@@ -82,22 +80,4 @@ export function isEditableDate(
   const earliestTime = new Date(now.getTime() - MIDNIGHT_TOLERANCE_MS);
   const firstDate = addDaysToDate(getLocalDate(earliestTime, timezone), -1);
   return date >= firstDate && date <= getLocalDate(now, timezone);
-}
-
-/** Returns "Today", "Yesterday" or "Jan 15". */
-export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
-  if (date === today) {
-    return 'Today';
-  }
-  return date === addDaysToDate(today, -1)
-    ? 'Yesterday'
-    : formatDate(date, 'short');
-}
-
-/** Returns "today", "yesterday" or "on Jan 15", to end a sentence. */
-export function formatDatePhrase(date: IsoDate, today: IsoDate): string {
-  const label = formatRelativeDate(date, today);
-  return label === formatDate(date, 'short')
-    ? `on ${label}`
-    : label.toLowerCase();
 }

@@ -84,3 +84,21 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
+
+/** Returns "Today", "Yesterday" or "Jan 15". */
+export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
+  if (date === today) {
+    return 'Today';
+  }
+  return date === addDaysToDate(today, -1)
+    ? 'Yesterday'
+    : formatDate(date, 'short');
+}
+
+/** Returns "today", "yesterday" or "on Jan 15", to end a sentence. */
+export function formatDatePhrase(date: IsoDate, today: IsoDate): string {
+  const label = formatRelativeDate(date, today);
+  return label === formatDate(date, 'short')
+    ? `on ${label}`
+    : label.toLowerCase();
+}

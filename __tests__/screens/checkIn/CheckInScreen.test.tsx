@@ -86,7 +86,8 @@ it.each([
 
     await pressButton('Save check-in');
 
-    expect(screen.getByText(expectedMessage)).toBeVisible();
+    // Under the field and above the button.
+    expect(screen.getAllByText(expectedMessage)).toHaveLength(2);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
   },
 );

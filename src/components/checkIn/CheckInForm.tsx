@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useLocalDay } from '../../context/LocalDayContext';
-import { formatDatePhrase, summarizeErrors } from '../../helpers/checkInForm';
-import { addDaysToDate, type IsoDate } from '../../helpers/dates';
+import { summarizeErrors } from '../../helpers/checkInForm';
+import {
+  addDaysToDate,
+  formatDatePhrase,
+  type IsoDate,
+} from '../../helpers/dates';
 import {
   findCheckIn,
   type CheckInHistory,

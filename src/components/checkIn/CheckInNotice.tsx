@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useLocalDay } from '../../context/LocalDayContext';
-import { formatDatePhrase } from '../../helpers/checkInForm';
+import { formatDatePhrase } from '../../helpers/dates';
 import type { UnreadNotice } from '../../helpers/syncQueue';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButtonBlocker } from '../../hooks/useBackButtonBlocker';

@@ -3,8 +3,8 @@ import { useLocalDay } from '../../context/LocalDayContext';
 import {
   formatDatePhrase,
   formatRelativeDate,
-} from '../../helpers/checkInForm';
-import type { IsoDate } from '../../helpers/dates';
+  type IsoDate,
+} from '../../helpers/dates';
 import {
   findCheckIn,
   type CheckInHistory,
