@@ -113,7 +113,7 @@ describe('buildCautionCheck', () => {
     expect(checkName('Turmeric and shilajit')).toEqual({
       status: 'nothing_found',
       message:
-        'We checked turmeric against your answers and found nothing on our short list. It does not cover every ingredient, dose, medicine or condition.',
+        'We checked turmeric against your answers and found nothing on our caution list. It does not cover every ingredient, dose, medicine or condition.',
       requiresClinician: false,
     });
   });

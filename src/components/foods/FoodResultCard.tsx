@@ -36,6 +36,9 @@ function ResultHeader({ result }: { result: FoodResult }): ReactElement {
         </AppText>
         <ChipGroup>
           <Badge {...appearance} />
+          {result.isAllergen && (
+            <Badge tone="danger" icon="warning" label="Avoid" />
+          )}
           {result.isEstimate && (
             <Badge tone="info" icon="sparkles" label="AI estimate" />
           )}

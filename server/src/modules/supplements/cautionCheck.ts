@@ -14,7 +14,7 @@ import { findListedSupplements } from './supplementMatching.ts';
 
 const CAUTION_ADVICE = 'Ask your clinician or pharmacist before you take this.';
 const UNLISTED_MESSAGE =
-  'This is not on our short list, so we have not checked it. A pharmacist can tell you whether it suits you.';
+  'This is not on our caution list, so we have not checked it. A pharmacist can tell you whether it suits you.';
 const NO_INTAKE_MESSAGE =
   'We have not checked this, because we do not have your health answers yet.';
 
@@ -93,7 +93,7 @@ function assessSupplement(
   );
   return {
     status: 'nothing_found',
-    message: `We checked ${checkedNames} against your answers and found nothing on our short list. It does not cover every ingredient, dose, medicine or condition.`,
+    message: `We checked ${checkedNames} against your answers and found nothing on our caution list. It does not cover every ingredient, dose, medicine or condition.`,
   };
 }
 
