@@ -3,13 +3,13 @@ import type { Page } from '@playwright/test';
 import { signOut } from './support/accountActions';
 import { failPostRequests, openTab, pressButton } from './support/actions';
 import { generateEmail } from './support/backend';
-import { answerRequiredFields } from './support/checkIn';
+import { answerRequiredFields } from './support/checkInActions';
 import {
   getMessageInput,
   getUserMessage,
   openCoach,
   sendMessage,
-} from './support/coach';
+} from './support/coachActions';
 import { dumpDeviceStorage } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import {

@@ -5,7 +5,7 @@ import {
   openCoach,
   seedMessages,
   sendMessage,
-} from './support/coach';
+} from './support/coachActions';
 import { expect, test } from './support/fixtures';
 
 const SEVERE_TEXT = 'There was blood in my stool today';

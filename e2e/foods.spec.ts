@@ -1,5 +1,5 @@
 import { openTab, pressButton } from './support/actions';
-import { sendMessage } from './support/coach';
+import { sendMessage } from './support/coachActions';
 import { expect, test } from './support/fixtures';
 import {
   getFoodSearchField,

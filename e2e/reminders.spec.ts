@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { signOut } from './support/accountActions';
 import { pressButton } from './support/actions';
-import { answerRequiredFields } from './support/checkIn';
+import { answerRequiredFields } from './support/checkInActions';
 import { expect, test } from './support/fixtures';
 import {
   deliverNextNotification,

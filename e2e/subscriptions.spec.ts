@@ -6,8 +6,8 @@ import {
   openTab,
   pressButton,
 } from './support/actions';
-import { completeCheckIn } from './support/checkIn';
-import { getMessageInput, openCoach } from './support/coach';
+import { completeCheckIn } from './support/checkInActions';
+import { getMessageInput, openCoach } from './support/coachActions';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/onboardingActions';
 

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import { openTab, pressButton } from './support/actions';
-import { answerRequiredFields, completeCheckIn } from './support/checkIn';
+import {
+  answerRequiredFields,
+  completeCheckIn,
+} from './support/checkInActions';
 import { expect, test } from './support/fixtures';
 import { followPlan } from './support/planActions';
 

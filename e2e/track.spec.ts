@@ -1,5 +1,5 @@
 import { openTab, pressButton } from './support/actions';
-import { completeCheckIn } from './support/checkIn';
+import { completeCheckIn } from './support/checkInActions';
 import { createDemoUser } from './support/demoAccounts';
 import { expect, test } from './support/fixtures';
 import { openTrack } from './support/trackActions';

@@ -5,7 +5,7 @@ import {
   openCoach,
   seedMessages,
   sendMessage,
-} from '../support/coach';
+} from '../support/coachActions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 

@@ -4,7 +4,7 @@ import {
   openTab,
   pressButton,
 } from '../support/actions';
-import { completeCheckIn } from '../support/checkIn';
+import { completeCheckIn } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 

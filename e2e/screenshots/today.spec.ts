@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { pressButton } from '../support/actions';
-import { answerRequiredFields, completeCheckIn } from '../support/checkIn';
+import {
+  answerRequiredFields,
+  completeCheckIn,
+} from '../support/checkInActions';
 import { createDemoUser } from '../support/demoAccounts';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';

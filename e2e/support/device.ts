@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { DevSettings } from '../../dev/devSettings';
 import type { Backend } from './backend';
 
-/** The query cache is written at most once a second. */
-const CACHE_WRITE_DELAY_MS = 2200;
+/** The query cache is written after the screen shows its data. */
+const CACHE_WRITE_DELAY_MS = 1000;
 
 /** Controls what surrounds the app in the browser: its process, clock, network and fake adapters. */
 export class Device {
