@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
 import { buildApp, startListening } from './app.ts';
 import { systemClock } from './common/clock.ts';
 import { closeApp } from './common/shutdown.ts';
@@ -13,6 +14,8 @@ import { rejectingReceiptVerifier } from './modules/entitlements/receiptVerifier
 
 /** Longer than the 30-second model timeout, so that a chat request in progress completes. */
 const SHUTDOWN_TIMEOUT_MS = 35_000;
+/** Buffers log lines for up to a second. The default is a blocking write for each request. */
+const LOG_BUFFERING = { sync: false, minLength: 4096, periodicFlush: 1000 };
 
 await runEntryPoint(async () => {
   const config = parseConfig(productionConfigSchema, process.env);
@@ -28,6 +31,7 @@ await runEntryPoint(async () => {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     coachModel: createOpenAiCoachModel(config),
     receiptVerifier: rejectingReceiptVerifier,
+    logStream: pino.destination(LOG_BUFFERING),
   });
   await startListening(app, config.HOST, config.PORT);
 

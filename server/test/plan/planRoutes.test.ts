@@ -55,16 +55,18 @@ describe('GET /plan', () => {
     },
   );
 
-  it('describes yesterday, today and the next 14 dates', async () => {
+  it('describes yesterday, today and the next 3 dates', async () => {
     const user = await createPlanUser(server);
-    clock.setTime('2027-01-20T12:00:00Z');
+    clock.setTime('2027-01-26T12:00:00Z');
 
     const { days } = await user.getPlan();
 
-    expect([days.length, days[0].label, days[15].label]).toEqual([
-      16,
-      'Day 19 of Foundation',
-      'Day 34 of Rebalance',
+    expect(days.map(({ label }) => label)).toEqual([
+      'Day 25 of Foundation',
+      'Day 26 of Foundation',
+      'Day 27 of Foundation',
+      'Day 28 of Foundation',
+      'Day 29 of Rebalance',
     ]);
   });
 

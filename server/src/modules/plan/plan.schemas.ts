@@ -130,7 +130,7 @@ export const planSchema = planHeaderSchema
     today: planDaySchema,
     days: z
       .array(planDaySchema)
-      .describe('Yesterday, today and the next 14 dates.'),
+      .describe('Yesterday, today and the next 3 dates.'),
     weekTheme: z.string().describe('Follows "This week: ".'),
     pause: pauseStateSchema,
     doctorNotice: doctorNoticeSchema

@@ -47,7 +47,8 @@ import { explainRequiredDiet } from './selection/exclusions.ts';
 import { listRecentRemovals } from './selection/safetyUpdate.ts';
 import { deriveIntakeTraits, type UserTraits } from './traits/intakeTraits.ts';
 
-const UPCOMING_DAY_COUNT = 14;
+/** Outlasts the 24 hours for which the app trusts a cached entitlement. */
+const UPCOMING_DAY_COUNT = 3;
 
 interface ViewInputs {
   plan: StoredPlan;
