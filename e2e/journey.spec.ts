@@ -40,7 +40,7 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
       await openTab(page, 'Track');
 
       await expect(
-        page.getByRole('radio', { name: /Bloating.*6\.0/ }),
+        page.getByRole('radio', { name: 'Bloating, average 6,' }),
       ).toBeVisible();
     });
   });
