@@ -144,6 +144,12 @@ describe('suggestFoods', () => {
     expect(suggestFoods('cheeseburg')[0].label).toBe('Cheeseburger');
   });
 
+  it('prefers names that share the first letter of a typo', () => {
+    expect(suggestFoods('garlik').map(food => food.label)).not.toContain(
+      'Marlin',
+    );
+  });
+
   it('returns at most 5 foods', () => {
     expect(suggestFoods('ch')).toHaveLength(5);
   });

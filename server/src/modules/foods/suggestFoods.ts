@@ -33,6 +33,7 @@ interface RankedMatch {
   name: FoodName;
   termCount: number;
   isPrefix: boolean;
+  hasSameInitial: boolean;
   wordCount: number;
   editDistance: number;
 }
@@ -53,6 +54,9 @@ function rankMatches(query: string): RankedMatch[] {
       name,
       termCount: result.queryTerms.length,
       isPrefix: nameText.startsWith(searchText),
+      hasSameInitial: name.words.some(word =>
+        result.queryTerms.some(term => word.startsWith(term.charAt(0))),
+      ),
       wordCount: name.words.length,
       editDistance: distance(searchText, nameText),
     };
@@ -62,6 +66,7 @@ function rankMatches(query: string): RankedMatch[] {
     (first, second) =>
       second.termCount - first.termCount ||
       Number(second.isPrefix) - Number(first.isPrefix) ||
+      Number(second.hasSameInitial) - Number(first.hasSameInitial) ||
       first.wordCount - second.wordCount ||
       first.editDistance - second.editDistance,
   );
